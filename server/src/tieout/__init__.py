@@ -1,0 +1,1 @@
+"""The Tieout server: API, worker, administration site and CLI."""

@@ -1,0 +1,52 @@
+"""Assembles the FastAPI application."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+
+from tieout import health
+from tieout.auth.router import router as auth_router
+from tieout.config import Settings
+from tieout.database import CONNECTION_POOL_SIZE, create_database_engine, create_session_factory
+from tieout.error_handlers import register_error_handlers
+from tieout.ledger.router import router as ledger_router
+from tieout.schemas import ErrorResponse
+from tieout.workpapers.router import router as workpapers_router
+
+ROUTERS = (
+    health.router,
+    auth_router,
+    ledger_router,
+    workpapers_router,
+)
+
+
+def create_app(settings: Settings | None = None) -> FastAPI:
+    """Create the application. Without `settings`, they are read from the environment at startup."""
+
+    @asynccontextmanager
+    async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
+        app.state.settings = settings or Settings()
+        engine = create_database_engine(app.state.settings.database_url)
+        app.state.session_factory = create_session_factory(engine)
+        app.state.connection_semaphore = asyncio.Semaphore(CONNECTION_POOL_SIZE)
+        yield
+        engine.dispose()
+
+    app = FastAPI(
+        title="Tieout",
+        version=version("tieout"),
+        lifespan=manage_resources,
+        responses={"4XX": {"model": ErrorResponse, "description": "Refusal"}},
+        generate_unique_id_function=lambda route: route.name,
+        # The interactive documentation pages load scripts from a CDN.
+        docs_url=None,
+        redoc_url=None,
+    )
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app

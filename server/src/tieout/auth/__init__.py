@@ -1,0 +1,1 @@
+"""Users, passwords, sessions and the access checks of every request."""

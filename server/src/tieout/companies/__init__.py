@@ -1,0 +1,1 @@
+"""Companies: the tenant of all accounting data."""

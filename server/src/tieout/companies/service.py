@@ -1,0 +1,45 @@
+"""Creates, finds and locks companies."""
+
+from uuid import UUID
+
+from babel.numbers import is_currency
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session
+
+from tieout.companies.models import Company
+from tieout.errors import NotFoundError, RuleViolationError
+
+MAX_NAME_LENGTH = 120
+
+
+def create_company(session: Session, name: str, currency: str, fiscal_year_start_month: int) -> Company:
+    name = name.strip()
+    currency = currency.strip().upper()
+    if not 1 <= len(name) <= MAX_NAME_LENGTH:
+        raise RuleViolationError(f"A company name needs 1 to {MAX_NAME_LENGTH} characters.")
+    if not is_currency(currency):
+        raise RuleViolationError(f'"{currency}" is not a currency code such as INR or USD.')
+    if not 1 <= fiscal_year_start_month <= 12:
+        raise RuleViolationError(f"The fiscal year starts in month 1 to 12, not {fiscal_year_start_month}.")
+    if find_company_by_name(session, name) is not None:
+        raise RuleViolationError(f'A company named "{name}" already exists.')
+    company = Company(name=name, currency=currency, fiscal_year_start_month=fiscal_year_start_month)
+    session.add(company)
+    session.flush()
+    return company
+
+
+def find_company_by_name(session: Session, name: str) -> Company | None:
+    return session.scalar(select(Company).where(func.lower(Company.name) == func.lower(name.strip())))
+
+
+def get_company_by_name(session: Session, name: str) -> Company:
+    company = find_company_by_name(session, name)
+    if company is None:
+        raise NotFoundError(f'There is no company named "{name}".')
+    return company
+
+
+def lock_company(session: Session, company_id: UUID) -> None:
+    """Serialize changes to a company's ledger until the transaction ends. Readers are not blocked."""
+    session.execute(select(Company.id).where(Company.id == company_id).with_for_update(key_share=True))

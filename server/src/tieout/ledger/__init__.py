@@ -1,0 +1,1 @@
+"""Periods, GL groups, balances, entries and the metrics computed from them."""

@@ -1,0 +1,314 @@
+"""Create the tables."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "companies",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("currency", sa.String(length=3), nullable=False),
+        sa.Column("fiscal_year_start_month", sa.SmallInteger(), nullable=False),
+        sa.CheckConstraint("fiscal_year_start_month BETWEEN 1 AND 12", name=op.f("ck_companies_start_month")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_companies")),
+    )
+    op.create_index("uq_companies_name", "companies", [sa.literal_column("lower(name)")], unique=True)
+    op.create_table(
+        "ledger_entries",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("account_id", sa.Integer(), nullable=False),
+        sa.Column("entry_date", sa.Date(), nullable=False),
+        sa.Column("party_id", sa.Integer(), nullable=True),
+        sa.Column("amount", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("voucher", sa.Text(), nullable=False),
+        sa.Column("narration", sa.Text(), nullable=True),
+        sa.Column("reference", sa.Text(), nullable=True),
+        sa.Column("tds_section", sa.Text(), nullable=True),
+        sa.Column("voucher_account_ids", postgresql.ARRAY(sa.Integer()), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ledger_entries")),
+    )
+    op.create_index(
+        op.f("ix_ledger_entries_account_id_entry_date"),
+        "ledger_entries",
+        ["account_id", "entry_date"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_ledger_entries_party_id_entry_date"),
+        "ledger_entries",
+        ["party_id", "entry_date"],
+        unique=False,
+        postgresql_where=sa.text("party_id IS NOT NULL"),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("maker", "checker", "viewer", "admin", name="role", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "company_access",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_company_access_company_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_company_access_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "company_id", name=op.f("pk_company_access")),
+    )
+    op.create_table(
+        "gl_groups",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "cash_and_bank",
+                "receivables",
+                "inventory",
+                "gst_input",
+                "other_current_asset",
+                "fixed_asset",
+                "other_non_current_asset",
+                "payables",
+                "gst_output",
+                "tds_payable",
+                "short_term_debt",
+                "other_current_liability",
+                "long_term_debt",
+                "other_non_current_liability",
+                "equity",
+                "revenue",
+                "other_income",
+                "cost_of_sales",
+                "operating_expense",
+                "depreciation",
+                "finance_cost",
+                "tax_expense",
+                name="grouptype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_gl_groups_company_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_gl_groups")),
+    )
+    op.create_index(op.f("ix_gl_groups_company_id"), "gl_groups", ["company_id"], unique=False)
+    op.create_table(
+        "imported_periods",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("month", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_imported_periods_company_id")
+        ),
+        sa.PrimaryKeyConstraint("company_id", "month", name=op.f("pk_imported_periods")),
+    )
+    op.create_table(
+        "parties",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_parties_company_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_parties")),
+        sa.UniqueConstraint("company_id", "name", name=op.f("uq_parties_company_id_name")),
+    )
+    op.create_table(
+        "ledger_accounts",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("gl_group_id", sa.Uuid(), nullable=False),
+        sa.Column("identity_key", sa.Text(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("is_party", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_ledger_accounts_company_id")),
+        sa.ForeignKeyConstraint(
+            ["gl_group_id"], ["gl_groups.id"], name=op.f("fk_ledger_accounts_gl_group_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ledger_accounts")),
+        sa.UniqueConstraint(
+            "company_id", "identity_key", name=op.f("uq_ledger_accounts_company_id_identity_key")
+        ),
+    )
+    op.create_index(op.f("ix_ledger_accounts_gl_group_id"), "ledger_accounts", ["gl_group_id"], unique=False)
+    op.create_table(
+        "ledger_balances",
+        sa.Column("gl_group_id", sa.Uuid(), nullable=False),
+        sa.Column("month", sa.Date(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("closing_balance", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_ledger_balances_company_id")),
+        sa.ForeignKeyConstraint(
+            ["gl_group_id"], ["gl_groups.id"], name=op.f("fk_ledger_balances_gl_group_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("gl_group_id", "month", name=op.f("pk_ledger_balances")),
+    )
+    op.create_index(
+        op.f("ix_ledger_balances_company_id_month"), "ledger_balances", ["company_id", "month"], unique=False
+    )
+    op.create_table(
+        "reconciliations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("gl_group_id", sa.Uuid(), nullable=False),
+        sa.Column("month", sa.Date(), nullable=False),
+        sa.Column("ledger_balance", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("supporting_balance", sa.Numeric(precision=18, scale=2), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "not_started",
+                "in_progress",
+                "submitted",
+                "returned",
+                "approved",
+                name="reconciliationstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("maker_id", sa.Uuid(), nullable=True),
+        sa.Column("checker_id", sa.Uuid(), nullable=True),
+        sa.Column("contributor_ids", postgresql.ARRAY(sa.Uuid()), server_default="{}", nullable=False),
+        sa.Column("return_reason", sa.Text(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["checker_id"], ["users.id"], name=op.f("fk_reconciliations_checker_id")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_reconciliations_company_id")),
+        sa.ForeignKeyConstraint(
+            ["gl_group_id"], ["gl_groups.id"], name=op.f("fk_reconciliations_gl_group_id")
+        ),
+        sa.ForeignKeyConstraint(["maker_id"], ["users.id"], name=op.f("fk_reconciliations_maker_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reconciliations")),
+        sa.UniqueConstraint("gl_group_id", "month", name=op.f("uq_reconciliations_gl_group_id_month")),
+    )
+    op.create_index(
+        op.f("ix_reconciliations_company_id_month"), "reconciliations", ["company_id", "month"], unique=False
+    )
+    op.create_table(
+        "account_balances",
+        sa.Column("account_id", sa.Integer(), nullable=False),
+        sa.Column("month", sa.Date(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["ledger_accounts.id"], name=op.f("fk_account_balances_account_id")
+        ),
+        sa.PrimaryKeyConstraint("account_id", "month", name=op.f("pk_account_balances")),
+    )
+    op.create_table(
+        "reconciliation_events",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("reconciliation_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "started",
+                "supporting_balance_changed",
+                "ledger_balance_changed",
+                "submitted",
+                "approved",
+                "returned",
+                "reopened",
+                name="eventkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "from_status",
+            sa.Enum(
+                "not_started",
+                "in_progress",
+                "submitted",
+                "returned",
+                "approved",
+                name="reconciliationstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "to_status",
+            sa.Enum(
+                "not_started",
+                "in_progress",
+                "submitted",
+                "returned",
+                "approved",
+                name="reconciliationstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("ledger_balance", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("supporting_balance", sa.Numeric(precision=18, scale=2), nullable=True),
+        sa.Column("previous_balance", sa.Numeric(precision=18, scale=2), nullable=True),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_reconciliation_events_actor_id")),
+        sa.ForeignKeyConstraint(
+            ["reconciliation_id"],
+            ["reconciliations.id"],
+            name=op.f("fk_reconciliation_events_reconciliation_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reconciliation_events")),
+    )
+    op.create_index(
+        op.f("ix_reconciliation_events_reconciliation_id"),
+        "reconciliation_events",
+        ["reconciliation_id"],
+        unique=False,
+    )
+    op.create_table(
+        "reconciliation_notes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("reconciliation_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("explained_difference", sa.Numeric(precision=19, scale=2), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_reconciliation_notes_author_id")),
+        sa.ForeignKeyConstraint(
+            ["reconciliation_id"],
+            ["reconciliations.id"],
+            name=op.f("fk_reconciliation_notes_reconciliation_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reconciliation_notes")),
+    )
+    op.create_index(
+        op.f("ix_reconciliation_notes_reconciliation_id"),
+        "reconciliation_notes",
+        ["reconciliation_id"],
+        unique=False,
+    )

@@ -1,0 +1,1 @@
+"""Live updates, published through PostgreSQL NOTIFY."""

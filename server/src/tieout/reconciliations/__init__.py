@@ -1,0 +1,1 @@
+"""The maker and checker workflow of a GL group in one period."""

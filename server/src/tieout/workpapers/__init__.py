@@ -1,0 +1,1 @@
+"""Reconciliations as users read them: combined with their evidence and insight."""

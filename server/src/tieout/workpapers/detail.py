@@ -1,0 +1,54 @@
+"""Assembles the detail of a reconciliation for one user."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.orm import Session
+
+from tieout.auth.models import User
+from tieout.auth.schemas import UserReference
+from tieout.ledger.periods import FiscalCalendar
+from tieout.ledger.schemas import GlGroupSummary
+from tieout.reconciliations.models import Reconciliation
+from tieout.reconciliations.queries import list_events, list_notes
+from tieout.reconciliations.rules import ReconciliationAction, is_waiting_for_user, list_allowed_actions
+from tieout.reconciliations.schemas import EventSummary, NoteSummary, ReconciliationSummary
+
+
+class ReconciliationDetail(ReconciliationSummary):
+    company_id: UUID
+    fiscal_year: int
+    period: int
+    updated_at: datetime
+    allowed_actions: list[ReconciliationAction]
+    notes: list[NoteSummary]
+    events: list[EventSummary]
+
+
+def build_detail(session: Session, user: User, reconciliation: Reconciliation) -> ReconciliationDetail:
+    calendar = FiscalCalendar(reconciliation.company.fiscal_year_start_month)
+    is_contributor = user.id in reconciliation.contributor_ids
+    return ReconciliationDetail(
+        id=reconciliation.id,
+        company_id=reconciliation.company_id,
+        fiscal_year=calendar.get_fiscal_year(reconciliation.month),
+        period=calendar.get_period(reconciliation.month),
+        gl_group=GlGroupSummary.model_validate(reconciliation.gl_group),
+        status=reconciliation.status,
+        ledger_balance=reconciliation.ledger_balance,
+        supporting_balance=reconciliation.supporting_balance,
+        difference=reconciliation.difference,
+        maker=_build_user_reference(reconciliation.maker),
+        checker=_build_user_reference(reconciliation.checker),
+        return_reason=reconciliation.return_reason,
+        is_waiting_for_user=is_waiting_for_user(user.role, reconciliation.status, is_contributor),
+        version=reconciliation.version,
+        updated_at=reconciliation.updated_at,
+        allowed_actions=list_allowed_actions(user.role, reconciliation.status, is_contributor),
+        notes=[NoteSummary.model_validate(note) for note in list_notes(session, reconciliation.id)],
+        events=[EventSummary.model_validate(event) for event in list_events(session, reconciliation.id)],
+    )
+
+
+def _build_user_reference(user: User | None) -> UserReference | None:
+    return None if user is None else UserReference.model_validate(user)
