@@ -1,0 +1,1 @@
+"""Conversations, and answers computed from the active company's books."""
