@@ -8,6 +8,7 @@ from importlib.metadata import version
 from fastapi import FastAPI
 
 from tieout import health
+from tieout.assistant.router import router as assistant_router
 from tieout.auth.router import router as auth_router
 from tieout.config import Settings
 from tieout.database import CONNECTION_POOL_SIZE, create_database_engine, create_session_factory
@@ -21,6 +22,7 @@ ROUTERS = (
     auth_router,
     ledger_router,
     workpapers_router,
+    assistant_router,
 )
 
 

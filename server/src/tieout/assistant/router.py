@@ -43,7 +43,9 @@ def delete_conversation(session: DatabaseSession, user: CurrentUser, conversatio
 @router.get("/conversations/{conversation_id}/messages")
 def list_messages(session: DatabaseSession, user: CurrentUser, conversation_id: UUID) -> list[ChatMessage]:
     """List the thread, oldest first."""
-    return conversations.list_messages(session, conversations.get_conversation(session, user, conversation_id))
+    return conversations.list_messages(
+        session, conversations.get_conversation(session, user, conversation_id)
+    )
 
 
 @router.post("/conversations/{conversation_id}/messages")

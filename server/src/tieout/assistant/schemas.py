@@ -97,13 +97,13 @@ class MessageContent(ApiModel):
     text: str
     outcome: Outcome | None = None
     headline: Headline | None = None
-    figures: list[Figure] = Field(default=[], description="What was asked for comes first.")
+    figures: list[Figure] = Field(default_factory=list, description="What was asked for comes first.")
     chart: AnswerChart | None = None
     table: AnswerTable | None = None
-    citations: list[Citation] = []
-    suggestions: list[str] = Field(default=[], description="Chips. A tap sends the chip's text.")
-    attachments: list[MessageAttachment] = []
-    attachment_citations: list[AttachmentCitation] = []
+    citations: list[Citation] = Field(default_factory=list)
+    suggestions: list[str] = Field(default_factory=list, description="Chips. A tap sends the chip's text.")
+    attachments: list[MessageAttachment] = Field(default_factory=list)
+    attachment_citations: list[AttachmentCitation] = Field(default_factory=list)
 
 
 class ChatMessage(MessageContent):
