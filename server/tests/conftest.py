@@ -1,5 +1,8 @@
 """Fixtures for all server tests. Each pytest process has its own database, emptied after each test."""
 
+from functools import partial
+
+import bcrypt
 import pytest
 from fastapi.testclient import TestClient
 from hypothesis import settings as hypothesis_settings
@@ -8,6 +11,8 @@ from typer.testing import CliRunner
 from tests.support.api import UserClient
 from tests.support.books import Books
 from tests.support.database import create_migrated_database, delete_all_rows
+from tests.support.jobs import run_queued_jobs
+from tests.support.smtp import run_smtp_server
 from tieout import cli
 from tieout.app import create_app
 from tieout.auth.models import Role
@@ -15,6 +20,7 @@ from tieout.auth.users import create_user
 from tieout.companies.service import create_company
 from tieout.config import Settings
 from tieout.database import create_database_engine, create_session_factory
+from tieout.worker import JOB_TYPES
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
@@ -71,6 +77,28 @@ def run_cli(settings, session):
         )
 
     return run
+
+
+@pytest.fixture
+def run_jobs(session_factory, settings):
+    def run(*, should_raise=True):
+        run_queued_jobs(session_factory, settings, JOB_TYPES, should_raise=should_raise)
+
+    return run
+
+
+@pytest.fixture
+def smtp_server(settings, monkeypatch):
+    with run_smtp_server() as server:
+        monkeypatch.setattr(settings, "smtp_host", "127.0.0.1")
+        monkeypatch.setattr(settings, "smtp_port", server.port)
+        monkeypatch.setattr(settings, "smtp_security", "none")
+        yield server
+
+
+@pytest.fixture
+def fast_password_hashing(monkeypatch):
+    monkeypatch.setattr(bcrypt, "gensalt", partial(bcrypt.gensalt, rounds=4))
 
 
 @pytest.fixture

@@ -9,6 +9,7 @@ from fastapi import FastAPI
 
 from tieout import health
 from tieout.assistant.router import router as assistant_router
+from tieout.auth.dependencies import MAX_CONCURRENT_PASSWORD_REQUESTS
 from tieout.auth.router import router as auth_router
 from tieout.config import Settings
 from tieout.database import CONNECTION_POOL_SIZE, create_database_engine, create_session_factory
@@ -35,6 +36,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
         engine = create_database_engine(app.state.settings.database_url)
         app.state.session_factory = create_session_factory(engine)
         app.state.connection_semaphore = asyncio.Semaphore(CONNECTION_POOL_SIZE)
+        app.state.password_semaphore = asyncio.Semaphore(MAX_CONCURRENT_PASSWORD_REQUESTS)
         yield
         engine.dispose()
 

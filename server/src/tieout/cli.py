@@ -12,6 +12,7 @@ from tieout.companies.commands import create_company_command
 from tieout.config import Settings
 from tieout.console import load_settings, open_command_session
 from tieout.migrations import apply_migrations
+from tieout.worker import run_worker_command
 
 app = typer.Typer(help="Operate a Tieout server.", no_args_is_help=True, add_completion=False)
 
@@ -39,5 +40,6 @@ def print_openapi() -> None:
     typer.echo(json.dumps(create_app().openapi(), indent=2))
 
 
+app.command("run-worker")(run_worker_command)
 app.command("create-company")(create_company_command)
 app.command("create-user")(create_user_command)

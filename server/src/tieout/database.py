@@ -52,5 +52,10 @@ def create_database_engine(database_url: str) -> Engine:
     return create_engine(url, pool_size=CONNECTION_POOL_SIZE, pool_pre_ping=True, hide_parameters=True)
 
 
+def build_psycopg_url(database_url: str) -> str:
+    """Return `database_url` in the form that psycopg accepts, for LISTEN connections outside the pool."""
+    return make_url(database_url).set(drivername="postgresql").render_as_string(hide_password=False)
+
+
 def create_session_factory(engine: Engine) -> SessionFactory:
     return sessionmaker(engine, expire_on_commit=False)

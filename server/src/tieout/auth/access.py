@@ -23,6 +23,11 @@ _SESSION_USER_QUERY = (
 )
 
 
+class SessionExpiredError(UnauthenticatedError):
+    def __init__(self) -> None:
+        super().__init__("Your session has expired. Sign in again.")
+
+
 def find_session_user(session: Session, auth_session_id: UUID) -> User | None:
     parameters = {"id": auth_session_id, "now": get_current_time()}
     return session.scalars(_SESSION_USER_QUERY, parameters).unique().one_or_none()
@@ -39,7 +44,7 @@ def authenticate_user(
     )
     user = find_session_user(session, auth_session_id) if auth_session_id else None
     if user is None:
-        raise UnauthenticatedError("Your session has expired. Sign in again.")
+        raise SessionExpiredError
     if user.role is Role.ADMIN:
         raise ForbiddenError("Administrators use the web platform.")
     return user

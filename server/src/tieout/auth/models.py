@@ -50,3 +50,39 @@ class AuthSession(Base):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     created_at: Mapped[CreationTime]
     expires_at: Mapped[datetime]
+
+
+class RefreshToken(Base):
+    """A token issued for an AuthSession. Revoked tokens are kept, so that their reuse is detected."""
+
+    __tablename__ = "refresh_tokens"
+
+    token_hash: Mapped[str] = mapped_column(primary_key=True)
+    auth_session_id: Mapped[UUID] = mapped_column(
+        ForeignKey("auth_sessions.id", ondelete="CASCADE"), index=True
+    )
+    # The token that was exchanged for this one. None for the token issued at sign-in.
+    parent_hash: Mapped[str | None]
+    is_revoked: Mapped[bool] = mapped_column(default=False)
+    created_at: Mapped[CreationTime]
+
+
+class ResetCode(Base):
+    """The latest password reset code of a user."""
+
+    __tablename__ = "reset_codes"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    code_hash: Mapped[str]
+    attempt_count: Mapped[int]
+    expires_at: Mapped[datetime]
+
+
+class RateLimitCounter(Base):
+    """The attempts within one fixed window."""
+
+    __tablename__ = "rate_limit_counters"
+
+    key_hash: Mapped[str] = mapped_column(primary_key=True)
+    attempt_count: Mapped[int]
+    expires_at: Mapped[datetime]

@@ -24,3 +24,21 @@ class SessionTokens(ApiModel):
     access_token: str
     refresh_token: str
     user: UserProfile
+
+
+class RefreshRequest(ApiModel):
+    refresh_token: TextInput
+
+
+class ResetRequest(ApiModel):
+    email: TextInput
+
+
+class ResetAcknowledgement(ApiModel):
+    message: str
+
+
+class ResetConfirmation(ApiModel):
+    email: TextInput
+    code: TextInput
+    new_password: TextInput

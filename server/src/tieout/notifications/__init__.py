@@ -1,1 +1,1 @@
-"""Live updates, published through PostgreSQL NOTIFY."""
+"""Outgoing notifications: mail, and live updates through PostgreSQL NOTIFY."""

@@ -20,6 +20,16 @@ def upgrade() -> None:
     )
     op.create_index("uq_companies_name", "companies", [sa.literal_column("lower(name)")], unique=True)
     op.create_table(
+        "jobs",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("payload", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("run_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_jobs")),
+    )
+    op.create_index(op.f("ix_jobs_name_run_at"), "jobs", ["name", "run_at"], unique=False)
+    op.create_table(
         "ledger_entries",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("account_id", sa.Integer(), nullable=False),
@@ -45,6 +55,13 @@ def upgrade() -> None:
         ["party_id", "entry_date"],
         unique=False,
         postgresql_where=sa.text("party_id IS NOT NULL"),
+    )
+    op.create_table(
+        "rate_limit_counters",
+        sa.Column("key_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key_hash", name=op.f("pk_rate_limit_counters")),
     )
     op.create_table(
         "users",
@@ -156,6 +173,15 @@ def upgrade() -> None:
         sa.UniqueConstraint("company_id", "name", name=op.f("uq_parties_company_id_name")),
     )
     op.create_table(
+        "reset_codes",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_reset_codes_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_reset_codes")),
+    )
+    op.create_table(
         "ledger_accounts",
         sa.Column("id", sa.Integer(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -260,6 +286,24 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_reconciliations_company_id_month"), "reconciliations", ["company_id", "month"], unique=False
+    )
+    op.create_table(
+        "refresh_tokens",
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("auth_session_id", sa.Uuid(), nullable=False),
+        sa.Column("parent_hash", sa.Text(), nullable=True),
+        sa.Column("is_revoked", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["auth_session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_refresh_tokens_auth_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_refresh_tokens")),
+    )
+    op.create_index(
+        op.f("ix_refresh_tokens_auth_session_id"), "refresh_tokens", ["auth_session_id"], unique=False
     )
     op.create_table(
         "account_balances",

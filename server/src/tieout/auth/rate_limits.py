@@ -1,0 +1,93 @@
+"""Limits on sign-in and reset attempts, counted in PostgreSQL so that they hold across API processes.
+
+An attempt counts against three limits. The tight one is for an email address from one client address.
+A refused attempt counts against none, so a single client never reaches the wider limit of the email
+address and cannot lock its owner out. The limit of a client address is wide enough for an office.
+"""
+
+import hashlib
+import math
+from dataclasses import dataclass
+from datetime import timedelta
+
+from sqlalchemy import case, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
+
+from tieout.auth.models import RateLimitCounter
+from tieout.auth.users import normalize_email
+from tieout.database import get_current_time
+from tieout.errors import TieoutError
+
+
+class RateLimitError(TieoutError):
+    status_code = 429
+    code = "rate_limited"
+
+    def __init__(self, remaining_time: timedelta) -> None:
+        minute_count = math.ceil(remaining_time / timedelta(minutes=1))
+        duration = "a minute" if minute_count <= 1 else f"{minute_count} minutes"
+        super().__init__(f"Too many attempts. Try again in {duration}.")
+
+
+@dataclass(frozen=True, slots=True)
+class RateLimit:
+    name: str
+    window: timedelta
+    per_email_and_client: int
+    per_email: int
+    per_client: int
+
+
+LOGIN_LIMIT = RateLimit("login", timedelta(minutes=15), per_email_and_client=10, per_email=50, per_client=500)
+RESET_REQUEST_LIMIT = RateLimit(
+    "reset_request", timedelta(hours=1), per_email_and_client=5, per_email=15, per_client=500
+)
+RESET_GUESS_LIMIT = RateLimit(
+    "reset_guess", timedelta(hours=1), per_email_and_client=10, per_email=30, per_client=500
+)
+
+
+def count_attempt(session: Session, limit: RateLimit, email: str, client_address: str) -> None:
+    """Count an attempt or raise RateLimitError. The caller commits the count before it can refuse."""
+    now = get_current_time()
+    is_expired = RateLimitCounter.expires_at <= now
+    for key_hash, max_attempt_count in _list_counters(limit, email, client_address):
+        statement = insert(RateLimitCounter).values(
+            key_hash=key_hash, attempt_count=1, expires_at=now + limit.window
+        )
+        upsert = statement.on_conflict_do_update(
+            index_elements=[RateLimitCounter.key_hash],
+            set_={
+                "attempt_count": case((is_expired, 1), else_=RateLimitCounter.attempt_count + 1),
+                "expires_at": case((is_expired, now + limit.window), else_=RateLimitCounter.expires_at),
+            },
+        ).returning(RateLimitCounter.attempt_count, RateLimitCounter.expires_at)
+        attempt_count, expires_at = session.execute(upsert).one()
+        if attempt_count > max_attempt_count:
+            session.rollback()
+            raise RateLimitError(expires_at - now)
+
+
+def discount_attempt(session: Session, limit: RateLimit, email: str, client_address: str) -> None:
+    """Undo count_attempt after a success, so that only failures accumulate."""
+    for key_hash, _ in _list_counters(limit, email, client_address):
+        session.execute(
+            update(RateLimitCounter)
+            .where(RateLimitCounter.key_hash == key_hash, RateLimitCounter.attempt_count > 0)
+            .values(attempt_count=RateLimitCounter.attempt_count - 1)
+        )
+
+
+def _list_counters(limit: RateLimit, email: str, client_address: str) -> list[tuple[str, int]]:
+    """Return (key_hash, max_attempt_count) pairs, always in the same order, which prevents deadlocks."""
+    email = normalize_email(email)
+    limits_by_key = {
+        f"pair {client_address} {email}": limit.per_email_and_client,
+        f"email {email}": limit.per_email,
+        f"client {client_address}": limit.per_client,
+    }
+    return [
+        (hashlib.sha256(f"{limit.name} {key}".encode()).hexdigest(), max_attempt_count)
+        for key, max_attempt_count in limits_by_key.items()
+    ]

@@ -1,0 +1,35 @@
+"""Assembles the worker: every job and maintenance task is registered here."""
+
+import signal
+from threading import Event
+
+from tieout.auth.maintenance import delete_expired_credentials
+from tieout.auth.reset import SEND_RESET_CODE_JOB, send_reset_code
+from tieout.config import Settings
+from tieout.console import load_settings
+from tieout.database import create_database_engine, create_session_factory
+from tieout.jobs.execution import JobType
+from tieout.jobs.runner import JobRunner, MaintenanceTask
+from tieout.logs import configure_logging
+
+JOB_TYPES: dict[str, JobType] = {
+    SEND_RESET_CODE_JOB: JobType(send_reset_code, thread_count=2),
+}
+
+MAINTENANCE_TASKS: list[MaintenanceTask] = [
+    delete_expired_credentials,
+]
+
+
+def run_worker_command() -> None:
+    """Run background jobs until interrupted."""
+    settings = load_settings(Settings)
+    configure_logging()
+    shutdown_event = Event()
+    for signal_number in (signal.SIGINT, signal.SIGTERM):
+        signal.signal(signal_number, lambda _number, _frame: shutdown_event.set())
+    session_factory = create_session_factory(create_database_engine(settings.database_url))
+    runner = JobRunner(session_factory, settings, JOB_TYPES, MAINTENANCE_TASKS)
+    runner.start()
+    shutdown_event.wait()
+    runner.stop()
