@@ -1,0 +1,46 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, type PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '../../constants/theme';
+import { createThemedStyles } from '../../hooks/useTheme';
+import { ButtonRow } from './ButtonRow';
+import { Text } from './Text';
+
+interface ActionBarProps {
+  /** Says why the buttons are disabled or absent. */
+  hint?: string;
+}
+
+/** The main actions of a screen, fixed below its content. */
+export function ActionBar({
+  hint,
+  children,
+}: PropsWithChildren<ActionBarProps>) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const paddingBottom = spacing.md + (isAboveTabBar ? 0 : insets.bottom);
+  return (
+    <View style={[styles.bar, { paddingBottom }]}>
+      {hint ? (
+        <Text variant="bodySmall" color="textSecondary" align="center">
+          {hint}
+        </Text>
+      ) : null}
+      {children && <ButtonRow>{children}</ButtonRow>}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  bar: {
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,49 @@
+import type { PropsWithChildren } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MAX_CONTENT_WIDTH, spacing } from '../../constants/theme';
+import { PullToRefresh } from './PullToRefresh';
+
+interface ScreenContentProps {
+  /** Enables pull to refresh. */
+  onRefresh?: () => void;
+  isRefreshing?: boolean;
+}
+
+/** The scrolling body of a screen: a centered column of cards and sections. */
+export function ScreenContent({
+  onRefresh,
+  isRefreshing = false,
+  children,
+}: PropsWithChildren<ScreenContentProps>) {
+  const insets = useSafeAreaInsets();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      refreshControl={
+        onRefresh && (
+          <PullToRefresh refreshing={isRefreshing} onRefresh={onRefresh} />
+        )
+      }
+      contentContainerStyle={[
+        styles.content,
+        { paddingBottom: spacing.lg + insets.bottom },
+      ]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    gap: spacing.md,
+    paddingTop: spacing.lg,
+    paddingHorizontal: spacing.lg,
+  },
+});

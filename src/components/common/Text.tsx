@@ -1,0 +1,37 @@
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
+
+import {
+  typography,
+  type ColorName,
+  type TextVariant,
+} from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'center' | 'right';
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...props
+}: TextProps) {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      {...props}
+      style={[
+        typography[variant],
+        { color: colors[color], textAlign: align },
+        style,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+// Hermes lacks Intl.PluralRules, which i18next needs for `count`.
+import 'intl-pluralrules';
+
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import { common } from './en/common';
+
+const translation = {
+  common,
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof translation };
+  }
+}
+
+i18next.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en: { translation } },
+  initAsync: false,
+  // <Text> renders no markup, so HTML escaping would only corrupt names such as "R&D".
+  interpolation: { escapeValue: false },
+});
