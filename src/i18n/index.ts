@@ -5,9 +5,11 @@ import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import { common } from './en/common';
+import { tabs } from './en/tabs';
 
 const translation = {
   common,
+  tabs,
 };
 
 declare module 'i18next' {

@@ -1,4 +1,9 @@
-import { useEffect, useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  useEffect,
+  useMemo,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Modal,
@@ -146,7 +151,11 @@ function SheetPanel({
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
   fill: { flex: 1 },
-  backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.backdrop },
+  backdrop: {
+    position: 'absolute',
+    inset: 0,
+    backgroundColor: colors.backdrop,
+  },
   panel: {
     flexShrink: 1,
     width: '100%',

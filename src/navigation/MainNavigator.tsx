@@ -1,0 +1,43 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { createStackNavigator } from '@react-navigation/stack';
+import { StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { HomeScreen } from '../screens/HomeScreen';
+import { TabBar } from './TabBar';
+import type { MainStackParamList, MainTabParamList } from './types';
+
+const Tab = createBottomTabNavigator<MainTabParamList>();
+const Stack = createStackNavigator<MainStackParamList>();
+
+function renderTabBar(props: BottomTabBarProps) {
+  return <TabBar {...props} />;
+}
+
+function TabNavigator() {
+  return (
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Home" component={HomeScreen} />
+    </Tab.Navigator>
+  );
+}
+
+export function MainNavigator() {
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Stack.Navigator
+      screenOptions={{
+        headerShown: false,
+        animation: isMotionReduced ? 'none' : undefined,
+        cardStyle: styles.card,
+      }}
+    >
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+    </Stack.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({ card: { flex: 1 } });
