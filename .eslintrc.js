@@ -1,4 +1,64 @@
+const DEVELOPMENT_IMPORTS = {
+  group: ['**/dev/**', '**/e2e/**', '**/__tests__/**', 'react-native-web'],
+  message: 'The release build must not depend on development code.',
+};
+
+const UI_IMPORTS = {
+  group: [
+    '**/components/**',
+    '**/hooks/**',
+    '**/navigation/**',
+    '**/screens/**',
+  ],
+  message: 'src/api, src/services and src/store must not depend on the UI.',
+};
+
+const ALERT_IMPORT = {
+  name: 'react-native',
+  importNames: ['Alert'],
+  message: 'A native alert stays visible above the app lock. Use a Sheet.',
+};
+
+function restrictImports(...patterns) {
+  return {
+    'no-restricted-imports': ['error', { paths: [ALERT_IMPORT], patterns }],
+  };
+}
+
 module.exports = {
   root: true,
   extends: '@react-native',
+  ignorePatterns: [
+    'android/',
+    'ios/',
+    'server/',
+    'coverage/',
+    'playwright-report/',
+    'test-results/',
+    'src/api/schema.d.ts',
+  ],
+  // The automatic JSX runtime needs no React import.
+  rules: { 'react/react-in-jsx-scope': 'off' },
+  overrides: [
+    {
+      files: ['*.ts', '*.tsx'],
+      rules: { '@typescript-eslint/no-explicit-any': 'error' },
+    },
+    {
+      files: ['index.js', 'App.tsx', 'src/**'],
+      rules: restrictImports(DEVELOPMENT_IMPORTS),
+    },
+    {
+      files: ['src/api/**', 'src/services/**', 'src/store/**'],
+      rules: restrictImports(DEVELOPMENT_IMPORTS, UI_IMPORTS),
+    },
+    {
+      files: ['dev/**', 'e2e/**'],
+      env: { browser: true, node: true },
+    },
+    {
+      files: ['__tests__/**'],
+      env: { jest: true },
+    },
+  ],
 };

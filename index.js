@@ -1,9 +1,15 @@
-/**
- * @format
- */
-
 import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
 
-AppRegistry.registerComponent(appName, () => App);
+import { App } from './App';
+import { apiUrl as releaseApiUrl, name as appName } from './app.json';
+import { resolveApiUrl } from './src/api/apiUrl';
+import { createNativeServices } from './src/services/nativeServices';
+
+const services = createNativeServices();
+const apiUrl = resolveApiUrl({ releaseApiUrl, isDebugBuild: __DEV__ });
+
+function NativeApp() {
+  return <App services={services} apiUrl={apiUrl} />;
+}
+
+AppRegistry.registerComponent(appName, () => NativeApp);

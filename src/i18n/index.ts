@@ -5,10 +5,14 @@ import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import { common } from './en/common';
+import { errors } from './en/errors';
+import { offline } from './en/offline';
 import { tabs } from './en/tabs';
 
 const translation = {
   common,
+  errors,
+  offline,
   tabs,
 };
 

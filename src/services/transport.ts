@@ -1,0 +1,15 @@
+import axios from 'axios';
+
+import type { NetworkService } from './deviceServices';
+
+/** HTTP and WebSocket connections through the runtime's XMLHttpRequest and WebSocket. */
+export const transport: Omit<NetworkService, 'subscribe'> = {
+  httpAdapter: axios.getAdapter('xhr'),
+  openSocket(url, handlers) {
+    const socket = new WebSocket(url);
+    socket.onopen = () => handlers.onOpen();
+    socket.onmessage = event => handlers.onMessage(String(event.data));
+    socket.onclose = event => handlers.onClose(event.code);
+    return socket;
+  },
+};

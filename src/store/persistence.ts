@@ -1,0 +1,52 @@
+import type { StoreEnhancer } from '@reduxjs/toolkit';
+import { rememberEnhancer } from 'redux-remember';
+
+import type { StorageService } from '../services/deviceServices';
+import { rootReducer, type RootState } from './rootReducer';
+
+/**
+ * The persisted slices and the version of each one's stored shape. A value of another version is
+ * discarded, so increment `cache` when a response changes incompatibly. The other slices hold what the
+ * user chose or typed: convert their earlier versions in `deserializeSlice`.
+ */
+const SLICE_VERSIONS = {
+  cache: 1,
+  context: 1,
+  drafts: 1,
+  session: 1,
+  settings: 1,
+};
+
+type PersistedKey = keyof typeof SLICE_VERSIONS;
+
+function serializeSlice(state: RootState[PersistedKey], key: string): string {
+  return JSON.stringify({
+    version: SLICE_VERSIONS[key as PersistedKey],
+    state,
+  });
+}
+
+function deserializeSlice(
+  text: string,
+  key: PersistedKey,
+): RootState[PersistedKey] {
+  try {
+    const stored = JSON.parse(text);
+    if (stored.version === SLICE_VERSIONS[key]) {
+      return stored.state;
+    }
+  } catch {
+    // One unreadable slice must not discard the others.
+  }
+  return rootReducer(undefined, { type: 'persistence/initialState' })[key];
+}
+
+export function createPersistenceEnhancer(
+  storage: StorageService,
+): StoreEnhancer {
+  return rememberEnhancer(storage, Object.keys(SLICE_VERSIONS), {
+    prefix: 'tieout/',
+    serialize: serializeSlice,
+    unserialize: (text, key) => deserializeSlice(text, key as PersistedKey),
+  });
+}

@@ -1,0 +1,52 @@
+import { REMEMBER_REHYDRATED } from 'redux-remember';
+import {
+  cancel,
+  fork,
+  put,
+  take,
+  takeEvery,
+  takeLeading,
+} from 'redux-saga/effects';
+
+import { probeServer, watchDeviceConnection } from './connectivity/sagas';
+import {
+  reloadRequested,
+  serverReachabilityChanged,
+} from './connectivity/slice';
+import { watchCompanies } from './context/sagas';
+import { selectState, type Saga } from './effects';
+import { watchAppState } from './lifecycle/sagas';
+import { appForegrounded } from './lifecycle/slice';
+import { watchQueries } from './queries/sagas';
+import { clearTokens } from './session/sagas';
+import { selectUser } from './session/selectors';
+import { sessionEnded, sessionStarted } from './session/slice';
+import { watchTasks } from './tasks/sagas';
+
+/** The watchers that run while a user is signed in. */
+function* runSession(): Saga {
+  yield fork(watchQueries);
+  yield fork(watchCompanies);
+  yield takeEvery(appForegrounded.type, function* () {
+    yield put(reloadRequested());
+  });
+}
+
+export function* rootSaga(): Saga {
+  yield take(REMEMBER_REHYDRATED);
+  yield fork(watchTasks);
+  yield fork(watchAppState);
+  yield fork(watchDeviceConnection);
+  yield takeLeading(serverReachabilityChanged.type, probeServer);
+  yield takeEvery(sessionEnded.type, clearTokens);
+
+  while (true) {
+    if ((yield* selectState(selectUser)) === null) {
+      yield take(sessionStarted.type);
+    }
+    const sessionTask = yield fork(runSession);
+    yield take(sessionEnded.type);
+    // Cancelling discards the responses still in flight, which belong to this user.
+    yield cancel(sessionTask);
+  }
+}

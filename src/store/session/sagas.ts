@@ -1,0 +1,58 @@
+import { put, spawn } from 'redux-saga/effects';
+
+import {
+  logIn,
+  logOut,
+  type Credentials,
+  type User,
+} from '../../api/services/auth';
+import {
+  awaitResult,
+  callApi,
+  getApi,
+  getServices,
+  type Saga,
+} from '../effects';
+import { sessionEnded, sessionStarted } from './slice';
+
+function* revokeRefreshToken(refreshToken: string): Saga {
+  try {
+    yield* callApi(logOut, refreshToken);
+  } catch {
+    // Signing out must work offline. The device no longer holds the token, and it expires on the server.
+  }
+}
+
+function* getRefreshToken(): Saga<string | null> {
+  const { keychain } = yield* getServices();
+  return yield* awaitResult(keychain.getRefreshToken());
+}
+
+/** Verifies `credentials` and replaces the device's tokens with those of a new session. */
+export function* authenticate(credentials: Credentials): Saga<User> {
+  const api = yield* getApi();
+  const tokens = yield* callApi(logIn, credentials);
+  const previousToken = yield* getRefreshToken();
+  yield api.startSession(tokens);
+  if (previousToken !== null) {
+    yield spawn(revokeRefreshToken, previousToken);
+  }
+  return tokens.user;
+}
+
+export function* signIn(credentials: Credentials): Saga {
+  yield put(sessionStarted(yield* authenticate(credentials)));
+}
+
+export function* signOut(): Saga {
+  const refreshToken = yield* getRefreshToken();
+  if (refreshToken !== null) {
+    yield spawn(revokeRefreshToken, refreshToken);
+  }
+  yield put(sessionEnded('signed_out'));
+}
+
+export function* clearTokens(): Saga {
+  const api = yield* getApi();
+  yield api.clearSession();
+}
