@@ -2,7 +2,7 @@ from decimal import Decimal
 
 import pytest
 
-from tieout.ledger.money import format_money
+from tieout.ledger.money import format_money, format_short_money
 
 
 @pytest.mark.parametrize(
@@ -18,3 +18,21 @@ from tieout.ledger.money import format_money
 )
 def test_format_money(amount, currency, expected):
     assert format_money(Decimal(amount), currency) == expected
+
+
+@pytest.mark.parametrize(
+    ("amount", "currency", "expected"),
+    [
+        ("641321.74", "INR", "₹6.41 lakh"),
+        ("-48043067.58", "INR", "−₹4.80 crore"),
+        ("9999600", "INR", "₹1.00 crore"),
+        ("69088.36", "INR", "₹69,088"),
+        ("590.50", "INR", "₹590.50"),
+        ("500.00", "INR", "₹500"),
+        ("148250", "USD", "$148.3 thousand"),
+        ("999960", "USD", "$1.00 million"),
+        ("2500000000", "USD", "$2.50 billion"),
+    ],
+)
+def test_format_short_money(amount, currency, expected):
+    assert format_short_money(Decimal(amount), currency) == expected

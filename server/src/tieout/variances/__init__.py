@@ -1,0 +1,1 @@
+"""Variances of GL groups, their drivers and their explanations."""
