@@ -14,14 +14,18 @@ from tieout.auth.router import router as auth_router
 from tieout.config import Settings
 from tieout.database import CONNECTION_POOL_SIZE, create_database_engine, create_session_factory
 from tieout.error_handlers import register_error_handlers
+from tieout.ledger.entries_router import router as ledger_entries_router
 from tieout.ledger.router import router as ledger_router
 from tieout.schemas import ErrorResponse
+from tieout.variances.router import router as variances_router
 from tieout.workpapers.router import router as workpapers_router
 
 ROUTERS = (
     health.router,
     auth_router,
     ledger_router,
+    ledger_entries_router,
+    variances_router,
     workpapers_router,
     assistant_router,
 )
