@@ -1,11 +1,14 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+// These directories hold no JavaScript of the app, and thousands of files that Metro would watch.
+const UNWATCHED_DIRECTORIES = ['server', '.data', 'test-results'];
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+function buildDirectoryPattern(directoryName) {
+  const prefix = path.join(__dirname, directoryName, path.sep);
+  return new RegExp(`^${prefix.replace(/[^\w]/g, '\\$&')}`);
+}
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: { blockList: UNWATCHED_DIRECTORIES.map(buildDirectoryPattern) },
+});

@@ -1,0 +1,1 @@
+"""Development tooling. The released app and server do not use it."""

@@ -1,0 +1,1 @@
+"""Prepares the databases of `npm run dev` and of the browser tests."""

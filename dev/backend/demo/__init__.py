@@ -1,0 +1,1 @@
+"""Generates and loads the demo companies."""
