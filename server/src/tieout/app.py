@@ -16,6 +16,8 @@ from tieout.database import CONNECTION_POOL_SIZE, create_database_engine, create
 from tieout.error_handlers import register_error_handlers
 from tieout.ledger.entries_router import router as ledger_entries_router
 from tieout.ledger.router import router as ledger_router
+from tieout.notifications.hub import run_update_hub
+from tieout.notifications.router import router as updates_router
 from tieout.schemas import ErrorResponse
 from tieout.variances.router import router as variances_router
 from tieout.workpapers.router import router as workpapers_router
@@ -23,6 +25,7 @@ from tieout.workpapers.router import router as workpapers_router
 ROUTERS = (
     health.router,
     auth_router,
+    updates_router,
     ledger_router,
     ledger_entries_router,
     variances_router,
@@ -41,7 +44,8 @@ def create_app(settings: Settings | None = None) -> FastAPI:
         app.state.session_factory = create_session_factory(engine)
         app.state.connection_semaphore = asyncio.Semaphore(CONNECTION_POOL_SIZE)
         app.state.password_semaphore = asyncio.Semaphore(MAX_CONCURRENT_PASSWORD_REQUESTS)
-        yield
+        async with run_update_hub(app.state.settings.database_url) as app.state.update_hub:
+            yield
         engine.dispose()
 
     app = FastAPI(
