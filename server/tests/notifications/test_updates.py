@@ -16,7 +16,7 @@ from tieout.notifications.publish import LiveUpdate, publish_update
 
 @pytest.fixture
 def open_socket(settings, session):
-    """Connect to a second application instance, which shares only the database with the one under `client`."""
+    """Connect to a second application instance, which shares only the database with `client`."""
     with ExitStack() as stack:
         other_instance = stack.enter_context(TestClient(create_app(settings)))
         yield lambda: stack.enter_context(other_instance.websocket_connect("/updates"))

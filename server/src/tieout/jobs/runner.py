@@ -71,7 +71,8 @@ class JobRunner:
     def _run_or_wait_for_job(self, name: str) -> None:
         wake_event = self._wake_events[name]
         wake_event.clear()
-        if not run_next_job(self._session_factory, self._settings, name, self._job_types[name]):
+        has_run_job = run_next_job(self._session_factory, self._settings, name, self._job_types[name])
+        if not has_run_job and not self._stop_event.is_set():
             wake_event.wait(POLL_INTERVAL_SECONDS)
 
     def _listen_for_jobs(self) -> None:
