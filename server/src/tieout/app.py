@@ -9,6 +9,7 @@ from fastapi import FastAPI
 
 from tieout import health
 from tieout.assistant.router import router as assistant_router
+from tieout.attachments.router import router as attachments_router
 from tieout.auth.dependencies import MAX_CONCURRENT_PASSWORD_REQUESTS
 from tieout.auth.router import router as auth_router
 from tieout.config import Settings
@@ -30,6 +31,7 @@ ROUTERS = (
     ledger_entries_router,
     variances_router,
     workpapers_router,
+    attachments_router,
     assistant_router,
 )
 

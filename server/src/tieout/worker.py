@@ -3,6 +3,9 @@
 import signal
 from threading import Event
 
+from tieout.attachments.cleanup import delete_attachment_files, delete_orphan_files, delete_unsent_uploads
+from tieout.attachments.extraction import extract_attachment, mark_extraction_failed
+from tieout.attachments.service import DELETE_ATTACHMENT_FILES_JOB, EXTRACT_ATTACHMENT_JOB
 from tieout.auth.maintenance import delete_expired_credentials
 from tieout.auth.reset import SEND_RESET_CODE_JOB, send_reset_code
 from tieout.config import Settings
@@ -14,10 +17,14 @@ from tieout.logs import configure_logging
 
 JOB_TYPES: dict[str, JobType] = {
     SEND_RESET_CODE_JOB: JobType(send_reset_code, thread_count=2),
+    EXTRACT_ATTACHMENT_JOB: JobType(extract_attachment, on_failure=mark_extraction_failed, thread_count=2),
+    DELETE_ATTACHMENT_FILES_JOB: JobType(delete_attachment_files),
 }
 
 MAINTENANCE_TASKS: list[MaintenanceTask] = [
     delete_expired_credentials,
+    delete_unsent_uploads,
+    delete_orphan_files,
 ]
 
 

@@ -5,6 +5,9 @@ from uuid import UUID
 
 from sqlalchemy.orm import Session
 
+from tieout.attachments.models import OwnerType
+from tieout.attachments.queries import list_attachments
+from tieout.attachments.schemas import AttachmentSummary, EvidenceSummary
 from tieout.auth.models import User
 from tieout.auth.schemas import UserReference
 from tieout.ledger.periods import FiscalCalendar
@@ -23,11 +26,13 @@ class ReconciliationDetail(ReconciliationSummary):
     allowed_actions: list[ReconciliationAction]
     notes: list[NoteSummary]
     events: list[EventSummary]
+    attachments: list[EvidenceSummary]
 
 
 def build_detail(session: Session, user: User, reconciliation: Reconciliation) -> ReconciliationDetail:
     calendar = FiscalCalendar(reconciliation.company.fiscal_year_start_month)
     is_contributor = user.id in reconciliation.contributor_ids
+    allowed_actions = list_allowed_actions(user.role, reconciliation.status, is_contributor)
     return ReconciliationDetail(
         id=reconciliation.id,
         company_id=reconciliation.company_id,
@@ -44,10 +49,26 @@ def build_detail(session: Session, user: User, reconciliation: Reconciliation) -
         is_waiting_for_user=is_waiting_for_user(user.role, reconciliation.status, is_contributor),
         version=reconciliation.version,
         updated_at=reconciliation.updated_at,
-        allowed_actions=list_allowed_actions(user.role, reconciliation.status, is_contributor),
+        allowed_actions=allowed_actions,
         notes=[NoteSummary.model_validate(note) for note in list_notes(session, reconciliation.id)],
         events=[EventSummary.model_validate(event) for event in list_events(session, reconciliation.id)],
+        attachments=_list_evidence(
+            session, user, reconciliation, ReconciliationAction.EDIT in allowed_actions
+        ),
     )
+
+
+def _list_evidence(
+    session: Session, user: User, reconciliation: Reconciliation, can_edit: bool
+) -> list[EvidenceSummary]:
+    attachments = list_attachments(session, OwnerType.RECONCILIATION, [reconciliation.id])[reconciliation.id]
+    return [
+        EvidenceSummary(
+            **dict(AttachmentSummary.model_validate(attachment)),
+            can_remove=can_edit and attachment.uploaded_by_id == user.id,
+        )
+        for attachment in attachments
+    ]
 
 
 def _build_user_reference(user: User | None) -> UserReference | None:

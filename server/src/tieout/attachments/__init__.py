@@ -1,0 +1,1 @@
+"""Files attached to reconciliations and messages: upload, storage, download and extraction."""

@@ -1,0 +1,1 @@
+"""Reads the text and tables of PDF files, images and spreadsheets."""

@@ -1,0 +1,188 @@
+"""Rebuilds tables that have no ruling lines, from the positions of their headers and words."""
+
+import re
+from collections.abc import Iterator
+from itertools import pairwise
+
+from tieout.documents.pages import Rows
+from tieout.documents.words import Line, TextBox, group_phrases
+from tieout.tables.amounts import is_amount
+
+_AMOUNT_HEADING = re.compile(
+    r"amount|\bamt|\bbal|debit|credit|withdr|deposit|\bdr\b|\bcr\b|\b(?:paid|money) (?:in|out)|payments?\b"
+    r"|receipts?\b|charges|value$|total|gst\b|tds|\btax|\brate|price|qty|quantity",
+    re.IGNORECASE,
+)
+_DATE_HEADING = re.compile(r"date|\bdt\b", re.IGNORECASE)
+_TEXT_HEADING = re.compile(
+    r"descr|narrat|particular|detail|remark|\bref|chq|cheque|\bno\b|number|type|item|account|\bmode",
+    re.IGNORECASE,
+)
+_SIDE_HEADING = re.compile(r"dr\W*cr|cr\W*dr", re.IGNORECASE)
+_LEADING_DATE = re.compile(
+    r"(?:[0-9]{1,4}[-/.][0-9]{1,2}[-/.][0-9]{2,4}|[0-9]{1,2}/[0-9]{1,2}|[0-9]{1,2}[-/ ]?[a-z]{3,9}\b"
+    r"(?:[-/, ]+[0-9]{4}|-[0-9]{2})?|[a-z]{3,9}\.? ?[0-9]{1,2}\b(?:,? [0-9]{4})?)",
+    re.IGNORECASE,
+)
+_COMPLETE_AMOUNT = re.compile(r"[0-9][.,][0-9]{2}(?![0-9,]|\.[0-9])")
+# Lines further apart than this many line heights are not parts of one row.
+_MAX_ROW_GAP_RATIO = 1.0
+
+
+def align_pages(pages: list[list[Line]]) -> list[Rows]:
+    """Return each page's rows. A table that continues without its header keeps the earlier columns."""
+    columns: Line = []
+    aligned_pages = []
+    for word_lines in pages:
+        rows: Rows = []
+        for header, body in _split_at_headers([group_phrases(line) for line in word_lines]):
+            if header:
+                columns = header
+                rows.append([column.text for column in columns])
+            rows += _build_rows(body, columns) if columns else [[box.text for box in line] for line in body]
+        aligned_pages.append(rows)
+    return aligned_pages
+
+
+def _split_at_headers(lines: list[Line]) -> Iterator[tuple[Line, list[Line]]]:
+    header: Line = []
+    body: list[Line] = []
+    index = 0
+    while index < len(lines):
+        if not _is_header(lines[index]):
+            body.append(lines[index])
+            index += 1
+            continue
+        next_header = lines[index]
+        if body and _is_header_continuation(body[-1], next_header):
+            next_header = _merge_header_lines(body.pop(), next_header)
+        yield header, body
+        index += 1
+        while index < len(lines) and _is_header_continuation(lines[index], next_header):
+            next_header = _merge_header_lines(next_header, lines[index])
+            index += 1
+        header, body = next_header, []
+    yield header, body
+
+
+def _is_heading(text: str) -> bool:
+    patterns = (_AMOUNT_HEADING, _DATE_HEADING, _TEXT_HEADING)
+    return len(text.split()) <= 6 and any(pattern.search(text) for pattern in patterns)
+
+
+def _has_digits(line: Line) -> bool:
+    return any(character.isdigit() for box in line for character in box.text)
+
+
+def _is_header(line: Line) -> bool:
+    return len(line) >= 3 and not _has_digits(line) and sum(_is_heading(box.text) for box in line) >= 3
+
+
+def _is_header_continuation(line: Line, header: Line) -> bool:
+    gap = max(
+        line[0].top - max(box.bottom for box in header), min(box.top for box in header) - line[0].bottom
+    )
+    has_short_texts = all(len(box.text.split()) <= 3 for box in line)
+    return gap < line[0].height / 2 and has_short_texts and not _has_digits(line)
+
+
+def _merge_header_lines(upper: Line, lower: Line) -> Line:
+    merged = list(upper)
+    for box in lower:
+        index = max(range(len(merged)), key=lambda index: merged[index].measure_overlap(box))
+        if merged[index].measure_overlap(box) > 0:
+            merged[index] = merged[index].join(box)
+        else:
+            merged.append(box)
+    return sorted(merged, key=lambda box: box.left)
+
+
+def _is_amount_column(column: TextBox) -> bool:
+    is_other_column = _DATE_HEADING.search(column.text) or _SIDE_HEADING.fullmatch(column.text)
+    return bool(_AMOUNT_HEADING.search(column.text)) and not is_other_column
+
+
+def _find_column_index(box: TextBox, columns: Line) -> int:
+    """Headers are often centered over left-aligned text, so the kind of content narrows the choice."""
+    indexes = range(len(columns))
+    nearest_index = max(indexes, key=lambda index: columns[index].measure_overlap(box))
+    nearest = columns[nearest_index]
+    if is_amount(box.text) or not box.text.strip("0123456789.,-"):
+        if nearest.measure_overlap(box) > 0 or not _COMPLETE_AMOUNT.search(box.text):
+            return nearest_index
+        candidates = [index for index in indexes if _is_amount_column(columns[index])]
+    elif (
+        len(box.text) <= 4
+        or (_DATE_HEADING.search(nearest.text) and _LEADING_DATE.match(box.text))
+        or (_DATE_HEADING.search(nearest.text) and box.left < nearest.right)
+    ):
+        return nearest_index
+    else:
+        candidates = [
+            index
+            for index in indexes
+            if not _is_amount_column(columns[index]) and not _DATE_HEADING.search(columns[index].text)
+        ]
+    return max(candidates or indexes, key=lambda index: columns[index].measure_overlap(box))
+
+
+def _split_leading_dates(box: TextBox, columns: Line) -> Iterator[TextBox]:
+    """Separate a date from text that follows it as closely as a word does."""
+    for column in columns:
+        match = _LEADING_DATE.match(box.text)
+        is_in_date_column = _DATE_HEADING.search(column.text) and column.measure_overlap(box) > 0
+        if match and is_in_date_column and len(box.text) - match.end() > 5 and ":" not in box.text[:20]:
+            boundary = box.left + (box.right - box.left) * match.end() / len(box.text)
+            yield TextBox(match[0], box.left, boundary, box.top, box.bottom)
+            box = TextBox(box.text[match.end() :].strip(), boundary, box.right, box.top, box.bottom)
+    yield box
+
+
+def _assign_cells(line: Line, columns: Line) -> list[str]:
+    cells = [""] * len(columns)
+    for phrase in line:
+        for box in _split_leading_dates(phrase, columns):
+            index = _find_column_index(box, columns)
+            cells[index] = f"{cells[index]} {box.text}".strip()
+    return cells
+
+
+def _build_rows(lines: list[Line], columns: Line) -> Rows:
+    """Join the lines of wrapped cells. A row has exactly one line on which its amounts start."""
+    if not lines:
+        return []
+    cells = [_assign_cells(line, columns) for line in lines]
+    gaps = [0.0] + [(lower[0].top - upper[0].bottom) / lower[0].height for upper, lower in pairwise(lines)]
+    row_starts = {0, len(lines)} | {index for index, gap in enumerate(gaps) if gap > _MAX_ROW_GAP_RATIO}
+    date_indexes = [index for index, column in enumerate(columns) if _DATE_HEADING.search(column.text)]
+    has_date = [any(_LEADING_DATE.match(line[index]) for index in date_indexes) for line in cells]
+    for previous_anchor, anchor in pairwise([-1, *_list_amount_line_indexes(cells, columns)]):
+        candidates = range(anchor, previous_anchor, -1)
+        dated_index = next((index for index in candidates if has_date[index]), None)
+        if dated_index is not None:
+            candidates = range(dated_index, previous_anchor, -1)
+        # In a row of vertically centered cells, the text starts above the date and the amounts.
+        row_starts.add(max(candidates, key=lambda index: round(gaps[index], 1)))
+    return [
+        ["\n".join(filter(None, column_cells)) for column_cells in zip(*cells[start:end], strict=True)]
+        for start, end in pairwise(sorted(row_starts))
+    ]
+
+
+def _list_amount_line_indexes(cells: Rows, columns: Line) -> list[int]:
+    """Leave out a line that holds only the remaining digits of amounts that wrapped."""
+    column_indexes = [index for index, column in enumerate(columns) if _is_amount_column(column)]
+    return [
+        line_index
+        for line_index, (previous_line, line) in enumerate(pairwise([[""] * len(columns), *cells]))
+        if any(
+            is_amount(line[index]) and not _is_wrapped_amount(previous_line[index], line[index])
+            for index in column_indexes
+        )
+        or any(_is_wrapped_amount(line[index], "0") and "," in line[index] for index in column_indexes)
+    ]
+
+
+def _is_wrapped_amount(upper_text: str, lower_text: str) -> bool:
+    is_incomplete = re.fullmatch(r"[-(]?[0-9,]{6,}(?:\.[0-9]?)?", upper_text)
+    return bool(is_incomplete) and ("." in upper_text) != ("." in lower_text)

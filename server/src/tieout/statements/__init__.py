@@ -1,0 +1,1 @@
+"""Reads a bank or vendor statement from the pages of a document."""
