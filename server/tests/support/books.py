@@ -5,6 +5,7 @@ from decimal import Decimal
 
 from sqlalchemy import select
 
+from tieout.companies.service import lock_company
 from tieout.ledger.group_types import GroupType
 from tieout.ledger.models import AccountBalance, GlGroup, ImportedPeriod, LedgerAccount, LedgerEntry, Party
 from tieout.reconciliations.ledger_sync import apply_ledger_change
@@ -37,7 +38,7 @@ class Books:
             name=name,
         )
         self.session.add(account)
-        self.session.commit()
+        self._commit_change()
         self.groups[name] = group
         self.accounts[name] = account
 
@@ -50,7 +51,7 @@ class Books:
                 AccountBalance(account_id=self.accounts[name].id, month=parse_month(month), amount=amount)
             )
         changes = apply_ledger_change(self.session, self.company.id, None, should_reopen=should_reopen)
-        self.session.commit()
+        self._commit_change()
         return changes
 
     def add_voucher(self, day, voucher, debit_positive_amounts, party=None, **entry_fields):
@@ -71,10 +72,14 @@ class Books:
             )
             for name, amount in debit_positive_amounts.items()
         )
-        self.session.commit()
+        self._commit_change()
 
     def get_reconciliation_id(self, name, month):
         query = select(Reconciliation.id).where(
             Reconciliation.gl_group_id == self.groups[name].id, Reconciliation.month == parse_month(month)
         )
         return self.session.scalars(query).one()
+
+    def _commit_change(self):
+        lock_company(self.session, self.company.id)
+        self.session.commit()

@@ -15,3 +15,5 @@ class Company(Base):
     name: Mapped[str]
     currency: Mapped[str] = mapped_column(String(3))
     fiscal_year_start_month: Mapped[int] = mapped_column(SmallInteger)
+    # Raised by lock_company, so that each process knows when its cached view of the ledger is outdated.
+    ledger_revision: Mapped[int] = mapped_column(server_default="0")

@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from babel.numbers import is_currency
-from sqlalchemy import func, select
+from sqlalchemy import func, select, update
 from sqlalchemy.orm import Session
 
 from tieout.companies.models import Company
@@ -41,5 +41,9 @@ def get_company_by_name(session: Session, name: str) -> Company:
 
 
 def lock_company(session: Session, company_id: UUID) -> None:
-    """Serialize changes to a company's ledger until the transaction ends. Readers are not blocked."""
-    session.execute(select(Company.id).where(Company.id == company_id).with_for_update(key_share=True))
+    """Serialize changes to a company's ledger until the transaction ends, and raise its revision.
+
+    Every change to groups, accounts, parties, balances or entries calls this. Readers are not blocked.
+    """
+    statement = update(Company).where(Company.id == company_id)
+    session.execute(statement.values(ledger_revision=Company.ledger_revision + 1))

@@ -15,6 +15,7 @@ def upgrade() -> None:
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("currency", sa.String(length=3), nullable=False),
         sa.Column("fiscal_year_start_month", sa.SmallInteger(), nullable=False),
+        sa.Column("ledger_revision", sa.Integer(), server_default="0", nullable=False),
         sa.CheckConstraint("fiscal_year_start_month BETWEEN 1 AND 12", name=op.f("ck_companies_start_month")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_companies")),
     )
