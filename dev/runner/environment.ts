@@ -5,6 +5,7 @@ export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 export const LOOPBACK_HOST = '127.0.0.1';
 export const PYTHON_PATH = 'server/.venv/bin/python';
 export const TIEOUT_PATH = 'server/.venv/bin/tieout';
+export const REACT_NATIVE_PATH = 'node_modules/.bin/react-native';
 
 export const DATABASE_URL =
   process.env.DATABASE_URL ??
