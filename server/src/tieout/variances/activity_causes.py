@@ -1,0 +1,194 @@
+"""Causes of a change in income or expenses that lie in its parties and accounts."""
+
+from collections.abc import Sequence
+from decimal import Decimal
+from statistics import median
+
+from tieout.ledger.group_types import Category
+from tieout.ledger.money import ZERO, format_percent
+from tieout.ledger.periods import add_months
+from tieout.variances.analysis import VarianceAnalysis
+from tieout.variances.drivers import Contribution, count_regular_months, is_new
+from tieout.variances.facts import VarianceFacts
+from tieout.variances.sources import SourceKind
+from tieout.variances.wording import (
+    Cause,
+    format_amount,
+    format_count,
+    format_entry_count,
+    format_magnitude,
+    format_movement,
+    join_phrases,
+    list_movements,
+    locate_entry,
+    name_month,
+    name_party_role,
+    name_range,
+    name_source,
+)
+
+_MATERIAL_SHARE = Decimal("0.5")
+_DOMINANT_SHARE = Decimal("0.6")
+
+
+def find_absent_source(analysis: VarianceAnalysis) -> Cause | None:
+    """Find a source that had entries every month and has none in the latest one."""
+    facts = analysis.facts
+    latest_month = facts.current_months.last
+    for contribution in analysis.contributions:
+        source = contribution.source
+        last_month = max(source.monthly_totals)
+        if last_month == latest_month or contribution.amount / facts.change < _MATERIAL_SHARE:
+            continue
+        if not (month_count := count_regular_months(facts, source)):
+            continue
+        typical = format_magnitude(facts, median(totals.net for totals in source.monthly_totals.values()))
+        history = f"typically {typical}, in each of the {format_count(month_count)} months"
+        if facts.gl_group.category is Category.EXPENSE and add_months(last_month, 1) == latest_month:
+            return Cause(
+                f", because nothing is booked for {name_source(source)} in {name_month(facts, latest_month)}",
+                f"There was a charge, {history} before, so a bill or an accrual may be missing.",
+                needs_trend=False,
+            )
+        return Cause(
+            f", mainly because {name_source(source)} has had no entries since {name_month(facts, last_month)}",
+            f"There were entries, {history} up to then.",
+        )
+    return None
+
+
+def find_new_source(analysis: VarianceAnalysis) -> Cause | None:
+    facts = analysis.facts
+    for contribution in analysis.contributions:
+        if contribution.amount / facts.change < _MATERIAL_SHARE or not is_new(facts, contribution):
+            continue
+        source = contribution.source
+        role = f"{name_party_role(facts.gl_group.type)}, " if source.kind is SourceKind.PARTY else "item, "
+        first_month = min(source.monthly_totals)
+        quiet_month_count = len(facts.list_observed_months(add_months(first_month, -1)))
+        remainder = facts.change - contribution.amount
+        rest = f"; the rest of the group is {format_movement(facts, remainder)}" if remainder else ""
+        return Cause(
+            f", because of a new {role}{name_source(source)} ({format_amount(facts, contribution.amount)})",
+            f"Its first entry came in {name_month(facts, first_month)}, after none in the "
+            f"{format_count(quiet_month_count)} months before{rest}.",
+        )
+    return None
+
+
+def describe_composition(analysis: VarianceAnalysis) -> Cause:
+    """Say how the change divides among its sources: one, offsetting, concentrated or broad."""
+    facts = analysis.facts
+    if len(analysis.contributions) == 1:
+        return _describe_only_source(analysis)
+    leaders = [item for item in analysis.contributions if item.amount * facts.change > 0]
+    opponents = [item for item in analysis.contributions if item.amount * facts.change < 0]
+    if not leaders:
+        return Cause()
+    leading_total, opposing_total = _sum_amounts(leaders), _sum_amounts(opponents)
+    if abs(opposing_total) >= abs(leading_total) * _MATERIAL_SHARE:
+        return Cause(
+            ", the net of larger movements in both directions",
+            f"{_describe_side(facts, leaders)}, while {_describe_side(facts, opponents)}.",
+        )
+    offset = f", partly offset by {list_movements(facts, opponents[:1])}" if opponents else ""
+    top = leaders[0]
+    if top.amount / leading_total >= _DOMINANT_SHARE:
+        qualifier = "entirely" if top.amount == facts.change else "mainly"
+        addition = f", and {list_movements(facts, leaders[1:2])} added to it" if leaders[1:] else ""
+        return Cause(
+            f", {qualifier} from {name_source(top.source)}",
+            f"{_describe_totals(facts, top)}{offset or addition}.",
+        )
+    if len(leaders) == 2:
+        return Cause(detail=f"The change comes from {list_movements(facts, leaders)}{offset}.")
+    is_all_parties = all(item.source.kind is SourceKind.PARTY for item in analysis.contributions)
+    role = name_party_role(facts.gl_group.type)
+    plural = "items" if not is_all_parties else "parties" if role == "party" else f"{role}s"
+    total_count = format_count(len(analysis.contributions))
+    share = "all" if len(leaders) == len(analysis.contributions) else f"{format_count(len(leaders))} of"
+    return Cause(
+        f", a broad {'rise' if facts.change > 0 else 'fall'} across {share} {total_count} {plural}",
+        f"It is led by {list_movements(facts, leaders[:2])}{offset}.",
+    )
+
+
+def describe_revenue_share(analysis: VarianceAnalysis) -> str | None:
+    revenue, variance = analysis.revenue, analysis.variance
+    if revenue is None or variance.current is None or variance.prior is None:
+        return None
+    if not revenue.current or not revenue.prior or min(revenue.current, revenue.prior) < 0:
+        return None
+    if min(variance.current, variance.prior) < 0:
+        return None
+    facts = analysis.facts
+    return (
+        f"It is {format_percent(variance.current * 100 / revenue.current)} of revenue, against "
+        f"{format_percent(variance.prior * 100 / revenue.prior)} in {name_range(facts, facts.comparison.prior)}."
+    )
+
+
+def describe_unchanged_activity(analysis: VarianceAnalysis) -> Cause:
+    facts = analysis.facts
+    rises = [item for item in analysis.contributions if item.amount > 0]
+    falls = [item for item in analysis.contributions if item.amount < 0]
+    if rises and falls:
+        return Cause(
+            ", but only because movements offset each other",
+            f"{_describe_side(facts, rises)}, while {_describe_side(facts, falls)}.",
+        )
+    if len(analysis.contributions) == 1:
+        return Cause(f", all of it {_name_origin(analysis.contributions[0])}")
+    return Cause()
+
+
+def _describe_only_source(analysis: VarianceAnalysis) -> Cause:
+    facts, contribution = analysis.facts, analysis.contributions[0]
+    current, prior = contribution.current, contribution.prior
+    origin = _name_origin(contribution)
+    if not current.count or not prior.count:
+        months = facts.comparison.current if current.count else facts.comparison.prior
+        entries = format_entry_count(current.count or prior.count)
+        return Cause(detail=f"{name_range(facts, months)} had {entries} {origin}; the other period had none.")
+    if current.count != prior.count:
+        entries = f"{format_entry_count(current.count)} {origin} against {format_count(prior.count)}"
+        return Cause(f", on {entries} in {name_range(facts, facts.comparison.prior)}")
+    entry = analysis.notable_entries.largest_current
+    if current.count == 1 and entry is not None:
+        return Cause(detail=f"It is a single entry {origin}, booked {locate_entry(facts, entry)}.")
+    is_monthly = current.count == facts.current_months.month_count
+    pattern = (
+        "It is one entry a month" if is_monthly else f"Both periods have {format_entry_count(current.count)}"
+    )
+    return Cause(
+        detail=f"{pattern} {origin}, averaging {format_amount(facts, current.net / current.count)} "
+        f"against {format_amount(facts, prior.net / prior.count)} before."
+    )
+
+
+def _name_origin(contribution: Contribution) -> str:
+    prepositions = {SourceKind.PARTY: "with", SourceKind.ACCOUNT: "in", SourceKind.VOUCHER_TYPE: "for"}
+    return f"{prepositions[contribution.source.kind]} {name_source(contribution.source)}"
+
+
+def _describe_totals(facts: VarianceFacts, contribution: Contribution) -> str:
+    before, after = (
+        f"{format_amount(facts, totals.net)} in {format_entry_count(totals.count)}" if totals.count else "nil"
+        for totals in (contribution.prior, contribution.current)
+    )
+    return f"That went from {before} to {after}"
+
+
+def _sum_amounts(contributions: Sequence[Contribution]) -> Decimal:
+    return sum((item.amount for item in contributions), ZERO)
+
+
+def _describe_side(facts: VarianceFacts, contributions: Sequence[Contribution]) -> str:
+    """Describe contributions that all have one sign, naming at most two."""
+    verb = "rose" if contributions[0].amount > 0 else "fell"
+    return join_phrases(
+        [
+            f"{name_source(item.source)} {f'{verb} ' if index == 0 else ''}{format_magnitude(facts, item.amount)}"
+            for index, item in enumerate(contributions[:2])
+        ]
+    )

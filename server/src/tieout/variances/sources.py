@@ -1,0 +1,178 @@
+"""Totals a group's entries by month and source: the party, else the account, else the kind of voucher."""
+
+from collections import defaultdict
+from collections.abc import Iterable, Mapping
+from dataclasses import dataclass
+from datetime import date
+from decimal import Decimal
+from enum import StrEnum
+
+from sqlalchemy import case, func, or_, select
+from sqlalchemy.orm import Session
+
+from tieout.companies.models import Company
+from tieout.ledger.entries import ENTRY_MONTH, EntryFilter, build_date_condition, build_group_condition
+from tieout.ledger.models import GlGroup, LedgerAccount, LedgerEntry, Party
+from tieout.ledger.money import ZERO
+from tieout.ledger.periods import MonthRange
+
+_MAX_NARRATION_LABEL_LENGTH = 40
+
+
+class SourceKind(StrEnum):
+    PARTY = "party"
+    ACCOUNT = "account"
+    VOUCHER_TYPE = "voucher_type"
+
+
+@dataclass(frozen=True, slots=True)
+class EntryTotals:
+    """Natural-sign totals. `increases`, `decreases` and `largest` are magnitudes."""
+
+    count: int = 0
+    increases: Decimal = ZERO
+    decreases: Decimal = ZERO
+    largest: Decimal = ZERO
+
+    @property
+    def net(self) -> Decimal:
+        return self.increases - self.decreases
+
+    def __add__(self, other: "EntryTotals") -> "EntryTotals":
+        return EntryTotals(
+            self.count + other.count,
+            self.increases + other.increases,
+            self.decreases + other.decreases,
+            max(self.largest, other.largest),
+        )
+
+
+@dataclass(frozen=True, slots=True)
+class Source:
+    kind: SourceKind
+    label: str
+    entry_filter: EntryFilter
+    # Only months with entries.
+    monthly_totals: Mapping[date, EntryTotals]
+
+    def get_totals(self, months: MonthRange) -> EntryTotals:
+        return sum_totals(
+            totals for month, totals in self.monthly_totals.items() if months.first <= month <= months.last
+        )
+
+
+@dataclass(frozen=True, slots=True)
+class _Bucket:
+    month: date
+    account_id: int
+    party_id: int | None
+    party_name: str | None
+    voucher_account_ids: tuple[int, ...]
+    narrations: frozenset[str]
+    totals: EntryTotals
+
+
+def sum_totals(totals: Iterable[EntryTotals]) -> EntryTotals:
+    return sum(totals, EntryTotals())
+
+
+def load_sources(session: Session, company: Company, gl_group: GlGroup, months: MonthRange) -> list[Source]:
+    buckets = _load_buckets(session, company, gl_group, months)
+    if not buckets:
+        return []
+    counterpart_ids = {account_id for bucket in buckets for account_id in bucket.voucher_account_ids}
+    account_rows = session.execute(
+        select(LedgerAccount.id, LedgerAccount.name, LedgerAccount.is_party, LedgerAccount.gl_group_id).where(
+            or_(LedgerAccount.gl_group_id == gl_group.id, LedgerAccount.id.in_(counterpart_ids))
+        )
+    ).all()
+    account_names = {row.id: row.name for row in account_rows}
+    party_account_ids = {row.id for row in account_rows if row.is_party}
+    has_several_accounts = sum(row.gl_group_id == gl_group.id for row in account_rows) > 1
+
+    buckets_by_source: dict[tuple[SourceKind, EntryFilter], list[_Bucket]] = defaultdict(list)
+    for bucket in buckets:
+        if bucket.account_id in party_account_ids:
+            key = SourceKind.PARTY, EntryFilter(account_id=bucket.account_id)
+        elif bucket.party_id is not None:
+            key = SourceKind.PARTY, EntryFilter(party_id=bucket.party_id)
+        elif has_several_accounts:
+            key = SourceKind.ACCOUNT, EntryFilter(account_id=bucket.account_id, is_without_party=True)
+        else:
+            entry_filter = EntryFilter(is_without_party=True, voucher_account_ids=bucket.voucher_account_ids)
+            key = SourceKind.VOUCHER_TYPE, entry_filter
+        buckets_by_source[key].append(bucket)
+    sources = [
+        Source(
+            kind, _choose_label(entry_filter, members, account_names), entry_filter, _sum_by_month(members)
+        )
+        for (kind, entry_filter), members in buckets_by_source.items()
+    ]
+    return sorted(sources, key=lambda source: source.label)
+
+
+def _sum_by_month(buckets: list[_Bucket]) -> dict[date, EntryTotals]:
+    monthly_totals: dict[date, EntryTotals] = {}
+    for bucket in buckets:
+        earlier_totals = monthly_totals.get(bucket.month)
+        monthly_totals[bucket.month] = earlier_totals + bucket.totals if earlier_totals else bucket.totals
+    return monthly_totals
+
+
+def _choose_label(entry_filter: EntryFilter, buckets: list[_Bucket], account_names: Mapping[int, str]) -> str:
+    if entry_filter.account_id is not None:
+        return account_names[entry_filter.account_id]
+    if buckets[0].party_name is not None:
+        return buckets[0].party_name
+    narrations = {narration for bucket in buckets for narration in bucket.narrations}
+    if len(narrations) == 1 and 0 < len(narration := narrations.pop()) <= _MAX_NARRATION_LABEL_LENGTH:
+        return narration
+    counterpart_names = [
+        account_names[account_id]
+        for account_id in entry_filter.voucher_account_ids
+        if account_id != buckets[0].account_id
+    ]
+    if not counterpart_names:
+        return "Entries without a party"
+    return f"Entries against {counterpart_names[0]}{' and others' if len(counterpart_names) > 1 else ''}"
+
+
+def _load_buckets(session: Session, company: Company, gl_group: GlGroup, months: MonthRange) -> list[_Bucket]:
+    has_no_party = LedgerEntry.party_id.is_(None)
+    month = ENTRY_MONTH.label("month")
+    voucher_accounts = case((has_no_party, LedgerEntry.voucher_account_ids)).label("voucher_accounts")
+    narration = func.coalesce(LedgerEntry.narration, "").collate("C")
+    bucket = (
+        select(
+            month,
+            LedgerEntry.account_id,
+            LedgerEntry.party_id,
+            voucher_accounts,
+            func.min(narration).filter(has_no_party).label("first_narration"),
+            func.max(narration).filter(has_no_party).label("last_narration"),
+            func.count().label("entry_count"),
+            func.sum(LedgerEntry.amount).filter(LedgerEntry.amount > 0).label("debits"),
+            func.sum(LedgerEntry.amount).filter(LedgerEntry.amount < 0).label("credits"),
+            func.max(func.abs(LedgerEntry.amount)).label("largest"),
+        )
+        .where(build_group_condition(company, gl_group), build_date_condition(months))
+        .group_by(month, LedgerEntry.account_id, LedgerEntry.party_id, voucher_accounts)
+        .subquery()
+    )
+    query = select(bucket, Party.name).outerjoin(Party, Party.id == bucket.c.party_id)
+    buckets = []
+    for row in session.execute(query):
+        debits, credits = row.debits or ZERO, abs(row.credits or ZERO)
+        increases, decreases = (debits, credits) if gl_group.type.is_debit_positive else (credits, debits)
+        buckets.append(
+            _Bucket(
+                month=row.month,
+                account_id=row.account_id,
+                party_id=row.party_id,
+                party_name=row.name,
+                voucher_account_ids=tuple(sorted(row.voucher_accounts or ())),
+                narrations=frozenset((row.first_narration or "", row.last_narration or "")),
+                totals=EntryTotals(row.entry_count, increases, decreases, row.largest),
+            )
+        )
+    return buckets

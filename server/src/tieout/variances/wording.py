@@ -1,0 +1,115 @@
+"""Phrases that explanations and insights share."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import date
+from decimal import Decimal
+
+from tieout.ledger.entries import Entry
+from tieout.ledger.group_types import Category, GroupType
+from tieout.ledger.money import format_money, format_short_money
+from tieout.ledger.periods import MonthRange, format_month_range
+from tieout.variances.drivers import Contribution
+from tieout.variances.facts import VarianceFacts
+from tieout.variances.sources import Source, SourceKind
+
+_NUMBER_WORDS = ("no", "one", "two", "three", "four", "five", "six", "seven", "eight", "nine")
+
+
+@dataclass(frozen=True, slots=True)
+class Cause:
+    """`clause` continues the first sentence, with its leading punctuation. `detail` is a sentence."""
+
+    clause: str = ""
+    detail: str | None = None
+    # False when the cause already accounts for how the amount compares with its history.
+    needs_trend: bool = True
+
+
+def format_count(count: int) -> str:
+    return _NUMBER_WORDS[count] if count < len(_NUMBER_WORDS) else f"{count:,}"
+
+
+def format_quantity(count: int, singular: str, plural: str) -> str:
+    return f"{format_count(count)} {singular if count == 1 else plural}"
+
+
+def format_entry_count(count: int) -> str:
+    return format_quantity(count, "entry", "entries")
+
+
+def join_phrases(phrases: Sequence[str]) -> str:
+    return phrases[0] if len(phrases) == 1 else f"{', '.join(phrases[:-1])} and {phrases[-1]}"
+
+
+def format_magnitude(facts: VarianceFacts, amount: Decimal) -> str:
+    return format_short_money(abs(amount), facts.currency)
+
+
+def format_amount(facts: VarianceFacts, amount: Decimal) -> str:
+    return format_short_money(amount, facts.currency)
+
+
+def format_movement(facts: VarianceFacts, amount: Decimal) -> str:
+    return f"{'up' if amount > 0 else 'down'} {format_magnitude(facts, amount)}"
+
+
+def name_month(facts: VarianceFacts, month: date) -> str:
+    """Name a month without its year when it is the only one of that name in the last eleven."""
+    is_recent = MonthRange(month, facts.comparison.current.last).month_count <= 11
+    return f"{month:%B}" if is_recent else f"{month:%B %Y}"
+
+
+def name_range(facts: VarianceFacts, months: MonthRange) -> str:
+    return name_month(facts, months.last) if months.month_count == 1 else format_month_range(months)
+
+
+def name_source(source: Source) -> str:
+    """Quote a label that is not a proper name, because it may be a whole narration."""
+    return f"“{source.label}”" if source.kind is SourceKind.VOUCHER_TYPE else source.label
+
+
+def list_movements(facts: VarianceFacts, contributions: Sequence[Contribution]) -> str:
+    return join_phrases(
+        [f"{name_source(item.source)} ({format_movement(facts, item.amount)})" for item in contributions]
+    )
+
+
+def name_party_role(group_type: GroupType) -> str:
+    if group_type in (GroupType.REVENUE, GroupType.RECEIVABLES):
+        return "customer"
+    if group_type.category is Category.EXPENSE or group_type in (GroupType.PAYABLES, GroupType.INVENTORY):
+        return "vendor"
+    return "party"
+
+
+def name_side(group_type: GroupType, amount: Decimal) -> str:
+    return "debit" if (amount > 0) == group_type.is_debit_positive else "credit"
+
+
+def name_entry_kind(group_type: GroupType, entry: Entry) -> str:
+    if entry.party_name and entry.amount > 0 and name_party_role(group_type) != "party":
+        return "invoice" if name_party_role(group_type) == "customer" else "bill"
+    if group_type is GroupType.CASH_AND_BANK:
+        return "receipt" if entry.amount > 0 else "payment"
+    return "entry"
+
+
+def describe_entry(facts: VarianceFacts, entry: Entry) -> str:
+    """Identify an entry: ₹6,76,300.93 from Vega Engineering Services on 5 Dec (PI-001123)."""
+    prepositions = {"bill": "from", "invoice": "to", "receipt": "from", "payment": "to", "entry": "with"}
+    if entry.party_name:
+        subject = f" {prepositions[name_entry_kind(facts.gl_group.type, entry)]} {entry.party_name}"
+    else:
+        subject = f" for “{shorten_text(entry.narration)}”" if entry.narration else ""
+    return f"{format_money(abs(entry.amount), facts.currency)}{subject} {locate_entry(facts, entry)}"
+
+
+def locate_entry(facts: VarianceFacts, entry: Entry) -> str:
+    day = entry.entry_date
+    year = "" if day.year == facts.comparison.current.last.year else f" {day.year}"
+    return f"on {day.day} {day:%b}{year}{f' ({entry.voucher})' if entry.voucher else ''}"
+
+
+def shorten_text(text: str, max_length: int = 60) -> str:
+    return text if len(text) <= max_length else f"{text[: max_length - 1].rstrip()}…"
