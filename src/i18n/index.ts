@@ -4,15 +4,21 @@ import 'intl-pluralrules';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import { auth } from './en/auth';
 import { common } from './en/common';
 import { errors } from './en/errors';
+import { lock } from './en/lock';
 import { offline } from './en/offline';
+import { settings } from './en/settings';
 import { tabs } from './en/tabs';
 
 const translation = {
+  auth,
   common,
   errors,
+  lock,
   offline,
+  settings,
   tabs,
 };
 

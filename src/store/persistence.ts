@@ -17,6 +17,8 @@ const SLICE_VERSIONS = {
   settings: 1,
 };
 
+const KEY_PREFIX = 'tieout/';
+
 type PersistedKey = keyof typeof SLICE_VERSIONS;
 
 function serializeSlice(state: RootState[PersistedKey], key: string): string {
@@ -45,8 +47,13 @@ export function createPersistenceEnhancer(
   storage: StorageService,
 ): StoreEnhancer {
   return rememberEnhancer(storage, Object.keys(SLICE_VERSIONS), {
-    prefix: 'tieout/',
+    prefix: KEY_PREFIX,
     serialize: serializeSlice,
     unserialize: (text, key) => deserializeSlice(text, key as PersistedKey),
   });
+}
+
+/** Empties the stored cache, so that a response that crashed the app cannot crash the restart too. */
+export function clearPersistedCache(storage: StorageService): Promise<void> {
+  return storage.setItem(`${KEY_PREFIX}cache`, serializeSlice({}, 'cache'));
 }

@@ -17,6 +17,8 @@ import { watchCompanies } from './context/sagas';
 import { selectState, type Saga } from './effects';
 import { watchAppState } from './lifecycle/sagas';
 import { appForegrounded } from './lifecycle/slice';
+import { watchLiveUpdates } from './live/sagas';
+import { checkBiometricsAvailability } from './lock/sagas';
 import { watchQueries } from './queries/sagas';
 import { clearTokens } from './session/sagas';
 import { selectUser } from './session/selectors';
@@ -27,8 +29,12 @@ import { watchTasks } from './tasks/sagas';
 function* runSession(): Saga {
   yield fork(watchQueries);
   yield fork(watchCompanies);
+  yield fork(watchLiveUpdates);
+  yield fork(checkBiometricsAvailability);
   yield takeEvery(appForegrounded.type, function* () {
     yield put(reloadRequested());
+    // The user may have enrolled or removed a fingerprint in the device's settings.
+    yield* checkBiometricsAvailability();
   });
 }
 

@@ -18,3 +18,25 @@ export function logOut(api: ApiClient, refreshToken: string): Promise<void> {
     data: { refreshToken },
   });
 }
+
+export function requestPasswordReset(
+  api: ApiClient,
+  data: Schemas['ResetRequest'],
+): Promise<Schemas['ResetAcknowledgement']> {
+  return api.requestAnonymously({
+    method: 'POST',
+    url: '/auth/reset/request',
+    data,
+  });
+}
+
+export function confirmPasswordReset(
+  api: ApiClient,
+  data: Schemas['ResetConfirmation'],
+): Promise<void> {
+  return api.requestAnonymously({
+    method: 'POST',
+    url: '/auth/reset/confirm',
+    data,
+  });
+}

@@ -1,3 +1,4 @@
+import type { BiometricsAvailability } from '../../services/deviceServices';
 import type { RootState } from '../rootReducer';
 
 function selectIsLockActive(state: RootState): boolean {
@@ -14,4 +15,14 @@ export function selectIsContentHidden(state: RootState): boolean {
     selectIsLocked(state) ||
     (selectIsLockActive(state) && !state.lifecycle.isInForeground)
   );
+}
+
+export function selectHasUnlockFailed(state: RootState): boolean {
+  return state.lock.hasUnlockFailed;
+}
+
+export function selectBiometricsAvailability(
+  state: RootState,
+): BiometricsAvailability | null {
+  return state.lock.biometricsAvailability;
 }

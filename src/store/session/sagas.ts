@@ -1,11 +1,15 @@
+import { Linking } from 'react-native';
 import { put, spawn } from 'redux-saga/effects';
 
 import {
+  confirmPasswordReset,
   logIn,
   logOut,
+  requestPasswordReset,
   type Credentials,
   type User,
 } from '../../api/services/auth';
+import type { Schemas } from '../../api/types';
 import {
   awaitResult,
   callApi,
@@ -55,4 +59,19 @@ export function* signOut(): Saga {
 export function* clearTokens(): Saga {
   const api = yield* getApi();
   yield api.clearSession();
+}
+
+export function* requestResetCode(email: string): Saga {
+  yield* callApi(requestPasswordReset, { email });
+}
+
+export function* resetPassword(
+  confirmation: Schemas['ResetConfirmation'],
+): Saga {
+  yield* callApi(confirmPasswordReset, confirmation);
+}
+
+export function* openWebPlatform(): Saga {
+  const api = yield* getApi();
+  yield Linking.openURL(`${api.apiUrl}/admin`);
 }

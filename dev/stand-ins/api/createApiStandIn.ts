@@ -1,0 +1,13 @@
+import { ApiStandIn } from './apiStandIn';
+import { registerAuthRoutes } from './auth';
+import { registerCompanyRoutes } from './companies';
+
+/** Returns the stand-in with every feature's routes, and each feature's mutable records as a property. */
+export function createApiStandIn() {
+  const api = new ApiStandIn();
+  api.addPublicRoute('GET', '/health', () => ({ status: 'ok' }));
+  registerAuthRoutes(api);
+  return Object.assign(api, {
+    companies: registerCompanyRoutes(api),
+  });
+}

@@ -1,0 +1,80 @@
+import type {
+  BiometricsAvailability,
+  DeviceServices,
+} from '../../../src/services/deviceServices';
+import type { ApiStandIn } from '../api/apiStandIn';
+import { Emitter } from './emitter';
+
+/** A phone in memory. Pass the same instance to a second App to simulate a relaunch. */
+export class MemoryDevice {
+  readonly storedItems = new Map<string, string>();
+  refreshToken: string | null = null;
+  biometricsAvailability: BiometricsAvailability = 'available';
+  /** The biometric prompt on screen. It stays open until the test answers it. */
+  biometricPrompt: {
+    message: string;
+    answer: (isMatch: boolean) => void;
+  } | null = null;
+  readonly services: DeviceServices;
+
+  private isConnected = true;
+  private readonly connectionChanges = new Emitter<boolean>();
+  private readonly appStateChanges = new Emitter<boolean>();
+
+  constructor(private readonly api: ApiStandIn) {
+    this.services = {
+      keychain: {
+        getRefreshToken: async () => this.refreshToken,
+        setRefreshToken: async refreshToken => {
+          this.refreshToken = refreshToken;
+        },
+        clearRefreshToken: async () => {
+          this.refreshToken = null;
+        },
+      },
+      biometrics: {
+        getAvailability: async () => this.biometricsAvailability,
+        authenticate: ({ message }) => this.showBiometricPrompt(message),
+      },
+      appState: {
+        subscribe: listener => this.appStateChanges.subscribe(listener),
+      },
+      network: {
+        subscribe: listener => {
+          listener(this.isConnected);
+          return this.connectionChanges.subscribe(listener);
+        },
+        httpAdapter: config => api.handleRequest(config),
+        openSocket: (url, handlers) => api.updates.openSocket(url, handlers),
+      },
+      storage: {
+        getItem: async key => this.storedItems.get(key) ?? null,
+        setItem: async (key, value) => {
+          this.storedItems.set(key, value);
+        },
+      },
+    };
+  }
+
+  /** Airplane mode when false: the device reports it, and the API is unreachable. */
+  setConnected(isConnected: boolean): void {
+    this.isConnected = isConnected;
+    this.api.setReachable(isConnected);
+    this.connectionChanges.emit(isConnected);
+  }
+
+  setInForeground(isInForeground: boolean): void {
+    this.appStateChanges.emit(isInForeground);
+  }
+
+  private async showBiometricPrompt(message: string): Promise<boolean> {
+    if (this.biometricsAvailability !== 'available') {
+      return false;
+    }
+    const isMatch = await new Promise<boolean>(answer => {
+      this.biometricPrompt = { message, answer };
+    });
+    this.biometricPrompt = null;
+    return isMatch;
+  }
+}

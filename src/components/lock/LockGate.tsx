@@ -1,0 +1,37 @@
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+
+import { createThemedStyles } from '../../hooks/useTheme';
+import { LockScreen } from '../../screens/LockScreen';
+import { useAppSelector } from '../../store/hooks';
+import {
+  selectIsContentHidden,
+  selectIsLocked,
+} from '../../store/lock/selectors';
+import { SheetProvider } from '../common/SheetProvider';
+import { ToastHost } from '../common/ToastHost';
+
+/** Hides `children`, sheets and toasts behind the lock. `children` stay mounted and keep their state. */
+export function LockGate({ children }: PropsWithChildren) {
+  const styles = useStyles();
+  const isLocked = useAppSelector(selectIsLocked);
+  const isContentHidden = useAppSelector(selectIsContentHidden);
+  return (
+    <View style={styles.root}>
+      <View style={isContentHidden ? styles.hidden : styles.root}>
+        <SheetProvider isHidden={isContentHidden}>{children}</SheetProvider>
+      </View>
+      {!isContentHidden && <ToastHost />}
+      {isLocked && (
+        <SheetProvider isHidden={false}>
+          <LockScreen />
+        </SheetProvider>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  root: { flex: 1, backgroundColor: colors.background },
+  hidden: { display: 'none' },
+}));
