@@ -1,5 +1,6 @@
-"""Creates and drops the database that a URL names."""
+"""Creates or drops a database. As a program, it takes `create` or `drop` and reads DATABASE_URL."""
 
+import os
 import sys
 
 import psycopg
@@ -46,3 +47,7 @@ def _connect_to_server(url: URL) -> psycopg.Connection:
             f"Cannot connect to PostgreSQL at {url.render_as_string()} ({cause}).\n"
             "Start PostgreSQL with this role and CREATEDB, or set DATABASE_URL to a server that you can use."
         )
+
+
+if __name__ == "__main__":
+    {"create": create_database_if_missing, "drop": drop_database}[sys.argv[1]](os.environ["DATABASE_URL"])

@@ -11,6 +11,7 @@ import {
   LOOPBACK_HOST,
   PROJECT_DIRECTORY,
   PYTHON_PATH,
+  REACT_NATIVE_PATH,
   TIEOUT_PATH,
 } from './environment';
 import { buildLoopbackUrl, probePort, waitUntilHealthy } from './network';
@@ -49,7 +50,7 @@ function printMail({ recipients, subject, text }: ReceivedMail): void {
   console.log(`\nMail to ${recipients.join(', ')}: ${subject}\n${text}`);
 }
 
-function printTable(title: string, rows: string[][]): void {
+function printTable(title: string, rows: [string, string][]): void {
   const lines = rows.map(([label, value]) => `  ${label.padEnd(22)}${value}`);
   console.log(`\n${title}\n${lines.join('\n')}`);
 }
@@ -85,7 +86,7 @@ async function runDevelopmentServers(): Promise<void> {
       { name: 'worker', command: `${TIEOUT_PATH} run-worker`, env },
       {
         name: 'metro',
-        command: `react-native start --config dev/metro.config.js --host ${LOOPBACK_HOST} --port ${metroPort} --no-interactive`,
+        command: `${REACT_NATIVE_PATH} start --config dev/metro.config.js --host ${LOOPBACK_HOST} --port ${metroPort} --no-interactive`,
       },
     ],
     {
