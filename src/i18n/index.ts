@@ -6,18 +6,26 @@ import { initReactI18next } from 'react-i18next';
 
 import { auth } from './en/auth';
 import { common } from './en/common';
+import { context } from './en/context';
 import { errors } from './en/errors';
+import { home } from './en/home';
 import { lock } from './en/lock';
 import { offline } from './en/offline';
+import { reconciliation } from './en/reconciliation';
+import { reconciliations } from './en/reconciliations';
 import { settings } from './en/settings';
 import { tabs } from './en/tabs';
 
 const translation = {
   auth,
   common,
+  context,
   errors,
+  home,
   lock,
   offline,
+  reconciliation,
+  reconciliations,
   settings,
   tabs,
 };

@@ -7,6 +7,10 @@ import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { HomeScreen } from '../screens/HomeScreen';
+import {
+  ReconciliationDetailScreen,
+  ReconciliationsScreen,
+} from '../screens/ReconciliationsScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { TabBar } from './TabBar';
 import type { MainStackParamList, MainTabParamList } from './types';
@@ -22,6 +26,7 @@ function TabNavigator() {
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Reconciliations" component={ReconciliationsScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
@@ -38,6 +43,10 @@ export function MainNavigator() {
       }}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen
+        name="ReconciliationDetail"
+        component={ReconciliationDetailScreen}
+      />
     </Stack.Navigator>
   );
 }

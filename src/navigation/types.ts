@@ -1,10 +1,28 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
+import type { Company } from '../api/services/companies';
+import type { ActiveContext } from '../store/context/slice';
+import type { ReconciliationFilter } from '../utils/reconciliations';
+
+/** An open detail, with the context that was active when it was opened. */
+export type Selection = { id: string; context: ActiveContext };
+
+/** The props of a detail component, on the stack and beside its list. */
+export interface DetailProps {
+  id: string;
+  company: Company;
+  /** Undefined beside the list. */
+  onBack?: () => void;
+}
+
 export type MainTabParamList = {
   Home: undefined;
+  Reconciliations:
+    { selection?: Selection; filter?: ReconciliationFilter } | undefined;
   Settings: undefined;
 };
 
 export type MainStackParamList = {
   Tabs: NavigatorScreenParams<MainTabParamList> | undefined;
+  ReconciliationDetail: Selection;
 };

@@ -1,5 +1,57 @@
-import { Screen } from '../components/common/Screen';
+import { LoadingState } from '../components/common/LoadingState';
+import { ScreenContent } from '../components/common/ScreenContent';
+import { SkeletonBlock, SkeletonRows } from '../components/common/Skeleton';
+import { ContextScreen } from '../components/context/ContextScreen';
+import { EmptyPeriod } from '../components/context/EmptyPeriod';
+import {
+  CloseProgressCard,
+  CloseProgressSkeleton,
+} from '../components/home/CloseProgressCard';
+import { WaitingSection } from '../components/home/WaitingSection';
+import type { ActiveScope } from '../hooks/useActiveScope';
+import { useQuery } from '../hooks/useQuery';
+import { reloadRequested } from '../store/connectivity/slice';
+import { useAppDispatch } from '../store/hooks';
+import { reconciliationListQuery } from '../store/reconciliations/queries';
 
 export function HomeScreen() {
-  return <Screen />;
+  return <ContextScreen>{scope => <HomeContent {...scope} />}</ContextScreen>;
+}
+
+function HomeContent(scope: ActiveScope) {
+  const dispatch = useAppDispatch();
+  const {
+    data: items,
+    error,
+    isRefreshing,
+    refresh,
+  } = useQuery(reconciliationListQuery(scope.context));
+
+  // Also reloads the companies' imported periods and the queries of the other sections.
+  const refreshAll = () => {
+    refresh();
+    dispatch(reloadRequested());
+  };
+
+  if (items === undefined) {
+    return (
+      <LoadingState error={error} onRetry={refreshAll}>
+        <CloseProgressSkeleton />
+        <SkeletonBlock width={80} />
+        <SkeletonRows rowCount={3} />
+      </LoadingState>
+    );
+  }
+  return (
+    <ScreenContent onRefresh={refreshAll} isRefreshing={isRefreshing}>
+      {items.length === 0 ? (
+        <EmptyPeriod {...scope} />
+      ) : (
+        <>
+          <CloseProgressCard {...scope} items={items} />
+          <WaitingSection items={items} currency={scope.company.currency} />
+        </>
+      )}
+    </ScreenContent>
+  );
 }

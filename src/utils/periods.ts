@@ -7,8 +7,6 @@ import type { components } from '../api/schema';
 
 export type FiscalPeriod = components['schemas']['FiscalPeriod'];
 
-const PERIODS_PER_YEAR = 12;
-
 const MONTH_PATTERNS = {
   short: 'MMM',
   long: 'MMMM',
@@ -16,19 +14,12 @@ const MONTH_PATTERNS = {
   longWithYear: 'MMMM yyyy',
 };
 
-export function isSamePeriod(left: FiscalPeriod, right: FiscalPeriod): boolean {
-  return left.fiscalYear === right.fiscalYear && left.period === right.period;
-}
-
-export function addPeriods(
-  { fiscalYear, period }: FiscalPeriod,
-  periodCount: number,
-): FiscalPeriod {
-  const index = fiscalYear * PERIODS_PER_YEAR + period - 1 + periodCount;
-  return {
-    fiscalYear: Math.floor(index / PERIODS_PER_YEAR),
-    period: (index % PERIODS_PER_YEAR) + 1,
-  };
+/** Returns a negative number when `left` is earlier than `right`, and 0 for the same period. */
+export function comparePeriods(
+  left: FiscalPeriod,
+  right: FiscalPeriod,
+): number {
+  return left.fiscalYear - right.fiscalYear || left.period - right.period;
 }
 
 /** Returns "Dec 2026" by default. */
@@ -39,6 +30,11 @@ export function formatPeriod(
 ): string {
   const yearStart = new Date(fiscalYear, startMonth - 1, 1);
   return format(addMonths(yearStart, period - 1), MONTH_PATTERNS[style]);
+}
+
+/** Returns the month's name, such as "December", which is the same in every fiscal year. */
+export function formatPeriodName(period: number, startMonth: number): string {
+  return formatPeriod({ fiscalYear: 2000, period }, startMonth, 'long');
 }
 
 /** Returns "FY 2026-27", or "FY 2026" for a year that starts in January. */

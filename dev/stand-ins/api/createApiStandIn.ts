@@ -1,6 +1,7 @@
 import { ApiStandIn } from './apiStandIn';
 import { registerAuthRoutes } from './auth';
 import { registerCompanyRoutes } from './companies';
+import { registerReconciliationRoutes } from './reconciliations';
 
 /** Returns the stand-in with every feature's routes, and each feature's mutable records as a property. */
 export function createApiStandIn() {
@@ -9,5 +10,6 @@ export function createApiStandIn() {
   registerAuthRoutes(api);
   return Object.assign(api, {
     companies: registerCompanyRoutes(api),
+    reconciliations: registerReconciliationRoutes(api),
   });
 }

@@ -6,16 +6,20 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { ButtonRow } from './ButtonRow';
+import { Notice } from './Notice';
 import { Text } from './Text';
 
 interface ActionBarProps {
   /** Says why the buttons are disabled or absent. */
   hint?: string;
+  /** Why the last action failed. */
+  error?: string;
 }
 
 /** The main actions of a screen, fixed below its content. */
 export function ActionBar({
   hint,
+  error,
   children,
 }: PropsWithChildren<ActionBarProps>) {
   const styles = useStyles();
@@ -24,6 +28,7 @@ export function ActionBar({
   const paddingBottom = spacing.md + (isAboveTabBar ? 0 : insets.bottom);
   return (
     <View style={[styles.bar, { paddingBottom }]}>
+      {error ? <Notice tone="negative" message={error} /> : null}
       {hint ? (
         <Text variant="bodySmall" color="textSecondary" align="center">
           {hint}

@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { applyAmountEdit, toggleSign } from '../../utils/amountInput';
+import { getCurrencySymbol } from '../../utils/money';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { TextField, type TextFieldProps } from './TextField';
+
+interface AmountFieldProps extends Pick<
+  TextFieldProps,
+  'label' | 'hint' | 'error' | 'autoFocus' | 'onSubmitEditing'
+> {
+  currency: string;
+  /** Grouped text. Convert with `formatAmountInput` and `parseAmount`. */
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+/** Groups digits as they are typed. It has a sign button because iOS's decimal pad has no minus key. */
+export function AmountField({
+  currency,
+  value,
+  onChangeText,
+  ...fieldProps
+}: AmountFieldProps) {
+  const { t } = useTranslation();
+  const [isDecimalFromComma, setIsDecimalFromComma] = useState(false);
+
+  const handleChangeText = (nextText: string) => {
+    const next = applyAmountEdit(
+      { text: value, isDecimalFromComma },
+      nextText,
+      currency,
+    );
+    setIsDecimalFromComma(next.isDecimalFromComma);
+    onChangeText(next.text);
+  };
+
+  return (
+    <TextField
+      {...fieldProps}
+      value={value}
+      onChangeText={handleChangeText}
+      inputMode="decimal"
+      autoCorrect={false}
+      autoComplete="off"
+      leading={<Text color="textSecondary">{getCurrencySymbol(currency)}</Text>}
+      trailing={
+        <IconButton
+          icon="plus-minus-variant"
+          label={t('common.changeSign')}
+          color="primary"
+          onPress={() => onChangeText(toggleSign(value))}
+        />
+      }
+    />
+  );
+}

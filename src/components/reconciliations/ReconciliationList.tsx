@@ -1,0 +1,159 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SectionList, StyleSheet, View } from 'react-native';
+
+import type { ReconciliationSummary } from '../../api/services/reconciliations';
+import { MIN_TOUCH_TARGET, spacing } from '../../constants/theme';
+import type { ActiveScope } from '../../hooks/useActiveScope';
+import { useQuery } from '../../hooks/useQuery';
+import { useOpenDetail } from '../../navigation/useOpenDetail';
+import { reconciliationListQuery } from '../../store/reconciliations/queries';
+import {
+  filterReconciliations,
+  groupByCategory,
+  searchReconciliations,
+  type CategorySection,
+  type ReconciliationFilter,
+} from '../../utils/reconciliations';
+import { LoadingState } from '../common/LoadingState';
+import { PullToRefresh } from '../common/PullToRefresh';
+import { ScreenContent } from '../common/ScreenContent';
+import { SearchField } from '../common/SearchField';
+import { SectionHeader } from '../common/SectionHeader';
+import { SkeletonBlock, SkeletonRows } from '../common/Skeleton';
+import { StateMessage } from '../common/StateMessage';
+import { EmptyPeriod } from '../context/EmptyPeriod';
+import { ReconciliationRow } from './ReconciliationRow';
+import { StatusFilter } from './StatusFilter';
+
+interface ReconciliationListProps extends ActiveScope {
+  selectedId: string | undefined;
+  filter: ReconciliationFilter;
+  onFilterChange: (filter: ReconciliationFilter) => void;
+  /** Null while the search field is closed. */
+  searchText: string | null;
+  onSearchTextChange: (searchText: string | null) => void;
+}
+
+export function ReconciliationList({
+  company,
+  context,
+  selectedId,
+  filter,
+  onFilterChange,
+  searchText,
+  onSearchTextChange,
+}: ReconciliationListProps) {
+  const { t } = useTranslation();
+  const openDetail = useOpenDetail('Reconciliations');
+  const query = reconciliationListQuery(context);
+  const { data: items, error, isRefreshing, refresh } = useQuery(query);
+  const matches = useMemo(
+    () => searchReconciliations(items ?? [], searchText ?? ''),
+    [items, searchText],
+  );
+  const sections = useMemo(
+    () => groupByCategory(filterReconciliations(matches, filter)),
+    [matches, filter],
+  );
+
+  if (items === undefined) {
+    return (
+      <LoadingState error={error} onRetry={refresh}>
+        <SkeletonBlock height={MIN_TOUCH_TARGET} />
+        <SkeletonBlock width={64} />
+        <SkeletonRows rowCount={7} />
+      </LoadingState>
+    );
+  }
+  if (items.length === 0) {
+    return (
+      <ScreenContent onRefresh={refresh} isRefreshing={isRefreshing}>
+        <EmptyPeriod company={company} context={context} />
+      </ScreenContent>
+    );
+  }
+
+  const showAll = () => {
+    onFilterChange('all');
+    onSearchTextChange(null);
+  };
+
+  return (
+    <>
+      <View style={styles.controls}>
+        {searchText !== null && (
+          <SearchField
+            label={t('reconciliations.searchLabel')}
+            placeholder={t('reconciliations.searchPlaceholder')}
+            value={searchText}
+            onChangeText={onSearchTextChange}
+          />
+        )}
+        <StatusFilter
+          items={matches}
+          value={filter}
+          onChange={onFilterChange}
+        />
+      </View>
+      <SectionList<ReconciliationSummary, CategorySection>
+        // A new key resets the scroll position.
+        key={`${query.key}/${filter}`}
+        sections={sections}
+        initialNumToRender={16}
+        stickySectionHeadersEnabled={false}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        refreshControl={
+          <PullToRefresh refreshing={isRefreshing} onRefresh={refresh} />
+        }
+        renderSectionHeader={({ section }) => (
+          <SectionHeader
+            title={t(`reconciliations.categories.${section.key}`)}
+            columnTitle={
+              section === sections[0]
+                ? t('reconciliation.difference')
+                : undefined
+            }
+          />
+        )}
+        renderItem={({ item, index, section }) => (
+          <ReconciliationRow
+            item={item}
+            currency={company.currency}
+            isFirst={index === 0}
+            isLast={index === section.data.length - 1}
+            isSelected={item.id === selectedId}
+            onPress={openDetail}
+          />
+        )}
+        ListEmptyComponent={
+          <StateMessage
+            icon="filter-outline"
+            title={t('reconciliations.noMatches.title')}
+            message={t('reconciliations.noMatches.message')}
+            action={{
+              label: t('reconciliations.noMatches.action'),
+              onPress: showAll,
+            }}
+          />
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    gap: spacing.md,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+    paddingHorizontal: spacing.lg,
+  },
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
+  },
+});

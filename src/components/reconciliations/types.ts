@@ -1,0 +1,12 @@
+import type { Reconciliation } from '../../api/services/reconciliations';
+
+/** The props of every section of the detail. */
+export interface DetailSectionProps {
+  reconciliation: Reconciliation;
+  currency: string;
+}
+
+export interface DetailSheetProps extends DetailSectionProps {
+  isOpen: boolean;
+  onClose: () => void;
+}

@@ -1,0 +1,56 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SearchToggle } from '../components/common/SearchField';
+import { StateMessage } from '../components/common/StateMessage';
+import { ContextScreen } from '../components/context/ContextScreen';
+import { ReconciliationDetail } from '../components/reconciliations/ReconciliationDetail';
+import { ReconciliationList } from '../components/reconciliations/ReconciliationList';
+import { createDetailScreen } from '../navigation/createDetailScreen';
+import { SplitLayout } from '../navigation/SplitLayout';
+import type { MainTabParamList } from '../navigation/types';
+
+export function ReconciliationsScreen({
+  route,
+  navigation,
+}: BottomTabScreenProps<MainTabParamList, 'Reconciliations'>) {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState<string | null>(null);
+  return (
+    <ContextScreen
+      headerAction={
+        <SearchToggle searchText={searchText} onChange={setSearchText} />
+      }
+    >
+      {scope => (
+        <SplitLayout
+          {...scope}
+          renderList={selectedId => (
+            <ReconciliationList
+              {...scope}
+              selectedId={selectedId}
+              filter={route.params?.filter ?? 'all'}
+              onFilterChange={filter => navigation.setParams({ filter })}
+              searchText={searchText}
+              onSearchTextChange={setSearchText}
+            />
+          )}
+          detailComponent={ReconciliationDetail}
+          placeholder={
+            <StateMessage
+              icon="clipboard-check-outline"
+              title={t('reconciliations.placeholder.title')}
+              message={t('reconciliations.placeholder.message')}
+            />
+          }
+        />
+      )}
+    </ContextScreen>
+  );
+}
+
+export const ReconciliationDetailScreen = createDetailScreen(
+  'Reconciliations',
+  ReconciliationDetail,
+);
