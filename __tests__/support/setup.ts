@@ -10,6 +10,14 @@ jest.mock(
 
 require('react-native-reanimated').setUpTests();
 
+// @react-navigation/stack reads InteractionManager on import, which React Native reports as deprecated.
+const { warn } = console;
+console.warn = (message, ...details) => {
+  if (!String(message).startsWith('InteractionManager has been deprecated')) {
+    warn(message, ...details);
+  }
+};
+
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2027-01-11T09:00:00') });
 });

@@ -9,7 +9,9 @@ const sensor = new ReactNativeBiometrics();
 
 export const nativeBiometrics: BiometricsService = {
   async getAvailability() {
-    const { available, error = '' } = await sensor.isSensorAvailable();
+    const { available, error = '' } = await sensor
+      .isSensorAvailable()
+      .catch(() => ({ available: false, error: '' }));
     if (available) {
       return 'available';
     }

@@ -4,7 +4,7 @@ const MAX_ENTRY_COUNT = 200;
 /** In JSON characters. The cache is one stored value, and Android limits a value to 2 MB. */
 const MAX_TOTAL_SIZE = 1_000_000;
 
-/** Returns the keys that exceed the cache's bounds, least recently loaded last. `mountedKeys` always stay. */
+/** Returns the least recently loaded keys that exceed the cache's bounds. `mountedKeys` always stay. */
 export function findEvictedKeys(
   cache: CacheState,
   mountedKeys: string[],

@@ -12,7 +12,11 @@ import { selectState, showToast, type Saga } from '../effects';
 import { cacheEntriesRemoved, cacheEntryStored } from './cacheSlice';
 import { findEvictedKeys } from './eviction';
 import type { Query } from './query';
-import { selectMountedKeys, selectQueryStatus } from './selectors';
+import {
+  selectIsLoading,
+  selectMountedKeys,
+  selectQueryStatus,
+} from './selectors';
 import {
   queriesInvalidated,
   queryFailed,
@@ -23,15 +27,13 @@ import {
   queryUnmounted,
 } from './slice';
 
-/** Stores `data` as the query's result and supersedes any load in flight, whose response may be older. */
-export function* storeQueryData<Data>({ key }: Query<Data>, data: Data): Saga {
+function* writeCacheEntry(key: string, data: unknown): Saga {
   const entry = {
     data,
     loadedAt: Date.now(),
     size: JSON.stringify(data).length,
   };
   yield put(cacheEntryStored({ key, entry }));
-  yield put(querySucceeded(key));
 
   const evictedKeys = yield* selectState(state =>
     findEvictedKeys(state.cache, selectMountedKeys(state)),
@@ -39,6 +41,12 @@ export function* storeQueryData<Data>({ key }: Query<Data>, data: Data): Saga {
   if (evictedKeys.length > 0) {
     yield put(cacheEntriesRemoved(evictedKeys));
   }
+}
+
+/** Stores `data` as the query's result and supersedes any load in flight, whose response may be older. */
+export function* storeQueryData<Data>({ key }: Query<Data>, data: Data): Saga {
+  yield* writeCacheEntry(key, data);
+  yield put(querySucceeded(key));
 }
 
 function* recordFailure(key: string, error: ApiFailure): Saga {
@@ -71,6 +79,13 @@ export function* loadQuery<Data>(query: Query<Data>): Saga {
     const data = yield* readFromServer(query.fetchData);
     if (yield* isLatestLoad()) {
       yield* storeQueryData(query, data);
+    } else if (
+      yield* selectState(
+        state => selectIsLoading(state, key) && !(key in state.cache),
+      )
+    ) {
+      // On a slow network, show the first response while the load that superseded it runs.
+      yield* writeCacheEntry(key, data);
     }
   } catch (error) {
     if (yield* isLatestLoad()) {
@@ -89,9 +104,7 @@ export function* watchQueries(): Saga {
       const query = action.payload;
       const isAlreadyLoading =
         mountedQueries.has(query.key) &&
-        (yield* selectState(state =>
-          Boolean(selectQueryStatus(state, query.key)?.requestId),
-        ));
+        (yield* selectState(state => selectIsLoading(state, query.key)));
       mountedQueries.set(query.key, query);
       if (!isAlreadyLoading) {
         yield* loadQuery(query);

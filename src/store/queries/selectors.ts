@@ -17,6 +17,10 @@ export function selectQueryStatus(
   return state.queries.statuses[key];
 }
 
+export function selectIsLoading(state: RootState, key: string): boolean {
+  return Boolean(selectQueryStatus(state, key)?.requestId);
+}
+
 export function selectMountedKeys(state: RootState): string[] {
   return Object.keys(state.queries.mountCounts);
 }

@@ -29,7 +29,12 @@ function* revokeRefreshToken(refreshToken: string): Saga {
 
 function* getRefreshToken(): Saga<string | null> {
   const { keychain } = yield* getServices();
-  return yield* awaitResult(keychain.getRefreshToken());
+  try {
+    return yield* awaitResult(keychain.getRefreshToken());
+  } catch {
+    // An unreadable entry, as after a keystore reset, must not block signing in or out.
+    return null;
+  }
 }
 
 /** Verifies `credentials` and replaces the device's tokens with those of a new session. */

@@ -1,0 +1,50 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import type { MemoryDevice } from '../../dev/stand-ins/device/memoryDevice';
+import { advanceTime, openTab, pressButton, simulateEvent } from './app';
+
+export async function answerBiometricPrompt(
+  device: MemoryDevice,
+  isMatch: boolean,
+) {
+  const prompt = device.biometricPrompt;
+  if (prompt === null) {
+    throw new Error('Expected an open biometric prompt.');
+  }
+  await simulateEvent(() => prompt.answer(isMatch));
+}
+
+export async function setLockSwitch(isOn: boolean) {
+  await openTab('Settings');
+  fireEvent(screen.getByLabelText('App lock'), 'valueChange', isOn);
+  await advanceTime();
+}
+
+export async function enableLock(device: MemoryDevice) {
+  await setLockSwitch(true);
+  await answerBiometricPrompt(device, true);
+}
+
+export async function backgroundApp(device: MemoryDevice, durationMs: number) {
+  await simulateEvent(() => {
+    device.setInForeground(false);
+    jest.advanceTimersByTime(durationMs);
+    device.setInForeground(true);
+  });
+}
+
+/** Confirms the sign-out sheet, whose button has the same name as the one that opens it. */
+export async function confirmSignOut() {
+  await pressButton('Sign out');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+  await advanceTime();
+}
+
+export async function signOut() {
+  await openTab('Settings');
+  await confirmSignOut();
+}
+
+export function readStoredText(device: MemoryDevice) {
+  return [...device.storedItems.values()].join('\n');
+}
