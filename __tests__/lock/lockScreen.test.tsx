@@ -16,6 +16,7 @@ import {
   backgroundApp,
   confirmSignOut,
   enableLock,
+  expireSession,
 } from '../support/device';
 
 const LOCK_TITLE = 'Tieout is locked';
@@ -92,11 +93,7 @@ describe('locking', () => {
 
   test('an ordinary sign-in opens the lock when it is on', async () => {
     const { api } = await launchWithLockEnabled();
-    await simulateEvent(() => {
-      api.accounts.expireSessions();
-      api.updates.closeAll(4401);
-    });
-    await advanceTime(1_000);
+    await expireSession(api);
 
     await signIn(USERS.maker);
 

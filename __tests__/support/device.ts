@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import type { ApiStandIn } from '../../dev/stand-ins/api/apiStandIn';
 import type { MemoryDevice } from '../../dev/stand-ins/device/memoryDevice';
 import { advanceTime, openTab, pressButton, simulateEvent } from './app';
 
@@ -47,4 +48,13 @@ export async function signOut() {
 
 export function readStoredText(device: MemoryDevice) {
   return [...device.storedItems.values()].join('\n');
+}
+
+/** Ends the session on the server, which closes the socket, and waits for the app's reconnection. */
+export async function expireSession(api: ApiStandIn) {
+  await simulateEvent(() => {
+    api.accounts.expireSessions();
+    api.updates.closeAll(4401);
+  });
+  await advanceTime(1_000);
 }
