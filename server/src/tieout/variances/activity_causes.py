@@ -94,12 +94,7 @@ def describe_composition(analysis: VarianceAnalysis) -> Cause:
     offset = f", partly offset by {list_movements(facts, opponents[:1])}" if opponents else ""
     top = leaders[0]
     if top.amount / leading_total >= _DOMINANT_SHARE:
-        qualifier = "entirely" if top.amount == facts.change else "mainly"
-        addition = f", and {list_movements(facts, leaders[1:2])} added to it" if leaders[1:] else ""
-        return Cause(
-            f", {qualifier} from {name_source(top.source)}",
-            f"{_describe_totals(facts, top)}{offset or addition}.",
-        )
+        return _describe_dominant_source(facts, leaders, opponents)
     if len(leaders) == 2:
         return Cause(detail=f"The change comes from {list_movements(facts, leaders)}{offset}.")
     is_all_parties = all(item.source.kind is SourceKind.PARTY for item in analysis.contributions)
@@ -171,12 +166,21 @@ def _name_origin(contribution: Contribution) -> str:
     return f"{prepositions[contribution.source.kind]} {name_source(contribution.source)}"
 
 
-def _describe_totals(facts: VarianceFacts, contribution: Contribution) -> str:
-    before, after = (
-        f"{format_amount(facts, totals.net)} in {format_entry_count(totals.count)}" if totals.count else "nil"
-        for totals in (contribution.prior, contribution.current)
+def _describe_dominant_source(
+    facts: VarianceFacts, leaders: Sequence[Contribution], opponents: Sequence[Contribution]
+) -> Cause:
+    top = leaders[0]
+    after, before = (
+        format_amount(facts, totals.net) if totals.count else "nil" for totals in (top.current, top.prior)
     )
-    return f"That went from {before} to {after}"
+    counts = ""
+    if top.current.count and top.prior.count and top.current.count != top.prior.count:
+        counts = f" ({format_entry_count(top.current.count)} against {format_count(top.prior.count)})"
+    qualifier = "entirely" if top.amount == facts.change else "mainly"
+    clause = f", {qualifier} because {name_source(top.source)} went from {before} to {after}{counts}"
+    additions = [f"{list_movements(facts, leaders[1:2])} added to it"] if leaders[1:] else []
+    offsets = [f"{list_movements(facts, opponents[:1])} partly offset it"] if opponents else []
+    return Cause(clause, f"{', while '.join([*additions, *offsets])}." if additions or offsets else None)
 
 
 def _sum_amounts(contributions: Sequence[Contribution]) -> Decimal:

@@ -115,7 +115,7 @@ def find_settlement_cycle(analysis: VarianceAnalysis) -> Cause | None:
     if len(analysis.contributions) == 1:
         postings = f"the balance is one month’s {name_source(leaders[0].source)}"
     else:
-        postings = f"the change comes mostly from {list_movements(facts, leaders[:2])}"
+        postings = f"the change is led by {list_movements(facts, leaders[:2])}"
     return Cause(clause, f"Earlier amounts were cleared in full by {settlement_name}, and {postings}.")
 
 
@@ -124,7 +124,8 @@ def describe_flows(analysis: VarianceAnalysis) -> Cause:
     facts = analysis.facts
     totals = facts.get_totals(facts.current_months)
     if not totals.count:
-        return Cause(f", with no entries in {name_range(facts, facts.current_months)}")
+        # The company may have no entries imported, so the absence of postings is not asserted.
+        return Cause()
     group_type = facts.gl_group.type
     default_nouns = (f"{name_side(group_type, Decimal(1))}s", f"{name_side(group_type, Decimal(-1))}s")
     increase_noun, decrease_noun = _FLOW_NOUNS.get(group_type, default_nouns)

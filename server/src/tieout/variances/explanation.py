@@ -132,7 +132,7 @@ def _write_headline(facts: VarianceFacts, current: Decimal, prior: Decimal) -> s
         name = f"{name} for the year to date"
     if current == prior:
         if current == 0:
-            return f"{name} stayed at nil"
+            return f"{name} had {'no balance' if facts.is_balance else 'no net activity'} in either period"
         side = f" {name_side(group_type, current)}" if current < 0 else ""
         return f"{name} stayed at {format_magnitude(facts, current)}{side}"
     if current * prior < 0:

@@ -109,7 +109,7 @@ def _describe_step_change(facts: VarianceFacts) -> str | None:
     amounts = [facts.get_movement(MonthRange(month, month)) for month in [add_months(months[0], -1), *months]]
     steps = [index for index in range(len(months)) if amounts[index] != amounts[index + 1]]
     before, after = amounts[0], amounts[-1]
-    if len(steps) != 1 or before is None or not after:
+    if len(steps) != 1 or not before or not after:
         return None
     return (
         f"The monthly amount went from {format_amount(facts, before)} to {format_amount(facts, after)} "

@@ -1,0 +1,1 @@
+"""Stored explanations of variances and insights on reconciliations."""

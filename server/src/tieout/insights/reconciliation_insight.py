@@ -1,0 +1,132 @@
+"""Writes the insight of a reconciliation: its difference, its movement and what is unusual."""
+
+from dataclasses import dataclass
+from decimal import Decimal
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session
+
+from tieout.insights.hints import Difference, describe_abnormal_side, list_hints
+from tieout.insights.models import Insight
+from tieout.insights.schemas import InsightSummary
+from tieout.insights.store import InsightSubject, get_current_insight
+from tieout.ledger.comparisons import ComparisonMode
+from tieout.ledger.entries import Entry, build_date_condition, build_group_condition, load_entries
+from tieout.ledger.models import LedgerEntry
+from tieout.ledger.money import format_money
+from tieout.ledger.periods import MonthRange, add_months, format_month
+from tieout.reconciliations.models import Reconciliation
+from tieout.variances.analysis import VarianceAnalysis, analyze_mode
+from tieout.variances.explanation import describe_entry_coverage, list_explanation_sentences
+from tieout.variances.facts import VarianceFacts
+
+_CANDIDATE_MONTH_COUNT = 3
+_MAX_CANDIDATE_COUNT = 20
+
+
+@dataclass(frozen=True, slots=True)
+class _Inputs:
+    ledger_balance: Decimal
+    supporting_balance: Decimal | None
+    unexplained_amount: Decimal | None
+    previous_unexplained_amount: Decimal | None
+
+
+def get_reconciliation_insight(session: Session, reconciliation: Reconciliation) -> InsightSummary | None:
+    return get_current_insight(session, create_reconciliation_subject(session, reconciliation))
+
+
+def create_reconciliation_subject(session: Session, reconciliation: Reconciliation) -> InsightSubject:
+    inputs = _load_inputs(session, reconciliation)
+    return InsightSubject(
+        reconciliation.company,
+        Insight.reconciliation_id,
+        reconciliation.id,
+        inputs,
+        write_text=lambda: _write_text(session, reconciliation, inputs),
+    )
+
+
+def _load_inputs(session: Session, reconciliation: Reconciliation) -> _Inputs:
+    previous_difference = None
+    if reconciliation.difference:
+        previous_difference = session.scalar(
+            select(Reconciliation.ledger_balance - Reconciliation.supporting_balance).where(
+                Reconciliation.gl_group_id == reconciliation.gl_group_id,
+                Reconciliation.month == add_months(reconciliation.month, -1),
+            )
+        )
+    return _Inputs(
+        reconciliation.ledger_balance,
+        reconciliation.supporting_balance,
+        reconciliation.difference,
+        previous_difference,
+    )
+
+
+def _write_text(session: Session, reconciliation: Reconciliation, inputs: _Inputs) -> str:
+    analysis = analyze_mode(
+        session, reconciliation.company, reconciliation.gl_group, reconciliation.month, ComparisonMode.MOM
+    )
+    findings = _describe_difference(session, reconciliation, inputs, analysis.facts)
+    if abnormal_side := describe_abnormal_side(analysis.facts, inputs.ledger_balance):
+        findings.append(abnormal_side)
+    return " ".join([*findings, *_describe_movement(analysis, is_brief=len(findings) > 1)])
+
+
+def _describe_difference(
+    session: Session, reconciliation: Reconciliation, inputs: _Inputs, facts: VarianceFacts
+) -> list[str]:
+    amount = inputs.unexplained_amount
+    if inputs.supporting_balance is None or amount is None:
+        return []
+    if not amount:
+        return ["The ledger agrees with the supporting balance."]
+    position = "above" if amount > 0 else "below"
+    opening = f"The ledger is {format_money(abs(amount), facts.currency)} {position} the supporting balance."
+    hints = list_hints(
+        Difference(
+            facts,
+            inputs.ledger_balance,
+            inputs.supporting_balance,
+            amount,
+            inputs.previous_unexplained_amount,
+            _load_candidate_entries(session, reconciliation, amount),
+        )
+    )
+    if not hints and facts.sources:
+        hints = ["No single recent entry matches it, so it may be several items or one that is not booked."]
+    return [opening, *hints]
+
+
+def _describe_movement(analysis: VarianceAnalysis, *, is_brief: bool) -> list[str]:
+    facts = analysis.facts
+    month_name = format_month(facts.comparison.current.last)
+    if facts.variance.change is None:
+        return [
+            f"The movement in {month_name} is not known, because an earlier trial balance is not imported."
+        ]
+    sentences = list_explanation_sentences(analysis)
+    if not facts.is_balance:
+        # The card shows the year-to-date balance, so the monthly figures need their range.
+        sentences[0] = f"For {month_name} alone: {sentences[0]}"
+    if not is_brief:
+        return sentences
+    # A gap in the entries can itself be the cause of a difference, so it is never dropped.
+    has_gap = facts.entry_gaps and not facts.ranges_without_entries
+    return [sentences[0], *filter(None, [describe_entry_coverage(facts) if has_gap else None])]
+
+
+def _load_candidate_entries(session: Session, reconciliation: Reconciliation, amount: Decimal) -> list[Entry]:
+    months = MonthRange(add_months(reconciliation.month, 1 - _CANDIDATE_MONTH_COUNT), reconciliation.month)
+    query = (
+        select(LedgerEntry)
+        .where(
+            build_group_condition(reconciliation.company, reconciliation.gl_group),
+            build_date_condition(months),
+            (func.abs(LedgerEntry.amount) == abs(amount)) | (func.abs(LedgerEntry.amount) * 2 == abs(amount)),
+        )
+        .order_by(LedgerEntry.entry_date.desc(), LedgerEntry.id.desc())
+        .limit(_MAX_CANDIDATE_COUNT)
+    )
+    return load_entries(session, reconciliation.gl_group, query)
