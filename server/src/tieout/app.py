@@ -15,6 +15,7 @@ from tieout.auth.router import router as auth_router
 from tieout.config import Settings
 from tieout.database import CONNECTION_POOL_SIZE, create_database_engine, create_session_factory
 from tieout.error_handlers import register_error_handlers
+from tieout.insights.router import router as insights_router
 from tieout.ledger.entries_router import router as ledger_entries_router
 from tieout.ledger.router import router as ledger_router
 from tieout.notifications.hub import run_update_hub
@@ -30,6 +31,7 @@ ROUTERS = (
     ledger_router,
     ledger_entries_router,
     variances_router,
+    insights_router,
     workpapers_router,
     attachments_router,
     assistant_router,

@@ -11,6 +11,12 @@ from tieout.auth.reset import SEND_RESET_CODE_JOB, send_reset_code
 from tieout.config import Settings
 from tieout.console import load_settings
 from tieout.database import create_database_engine, create_session_factory
+from tieout.insights.jobs import (
+    REGENERATE_INSIGHT_BATCH_JOB,
+    REGENERATE_INSIGHTS_JOB,
+    enqueue_insight_batches,
+    regenerate_insight_batch,
+)
 from tieout.jobs.execution import JobType
 from tieout.jobs.runner import JobRunner, MaintenanceTask
 from tieout.logs import configure_logging
@@ -19,6 +25,8 @@ JOB_TYPES: dict[str, JobType] = {
     SEND_RESET_CODE_JOB: JobType(send_reset_code, thread_count=2),
     EXTRACT_ATTACHMENT_JOB: JobType(extract_attachment, on_failure=mark_extraction_failed, thread_count=2),
     DELETE_ATTACHMENT_FILES_JOB: JobType(delete_attachment_files),
+    REGENERATE_INSIGHTS_JOB: JobType(enqueue_insight_batches),
+    REGENERATE_INSIGHT_BATCH_JOB: JobType(regenerate_insight_batch),
 }
 
 MAINTENANCE_TASKS: list[MaintenanceTask] = [

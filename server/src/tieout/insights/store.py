@@ -20,7 +20,7 @@ from tieout.insights.schemas import InsightSummary
 # Part of every input hash, so that a release with new wording regenerates the stored texts.
 MODEL_NAME = f"tieout-rules-{version('tieout')}"
 
-_logger = structlog.get_logger()
+logger = structlog.get_logger()
 
 
 class InsightFailedError(TieoutError):
@@ -72,7 +72,7 @@ def _try_to_generate(session: Session, subject: InsightSubject) -> InsightSummar
             return _store_text(session, subject, subject.write_text())
     except Exception:
         # An insight is advisory: no failure of it may fail the edit or sign-off that shows it.
-        _logger.exception("insight_generation_failed", subject=str(subject.key))
+        logger.exception("insight_generation_failed", subject=str(subject.key))
         return None
 
 

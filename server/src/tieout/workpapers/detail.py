@@ -10,6 +10,8 @@ from tieout.attachments.queries import list_attachments
 from tieout.attachments.schemas import AttachmentSummary, EvidenceSummary
 from tieout.auth.models import User
 from tieout.auth.schemas import UserReference
+from tieout.insights.reconciliation_insight import get_reconciliation_insight
+from tieout.insights.schemas import InsightSummary
 from tieout.ledger.periods import FiscalCalendar
 from tieout.ledger.schemas import GlGroupSummary
 from tieout.reconciliations.models import Reconciliation
@@ -26,6 +28,7 @@ class ReconciliationDetail(ReconciliationSummary):
     allowed_actions: list[ReconciliationAction]
     notes: list[NoteSummary]
     events: list[EventSummary]
+    insight: InsightSummary | None
     attachments: list[EvidenceSummary]
 
 
@@ -49,6 +52,7 @@ def build_detail(session: Session, user: User, reconciliation: Reconciliation) -
         is_waiting_for_user=is_waiting_for_user(user.role, reconciliation.status, is_contributor),
         version=reconciliation.version,
         updated_at=reconciliation.updated_at,
+        insight=get_reconciliation_insight(session, reconciliation),
         allowed_actions=allowed_actions,
         notes=[NoteSummary.model_validate(note) for note in list_notes(session, reconciliation.id)],
         events=[EventSummary.model_validate(event) for event in list_events(session, reconciliation.id)],

@@ -361,6 +361,31 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("account_id", "month", name=op.f("pk_account_balances")),
     )
     op.create_table(
+        "insights",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("reconciliation_id", sa.Uuid(), nullable=True),
+        sa.Column("variance_key", sa.Text(), nullable=True),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("model", sa.Text(), nullable=False),
+        sa.Column("input_hash", sa.Text(), nullable=False),
+        sa.Column("generated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(reconciliation_id IS NULL) <> (variance_key IS NULL)", name=op.f("ck_insights_subject")
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_insights_company_id")),
+        sa.ForeignKeyConstraint(
+            ["reconciliation_id"],
+            ["reconciliations.id"],
+            name=op.f("fk_insights_reconciliation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_insights")),
+        sa.UniqueConstraint("reconciliation_id", name=op.f("uq_insights_reconciliation_id")),
+        sa.UniqueConstraint("variance_key", name=op.f("uq_insights_variance_key")),
+    )
+    op.create_index(op.f("ix_insights_company_id"), "insights", ["company_id"], unique=False)
+    op.create_table(
         "reconciliation_events",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("reconciliation_id", sa.Uuid(), nullable=False),
