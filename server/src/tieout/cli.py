@@ -11,6 +11,7 @@ from tieout.auth.commands import create_user_command
 from tieout.companies.commands import create_company_command
 from tieout.config import Settings
 from tieout.console import load_settings, open_command_session
+from tieout.imports.commands import import_balances_command, import_entries_command
 from tieout.migrations import apply_migrations
 from tieout.worker import run_worker_command
 
@@ -43,3 +44,5 @@ def print_openapi() -> None:
 app.command("run-worker")(run_worker_command)
 app.command("create-company")(create_company_command)
 app.command("create-user")(create_user_command)
+app.command("import-balances")(import_balances_command)
+app.command("import-entries")(import_entries_command)

@@ -119,6 +119,19 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
     op.create_table(
+        "column_mappings",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("balances", "entries", name="importkind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("header_hash", sa.Text(), nullable=False),
+        sa.Column("roles", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_column_mappings_company_id")),
+        sa.PrimaryKeyConstraint("company_id", "kind", "header_hash", name=op.f("pk_column_mappings")),
+    )
+    op.create_table(
         "company_access",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -184,6 +197,30 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_gl_groups")),
     )
     op.create_index(op.f("ix_gl_groups_company_id"), "gl_groups", ["company_id"], unique=False)
+    op.create_table(
+        "import_records",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("balances", "entries", name="importkind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("first_date", sa.Date(), nullable=False),
+        sa.Column("last_date", sa.Date(), nullable=False),
+        sa.Column("row_count", sa.Integer(), nullable=False),
+        sa.Column("total_debits", sa.Numeric(precision=26, scale=2), nullable=False),
+        sa.Column("total_credits", sa.Numeric(precision=26, scale=2), nullable=False),
+        sa.Column("confirmations", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("has_changes", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_import_records_actor_id")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_import_records_company_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_import_records")),
+    )
+    op.create_index(op.f("ix_import_records_company_id"), "import_records", ["company_id"], unique=False)
     op.create_table(
         "imported_periods",
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -351,6 +388,17 @@ def upgrade() -> None:
         op.f("ix_refresh_tokens_auth_session_id"), "refresh_tokens", ["auth_session_id"], unique=False
     )
     op.create_table(
+        "account_aliases",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("identity_key", sa.Text(), nullable=False),
+        sa.Column("account_id", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["ledger_accounts.id"], name=op.f("fk_account_aliases_account_id")
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_account_aliases_company_id")),
+        sa.PrimaryKeyConstraint("company_id", "identity_key", name=op.f("pk_account_aliases")),
+    )
+    op.create_table(
         "account_balances",
         sa.Column("account_id", sa.Integer(), nullable=False),
         sa.Column("month", sa.Date(), nullable=False),
@@ -359,6 +407,46 @@ def upgrade() -> None:
             ["account_id"], ["ledger_accounts.id"], name=op.f("fk_account_balances_account_id")
         ),
         sa.PrimaryKeyConstraint("account_id", "month", name=op.f("pk_account_balances")),
+    )
+    op.create_table(
+        "account_sources",
+        sa.Column("account_id", sa.Integer(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "cash_and_bank",
+                "receivables",
+                "inventory",
+                "gst_input",
+                "other_current_asset",
+                "fixed_asset",
+                "other_non_current_asset",
+                "payables",
+                "gst_output",
+                "tds_payable",
+                "short_term_debt",
+                "other_current_liability",
+                "long_term_debt",
+                "other_non_current_liability",
+                "equity",
+                "revenue",
+                "other_income",
+                "cost_of_sales",
+                "operating_expense",
+                "depreciation",
+                "finance_cost",
+                "tax_expense",
+                name="grouptype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("gl_group_name", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["ledger_accounts.id"], name=op.f("fk_account_sources_account_id")
+        ),
+        sa.PrimaryKeyConstraint("account_id", name=op.f("pk_account_sources")),
     )
     op.create_table(
         "insights",

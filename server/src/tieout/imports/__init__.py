@@ -1,0 +1,1 @@
+"""Imports trial balances and ledger entries, for the CLI and the administration site."""

@@ -1,0 +1,172 @@
+"""Imports ledger entries. They replace the stored entries from the file's first date to its last."""
+
+from dataclasses import dataclass
+from datetime import date
+from decimal import Decimal
+from typing import Any
+
+from sqlalchemy import ColumnElement, delete, func, select, text
+
+from tieout.imports.bulk import copy_rows
+from tieout.imports.chart import Chart
+from tieout.imports.entry_accounts import create_unknown_accounts
+from tieout.imports.entry_rows import ENTRY_COLUMNS, EntryRowBuilder
+from tieout.imports.journal import JournalReader, Voucher
+from tieout.imports.problems import describe_imbalance, format_count, join_names
+from tieout.imports.run import ImportRun
+from tieout.imports.schemas import Confirmation
+from tieout.imports.ties import list_tie_warnings
+from tieout.ledger.models import LedgerEntry
+from tieout.ledger.money import ZERO, round_half_up
+from tieout.ledger.periods import MonthRange, format_month, get_month_of
+
+_BATCH_ROW_COUNT = 20_000
+_ANALYZE_ENTRY_COUNT = 5_000
+_READING_PROGRESS_SHARE = 0.85
+
+
+@dataclass(slots=True)
+class _Summary:
+    entry_count: int = 0
+    debits: Decimal = ZERO
+    credits: Decimal = ZERO
+    first_date: date = date.max
+    last_date: date = date.min
+    unbalanced_count: int = 0
+    first_unbalanced_row_number: int = 0
+
+    def add_voucher(self, voucher: Voucher) -> None:
+        debits = sum([line[2] for line in voucher.lines if line[2] > ZERO], ZERO)
+        self.entry_count += len(voucher.lines)
+        self.debits += debits
+        self.credits += debits - voucher.balance
+        self.first_date = min(self.first_date, voucher.key[0])
+        self.last_date = max(self.last_date, voucher.key[0])
+        if voucher.balance and round_half_up(voucher.balance):
+            self.unbalanced_count += 1
+            self.first_unbalanced_row_number = min(
+                self.first_unbalanced_row_number or voucher.first_row_number, voucher.first_row_number
+            )
+
+
+def import_entries(run: ImportRun) -> None:
+    chart = Chart(run.session, run.company.id, run.options)
+    # Ids only grow, so this id separates the stored entries from the file's.
+    last_stored_id = run.session.scalar(select(func.max(LedgerEntry.id))) or 0
+    builder = EntryRowBuilder(run.session, run.company.id, chart)
+    with run.session.begin_nested() as savepoint:
+        summary = _copy_entries(run, builder)
+        has_new_parties = not run.preview.problems and create_unknown_accounts(
+            chart, builder.unknown_accounts.values()
+        )
+        if has_new_parties:
+            # The new accounts are parties, which the other lines of their vouchers inherit.
+            run.session.execute(
+                delete(LedgerEntry).where(
+                    LedgerEntry.id > last_stored_id, LedgerEntry.account_id.in_(chart.accounts)
+                )
+            )
+            builder.store_new_parties()
+            builder = EntryRowBuilder(run.session, run.company.id, chart)
+            _copy_entries(run, builder)
+        if run.preview.problems:
+            return
+        builder.store_new_parties()
+        _report_summary(run, summary)
+        run.preview.new_accounts = chart.new_accounts
+        run.preview.problems += chart.problems
+        _replace_stored_entries(run, chart, last_stored_id)
+        if not run.preview.has_changes:
+            savepoint.rollback()
+    if run.preview.has_changes and summary.entry_count >= _ANALYZE_ENTRY_COUNT:
+        # SKIP_LOCKED: another company's import holds this lock until it commits.
+        run.session.execute(text("ANALYZE (SKIP_LOCKED) ledger_entries, ledger_accounts, parties"))
+    months = MonthRange(get_month_of(summary.first_date), get_month_of(summary.last_date))
+    run.preview.months = months.list_months()
+    run.preview.warnings += list_tie_warnings(run.session, run.company, months, chart.groups.values())
+
+
+def _copy_entries(run: ImportRun, builder: EntryRowBuilder) -> _Summary:
+    reader = JournalReader(
+        run.layout, lambda fraction: run.report_progress(fraction * _READING_PROGRESS_SHARE)
+    )
+    summary = _Summary()
+    rows: list[tuple[Any, ...]] = []
+    for voucher in reader.iterate_vouchers():
+        summary.add_voucher(voucher)
+        rows += builder.build_rows(voucher)
+        if len(rows) >= _BATCH_ROW_COUNT:
+            copy_rows(run.session, ENTRY_COLUMNS, rows)
+            rows.clear()
+    copy_rows(run.session, ENTRY_COLUMNS, rows)
+    run.preview.problems += reader.problems
+    if not reader.problems and not summary.entry_count:
+        run.add_problem("no_rows", "The file has a header, but no entries.")
+    return summary
+
+
+def _report_summary(run: ImportRun, summary: _Summary) -> None:
+    preview = run.preview
+    preview.entry_count, preview.first_date, preview.last_date = (
+        summary.entry_count,
+        summary.first_date,
+        summary.last_date,
+    )
+    preview.total_debits, preview.total_credits = (
+        round_half_up(summary.debits),
+        round_half_up(summary.credits),
+    )
+    unbalanced_note = (
+        f"{format_count(summary.unbalanced_count, 'voucher does', 'vouchers do')} not balance, "
+        f"the first at row {summary.first_unbalanced_row_number}."
+        if summary.unbalanced_count
+        else ""
+    )
+    if preview.total_debits != preview.total_credits:
+        preview.problems.append(
+            describe_imbalance(
+                "The file", preview.total_debits, preview.total_credits, run.company.currency, unbalanced_note
+            )
+        )
+    elif unbalanced_note:
+        preview.warnings.append(unbalanced_note)
+
+
+def _replace_stored_entries(run: ImportRun, chart: Chart, last_stored_id: int) -> None:
+    preview = run.preview
+    in_range = LedgerEntry.account_id.in_(chart.accounts) & LedgerEntry.entry_date.between(
+        preview.first_date, preview.last_date
+    )
+    is_stored, is_new = (
+        in_range & (LedgerEntry.id <= last_stored_id),
+        in_range & (LedgerEntry.id > last_stored_id),
+    )
+    preview.replaced_entry_count = run.session.execute(select(func.count()).where(is_stored)).scalar_one()
+    if not preview.replaced_entry_count:
+        return
+    if preview.replaced_entry_count == preview.entry_count and _sum_hashes(run, is_stored) == _sum_hashes(
+        run, is_new
+    ):
+        preview.has_changes, preview.replaced_entry_count = False, 0
+        return
+    vouchers = select(LedgerEntry.entry_date, LedgerEntry.voucher)
+    dropped_vouchers = sorted(run.session.execute(vouchers.where(is_stored).except_(vouchers.where(is_new))))
+    preview.dropped_voucher_count = len(dropped_vouchers)
+    if dropped_vouchers:
+        names = [
+            f"{voucher or 'no number'} ({day.day} {format_month(day)})" for day, voucher in dropped_vouchers
+        ]
+        run.add_problem(
+            "dropped_vouchers",
+            f"The file lacks {format_count(len(names), 'stored voucher', 'stored vouchers')} within its "
+            f"dates, which the import would delete: {join_names(names)}.",
+            Confirmation.DROP_VOUCHERS,
+        )
+    run.session.execute(delete(LedgerEntry).where(is_stored).execution_options(synchronize_session=False))
+
+
+def _sum_hashes(run: ImportRun, condition: ColumnElement[bool]) -> Decimal:
+    """Return a checksum of the entries' content that does not depend on their ids or order."""
+    content = func.row(*(column for column in LedgerEntry.__table__.columns if column.name != "id"))
+    query = select(func.sum(func.hash_record_extended(content, 0))).where(condition)
+    return Decimal(run.session.execute(query).scalar_one())

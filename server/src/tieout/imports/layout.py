@@ -1,0 +1,158 @@
+"""Finds the sheet, the title and the header of an export."""
+
+import hashlib
+import re
+from collections.abc import Iterator
+from dataclasses import dataclass, replace
+from datetime import date
+from itertools import islice
+
+from tieout.imports.columns import Column, ColumnIndexes, assign_roles, has_amount_words
+from tieout.imports.names import clean_text, normalize_words
+from tieout.imports.schemas import ColumnRole, ImportKind
+from tieout.tables.amounts import is_amount
+from tieout.tables.cells import NumberedRow, Sheet, get_cell
+
+_MAX_HEADER_ROW_INDEX = 50
+_SAMPLE_ROW_COUNT = 200
+_SAMPLE_VALUE_COUNT = 40
+_MAX_COLUMN_COUNT = 200
+_YEAR = re.compile(r"20[0-9]{2}")
+_DEBIT_HEADER = re.compile(r"(debit|dr)s?( amount)?")
+_CREDIT_HEADER = re.compile(r"(credit|cr)s?( amount)?")
+_MOVEMENT_ROLES = {ColumnRole.MOVEMENT_AMOUNT, ColumnRole.MOVEMENT_DEBIT, ColumnRole.MOVEMENT_CREDIT}
+_OPENING_ROLES = {ColumnRole.OPENING_AMOUNT, ColumnRole.OPENING_DEBIT, ColumnRole.OPENING_CREDIT}
+
+
+@dataclass(frozen=True, slots=True)
+class Layout:
+    kind: ImportKind
+    sheet: Sheet
+    # The title rows and the header rows. The data follows them.
+    leading_rows: list[list[str]]
+    columns: list[Column]
+    indexes: ColumnIndexes
+
+    @property
+    def header_hash(self) -> str:
+        """Identify the header across months, although its dates change."""
+        headers = [
+            re.sub(
+                r"[0-9]+|\b(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*",
+                "",
+                normalize_words(column.own_header),
+            )
+            for column in self.columns
+        ]
+        return hashlib.sha256("|".join(headers).rstrip("|").encode()).hexdigest()
+
+    def get_role(self, column_index: int) -> ColumnRole:
+        roles = (role for role, index in self.indexes.items() if index == column_index)
+        return next(roles, ColumnRole.IGNORED)
+
+    def correct_roles(self, corrections: dict[int, ColumnRole]) -> "Layout":
+        indexes = {role: index for role, index in self.indexes.items() if index not in corrections}
+        indexes |= {role: index for index, role in corrections.items() if role is not ColumnRole.IGNORED}
+        return replace(self, indexes=indexes)
+
+    def iterate_data_rows(self) -> Iterator[NumberedRow]:
+        return islice(self.sheet.iterate_rows(), len(self.leading_rows), None)
+
+    def iterate_cells(self, roles: list[ColumnRole]) -> Iterator[str]:
+        indexes = [self.indexes[role] for role in roles if role in self.indexes]
+        if indexes:
+            for _, cells in self.iterate_data_rows():
+                yield from (get_cell(cells, index) for index in indexes)
+
+    def is_repeated_header(self, cells: list[str]) -> bool:
+        """Whether `cells` repeats a title or header row, as a printed report does on each page."""
+        texts = [cell.strip() for cell in cells if cell.strip()]
+        return any(texts == [cell.strip() for cell in row if cell.strip()] for row in self.leading_rows)
+
+    def list_missing_columns(self) -> list[str]:
+        roles = self.indexes.keys()
+        has_amounts = bool(roles & {ColumnRole.AMOUNT, ColumnRole.DEBIT, ColumnRole.CREDIT})
+        requirements = {"the account": bool(roles & {ColumnRole.CODE, ColumnRole.ACCOUNT})}
+        if self.kind is ImportKind.ENTRIES:
+            requirements |= {"the date": ColumnRole.DATE in roles, "the amount": has_amounts}
+        else:
+            can_derive = bool(roles & _OPENING_ROLES and roles & _MOVEMENT_ROLES)
+            requirements["the closing balance"] = has_amounts or can_derive
+        return [name for name, is_met in requirements.items() if not is_met]
+
+
+def list_layouts(kind: ImportKind, sheets: list[Sheet], month: date | None) -> list[Layout]:
+    """Return the most complete reading of each sheet that has a header."""
+    layouts = []
+    for sheet in sheets:
+        rows = [cells[:_MAX_COLUMN_COUNT] for _, cells in islice(sheet.iterate_rows(), _SAMPLE_ROW_COUNT)]
+        candidates = [
+            _build_layout(kind, sheet, rows, row_index, month)
+            for row_index, cells in enumerate(rows[:_MAX_HEADER_ROW_INDEX])
+            if _is_header_like(cells) and sum(bool(cell.strip()) for cell in cells) >= 2
+        ]
+        if candidates:
+            layouts.append(max(candidates, key=score_layout))
+    return layouts
+
+
+def score_layout(layout: Layout) -> tuple[int, int, int]:
+    named_role_count = sum(bool(layout.columns[index].header) for index in layout.indexes.values())
+    # When no header is recognized, the widest row is offered for correction.
+    width = sum(bool(column.own_header) for column in layout.columns) if layout.list_missing_columns() else 0
+    return -len(layout.list_missing_columns()), named_role_count, width
+
+
+def _is_header_like(cells: list[str]) -> bool:
+    has_amounts = any(is_amount(cell) and not _YEAR.fullmatch(cell.strip()) for cell in cells)
+    return not has_amounts and any(cell.strip() for cell in cells[1:])
+
+
+def _is_header_continuation(cells: list[str]) -> bool:
+    """Whether `cells` is a lower row of a header, such as "Debit | Credit" or "Balance | Balance"."""
+    texts = [cell for cell in cells if cell.strip()]
+    matching_count = sum(has_amount_words(text) and len(text.split()) <= 3 for text in texts)
+    return _is_header_like(cells) and (
+        matching_count >= 2 or (matching_count == len(texts) and len(texts[0].split()) == 1)
+    )
+
+
+def _build_layout(
+    kind: ImportKind, sheet: Sheet, rows: list[list[str]], row_index: int, month: date | None
+) -> Layout:
+    first_index, end_index = row_index, row_index + 1
+    while end_index < len(rows) and end_index - row_index < 4 and _is_header_continuation(rows[end_index]):
+        end_index += 1
+    if row_index > 0 and _is_header_like(rows[row_index - 1]) and not rows[row_index - 1][0].strip():
+        first_index -= 1
+    header_rows, data_rows = rows[first_index:end_index], rows[end_index:]
+    column_count = max(map(len, rows[first_index:]))
+    header_cells = [
+        [text for cells in header_rows if (text := clean_text(get_cell(cells, index)))]
+        for index in range(column_count)
+    ]
+    _share_captions(header_cells)
+    columns = [
+        Column(index, " ".join(texts), texts[-1] if texts else "", _sample_values(data_rows, index))
+        for index, texts in enumerate(header_cells)
+    ]
+    return Layout(kind, sheet, rows[:end_index], columns, assign_roles(kind, columns, month))
+
+
+def _sample_values(rows: list[list[str]], column_index: int) -> list[str]:
+    values = (get_cell(cells, column_index) for cells in rows)
+    return list(islice((value for value in values if value.strip(" -")), _SAMPLE_VALUE_COUNT))
+
+
+def _share_captions(header_cells: list[list[str]]) -> None:
+    """Give a Debit and Credit pair the caption, such as "Closing Balance", that is merged over both."""
+    debit_index = None
+    for index, texts in enumerate(header_cells):
+        own_words = normalize_words(texts[-1]) if texts else ""
+        if _DEBIT_HEADER.fullmatch(own_words):
+            debit_index = index
+        elif _CREDIT_HEADER.fullmatch(own_words) and debit_index is not None:
+            debit_texts = header_cells[debit_index]
+            captions = list(dict.fromkeys([*debit_texts[:-1], *texts[:-1]]))
+            debit_texts[:-1] = texts[:-1] = captions
+            debit_index = None

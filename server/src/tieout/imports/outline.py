@@ -1,0 +1,189 @@
+"""Separates a trial balance's accounts from its headings, subtotals and totals."""
+
+import re
+from dataclasses import dataclass, field
+from decimal import Decimal
+from functools import cached_property
+from itertools import accumulate, combinations
+
+from tieout.imports.account_types import is_standard_heading
+from tieout.imports.names import normalize_words
+from tieout.ledger.money import ZERO
+
+_TOTAL = re.compile(
+    r"((grand|sub|report|net|overall|final|page) ?)?totals?( (for .*|amount|balance|debits?|credits?))?"
+    r"|(carried|brought) (over|forward)|sum|difference|out of balance|check( ?sum)?"
+)
+_NAMED_TOTAL = re.compile(r"(?:sub ?)?totals? (?:of )?(.+)|(.+) (?:sub ?)?totals?")
+_PROFIT = re.compile(
+    r"net (profit|loss|income|surplus|result)\b.*|(profit|loss)( loss)? for the (year|period)"
+)
+_MAX_SEARCHED_ROW_COUNT = 12
+_MAX_CHILD_COUNT = 5000
+
+
+@dataclass(eq=False)
+class OutlineRow:
+    row_number: int
+    cells: list[str]
+    # The account's cell as written, and the value of the code column or the code within that cell.
+    text: str
+    code: str
+    # Debit-positive. None when the row has no amounts at all.
+    amount: Decimal | None
+    opening_amount: Decimal
+    is_bold: bool
+    indent: int
+    children: list["OutlineRow"] = field(default_factory=list)
+    # Outermost first.
+    headings: list[str] = field(default_factory=list)
+
+    @cached_property
+    def words(self) -> str:
+        return normalize_words(self.text)
+
+
+def is_total_label(text: str) -> bool:
+    return _TOTAL.fullmatch(normalize_words(text)) is not None
+
+
+def list_account_rows(rows: list[OutlineRow]) -> list[OutlineRow]:
+    """Return the rows of one period that are accounts, each with its headings."""
+    rows, section_ends = _remove_totals(rows)
+    amount_indents = {row.indent for row in rows if row.amount is not None}
+    is_indented = len(amount_indents) > 1 or any(row.indent < min(amount_indents, default=0) for row in rows)
+    roots = _nest_by_indent(rows) if is_indented else _nest_sections(_nest_by_sums(rows), section_ends)
+    _assign_headings(roots)
+    excluded_rows = _list_subtotal_rows(rows, section_ends)
+    return [
+        row
+        for row in rows
+        if row not in excluded_rows
+        # A row without amounts is an account only if it has a code or is listed among accounts.
+        and (row.amount is not None or (not row.children and (row.code or (is_indented and row.headings))))
+    ]
+
+
+def _remove_totals(rows: list[OutlineRow]) -> tuple[list[OutlineRow], dict[OutlineRow, int]]:
+    """Also return the number of the "Total for X" row that ends each section X."""
+    kept_rows: list[OutlineRow] = []
+    rows_by_words: dict[str, OutlineRow] = {}
+    section_ends = {}
+    for row in rows:
+        match = _NAMED_TOTAL.fullmatch(row.words)
+        subject = (match[1] or match[2]).removeprefix("for ") if match else ""
+        if subject in rows_by_words:
+            section_ends[rows_by_words[subject]] = row.row_number
+        elif row.code or not (
+            _TOTAL.fullmatch(row.words) or (match and _is_subtotal(row, subject, kept_rows))
+        ):
+            kept_rows.append(row)
+            rows_by_words[row.words] = row
+    return kept_rows, section_ends
+
+
+def _is_subtotal(row: OutlineRow, subject: str, previous_rows: list[OutlineRow]) -> bool:
+    """Tell "Total Assets" from a vendor named "Total Logistics"."""
+    running_totals = accumulate(previous.amount or ZERO for previous in reversed(previous_rows))
+    return (
+        is_standard_heading(subject)
+        or row.is_bold
+        or any(total and total == row.amount for total in running_totals)
+    )
+
+
+def _nest_by_indent(rows: list[OutlineRow]) -> list[OutlineRow]:
+    roots: list[OutlineRow] = []
+    ancestors: list[OutlineRow] = []
+    for row in rows:
+        while ancestors and ancestors[-1].indent >= row.indent:
+            ancestors.pop()
+        (ancestors[-1].children if ancestors else roots).append(row)
+        ancestors.append(row)
+    return roots
+
+
+def _nest_by_sums(rows: list[OutlineRow]) -> list[OutlineRow]:
+    """Find subtotals that precede their accounts in a file without indents, such as Tally's as CSV."""
+    candidates = [
+        row for row in rows if row.amount and not row.code and (row.is_bold or is_standard_heading(row.words))
+    ]
+    if len(candidates) < 2:
+        return rows
+    # The roots that follow the current row, nearest last.
+    roots: list[OutlineRow] = []
+    for row in reversed(rows):
+        for _ in range(_count_summed_rows(row, roots[: -_MAX_CHILD_COUNT - 1 : -1])):
+            row.children.append(roots.pop())
+        roots.append(row)
+    if sum(bool(row.children) for row in candidates) >= 2:
+        return roots[::-1]
+    for row in rows:
+        row.children.clear()
+    return rows
+
+
+def _count_summed_rows(row: OutlineRow, following_rows: list[OutlineRow]) -> int:
+    if not row.amount or row.code:
+        return 0
+    # Equal neighbors, such as CGST and SGST, are common, so one row alone proves no subtotal.
+    is_heading = row.is_bold or is_standard_heading(row.words)
+    total, nonzero_count, matched_count = ZERO, 0, 0
+    for count, following_row in enumerate(following_rows, start=1):
+        if matched_count and following_row.amount:
+            break
+        total += following_row.amount or ZERO
+        nonzero_count += bool(following_row.amount)
+        if total == row.amount and (is_heading or nonzero_count > 1):
+            matched_count = count
+    if matched_count or not row.is_bold:
+        return matched_count
+    # A bold subtotal that is out of date heads the rows up to the next bold one.
+    return next((index for index, other in enumerate(following_rows) if other.is_bold), len(following_rows))
+
+
+def _nest_sections(rows: list[OutlineRow], section_ends: dict[OutlineRow, int]) -> list[OutlineRow]:
+    """Nest rows under section rows that have no amounts. Without a total, a section ends at the next."""
+    named_sections = [
+        row
+        for row in rows
+        if row.amount is None and not row.code and (row.is_bold or is_standard_heading(row.words))
+    ]
+    open_ended_sections = set(named_sections if len(named_sections) > 1 else []) - section_ends.keys()
+    roots: list[OutlineRow] = []
+    ancestors: list[OutlineRow] = []
+    for row in rows:
+        while any(section_ends.get(ancestor, row.row_number) < row.row_number for ancestor in ancestors):
+            ancestors.pop()
+        if row in open_ended_sections and ancestors and ancestors[-1] in open_ended_sections:
+            ancestors.pop()
+        (ancestors[-1].children if ancestors else roots).append(row)
+        if row in section_ends or row in open_ended_sections:
+            ancestors.append(row)
+    return roots
+
+
+def _assign_headings(roots: list[OutlineRow]) -> None:
+    pending: list[tuple[OutlineRow, list[str]]] = [(row, []) for row in roots]
+    while pending:
+        row, row_headings = pending.pop()
+        row.headings = row_headings
+        pending.extend((child, [*row.headings, row.text]) for child in row.children)
+
+
+def _list_subtotal_rows(rows: list[OutlineRow], section_ends: dict[OutlineRow, int]) -> set[OutlineRow]:
+    """A parent's amount is a subtotal, or its own balance when the section's total follows."""
+    parents = [row for row in rows if row.children and row.amount is not None and row not in section_ends]
+    proven = {row for row in parents if row.amount == sum(child.amount or ZERO for child in row.children)}
+    unproven = [row for row in parents if row not in proven]
+    subtotals = proven | {row for row in unproven if proven or (row.is_bold and not row.code)}
+    doubtful_rows = unproven + [row for row in rows if not row.code and _PROFIT.fullmatch(row.words)]
+    gap = sum(row.amount or ZERO for row in rows if row not in subtotals)
+    if len(doubtful_rows) > _MAX_SEARCHED_ROW_COUNT:
+        return subtotals
+    # A trial balance sums to zero, which settles the rows that the layout leaves in doubt.
+    for count in range(len(doubtful_rows) + 1):
+        for toggled_rows in combinations(doubtful_rows, count):
+            if gap + sum((row.amount or ZERO) * (1 if row in subtotals else -1) for row in toggled_rows) == 0:
+                return subtotals.symmetric_difference(toggled_rows)
+    return subtotals
