@@ -8,6 +8,7 @@ from importlib.metadata import version
 from fastapi import FastAPI
 
 from tieout import health
+from tieout.admin.site import create_admin_site
 from tieout.assistant.router import router as assistant_router
 from tieout.attachments.router import router as attachments_router
 from tieout.auth.dependencies import MAX_CONCURRENT_PASSWORD_REQUESTS
@@ -65,4 +66,5 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
+    app.mount("/admin", create_admin_site(app.state))
     return app

@@ -3,6 +3,7 @@
 import signal
 from threading import Event
 
+from tieout.admin.invitations import SEND_INVITATION_JOB, send_invitation
 from tieout.attachments.cleanup import delete_attachment_files, delete_orphan_files, delete_unsent_uploads
 from tieout.attachments.extraction import extract_attachment, mark_extraction_failed
 from tieout.attachments.service import DELETE_ATTACHMENT_FILES_JOB, EXTRACT_ATTACHMENT_JOB
@@ -22,6 +23,7 @@ from tieout.jobs.runner import JobRunner, MaintenanceTask
 from tieout.logs import configure_logging
 
 JOB_TYPES: dict[str, JobType] = {
+    SEND_INVITATION_JOB: JobType(send_invitation),
     SEND_RESET_CODE_JOB: JobType(send_reset_code, thread_count=2),
     EXTRACT_ATTACHMENT_JOB: JobType(extract_attachment, on_failure=mark_extraction_failed, thread_count=2),
     DELETE_ATTACHMENT_FILES_JOB: JobType(delete_attachment_files),

@@ -3,8 +3,9 @@ from typing import Annotated
 
 import typer
 
+from tieout.audit.log import format_fields, record_action
 from tieout.auth.models import Role
-from tieout.auth.users import create_user
+from tieout.auth.users import create_user, describe_user
 from tieout.companies.service import get_company_by_name
 from tieout.console import open_command_session
 
@@ -25,4 +26,5 @@ def create_user_command(
     with open_command_session() as session:
         companies = [get_company_by_name(session, company_name) for company_name in company_names or []]
         user = create_user(session, email, name, role, companies, password)
+        record_action(session, None, "Created user", user.email, format_fields(describe_user(user)))
     typer.echo(f"Created {user.role} {user.email}.")

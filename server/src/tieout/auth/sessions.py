@@ -42,7 +42,7 @@ def renew_app_session(session: Session, settings: Settings, refresh_token: str) 
     if auth_session is None or user is None:
         raise SessionExpiredError
     if session.get_one(RefreshToken, token_hash).is_revoked:
-        _end_auth_session(session, auth_session)
+        end_auth_session(session, auth_session)
         session.commit()
         raise SessionExpiredError
     session.execute(
@@ -62,7 +62,7 @@ def renew_app_session(session: Session, settings: Settings, refresh_token: str) 
 def end_app_session(session: Session, refresh_token: str) -> None:
     auth_session = _lock_auth_session(session, _hash_token(refresh_token))
     if auth_session is not None:
-        _end_auth_session(session, auth_session)
+        end_auth_session(session, auth_session)
 
 
 def end_all_sessions(session: Session, user: User) -> None:
@@ -70,7 +70,7 @@ def end_all_sessions(session: Session, user: User) -> None:
     publish_access_change(session, user.id)
 
 
-def _end_auth_session(session: Session, auth_session: AuthSession) -> None:
+def end_auth_session(session: Session, auth_session: AuthSession) -> None:
     session.delete(auth_session)
     publish_access_change(session, auth_session.user_id)
 

@@ -68,6 +68,16 @@ def deactivate_user(session: Session, user: User) -> None:
     end_all_sessions(session, user)
 
 
+def describe_user(user: User) -> dict[str, str]:
+    """Return the fields that the audit log records."""
+    return {
+        "Name": user.display_name,
+        "Email": user.email,
+        "Role": user.role,
+        "Companies": ", ".join(sorted(company.name for company in user.companies)) or "none",
+    }
+
+
 def _validate_unused_email(session: Session, email: str) -> str:
     email = normalize_email(email)
     if len(email) > MAX_EMAIL_LENGTH or not _EMAIL_PATTERN.fullmatch(email):

@@ -2,7 +2,8 @@ from typing import Annotated
 
 import typer
 
-from tieout.companies.service import create_company
+from tieout.audit.log import format_fields, record_action
+from tieout.companies.service import create_company, describe_company
 from tieout.console import open_command_session
 
 
@@ -14,4 +15,7 @@ def create_company_command(
     """Create a company."""
     with open_command_session() as session:
         company = create_company(session, name, currency, fiscal_year_start_month)
+        record_action(
+            session, None, "Created company", company.name, format_fields(describe_company(company))
+        )
     typer.echo(f"Created company {company.name}.")

@@ -5,7 +5,7 @@ from alembic import op
 revision = "0002"
 down_revision = "0001"
 
-APPEND_ONLY_TABLES = ("reconciliation_events",)
+APPEND_ONLY_TABLES = ("audit_entries", "reconciliation_events")
 
 
 def upgrade() -> None:

@@ -1,0 +1,1 @@
+"""The administration site: server-rendered pages under /admin."""

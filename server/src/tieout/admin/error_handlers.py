@@ -1,0 +1,50 @@
+"""Converts exceptions to pages."""
+
+from fastapi import FastAPI, Request, Response
+from fastapi.exceptions import RequestValidationError
+from sqlalchemy.exc import OperationalError
+from starlette.exceptions import HTTPException
+
+from tieout.admin.rendering import redirect_to, render_page
+from tieout.errors import TieoutError, UnauthenticatedError
+
+_MISSING_PAGE_MESSAGE = "There is no page at this address."
+
+
+def render_error_page(request: Request, status_code: int, message: str) -> Response:
+    response = render_page(request, "error.html", status_code=status_code, message=message)
+    response.status_code = status_code
+    return response
+
+
+def register_error_handlers(site: FastAPI) -> None:
+    @site.exception_handler(UnauthenticatedError)
+    async def handle_missing_session(request: Request, error: UnauthenticatedError) -> Response:
+        return redirect_to("/sign-in")
+
+    @site.exception_handler(TieoutError)
+    async def handle_refusal(request: Request, error: TieoutError) -> Response:
+        return render_error_page(request, error.status_code, error.message)
+
+    @site.exception_handler(RequestValidationError)
+    async def handle_invalid_request(request: Request, error: RequestValidationError) -> Response:
+        location = error.errors()[0]["loc"]
+        if location[0] == "path":
+            return render_error_page(request, 404, _MISSING_PAGE_MESSAGE)
+        field_name = str(location[-1]).replace("_", " ")
+        return render_error_page(
+            request, 422, f"The {field_name} is missing or invalid. Go back and check it."
+        )
+
+    @site.exception_handler(HTTPException)
+    async def handle_http_error(request: Request, error: HTTPException) -> Response:
+        message = _MISSING_PAGE_MESSAGE if error.status_code in (404, 405) else error.detail
+        return render_error_page(request, error.status_code, message)
+
+    @site.exception_handler(OperationalError)
+    async def handle_database_outage(request: Request, error: OperationalError) -> Response:
+        return render_error_page(request, 503, "The database is unavailable. Try again in a moment.")
+
+    @site.exception_handler(Exception)
+    async def handle_unexpected_error(request: Request, error: Exception) -> Response:
+        return render_error_page(request, 500, "The server could not complete the request. Try again.")

@@ -1,0 +1,1 @@
+"""The routes of the administration site, one module per section."""
