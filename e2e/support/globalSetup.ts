@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { createInterface } from 'node:readline';
 import express from 'express';
 
 import {
@@ -50,12 +51,17 @@ async function buildPreviewBundle(outputDirectory: string): Promise<void> {
   ]);
 }
 
-/** Starts a long-running `tieout` command and returns the function that stops it. */
+/** Starts a long-running `tieout` command, prints its warnings and errors, and returns the function that stops it. */
 function startServerProcess(args: string[], env: NodeJS.ProcessEnv): Cleanup {
   const child = spawn(TIEOUT_PATH, args, {
     cwd: PROJECT_DIRECTORY,
     env,
-    stdio: ['ignore', 'ignore', 'inherit'],
+    stdio: ['ignore', 'ignore', 'pipe'],
+  });
+  createInterface(child.stderr).on('line', line => {
+    if (!line.startsWith('INFO:')) {
+      console.error(line);
+    }
   });
   const exit = once(child, 'exit');
   return () => {

@@ -7,6 +7,7 @@ from pathlib import Path
 from sqlalchemy.orm import Session
 
 from dev.backend.demo.american_company import AMERICAN_COMPANY
+from dev.backend.demo.close_work import seed_close_work
 from dev.backend.demo.csv_files import write_bank_statement, write_ledger_entries, write_trial_balances
 from dev.backend.demo.generator import generate_journal
 from dev.backend.demo.indian_company import INDIAN_COMPANY
@@ -15,6 +16,8 @@ from tieout.auth.models import Role, User
 from tieout.auth.users import create_user
 from tieout.companies.models import Company
 from tieout.companies.service import create_company
+from tieout.imports.schemas import ImportKind, ImportOptions
+from tieout.imports.service import apply_import
 from tieout.ledger.periods import MonthRange, add_months, get_month_of
 
 MONTH_COUNT = 30
@@ -29,7 +32,11 @@ def seed_demo_data(session: Session, output_directory: Path) -> None:
         _load_company(session, profile, months, output_directory / profile.name.lower().replace(" ", "-"))
         for profile in (INDIAN_COMPANY, AMERICAN_COMPANY)
     ]
-    _create_users(session, companies)
+    users = _create_users(session, companies)
+    makers = [user for user in users if user.role is Role.MAKER and user.companies]
+    checker = next(user for user in users if user.role is Role.CHECKER)
+    for company in companies:
+        seed_close_work(session, company, makers, checker)
 
 
 def _load_company(
@@ -43,7 +50,10 @@ def _load_company(
     write_ledger_entries(entries_path, journal, months)
     write_bank_statement(output_directory / f"bank-statement-{months.last:%Y-%m}.csv", journal, months.last)
 
-    return create_company(session, profile.name, profile.currency, profile.fiscal_year_start_month)
+    company = create_company(session, profile.name, profile.currency, profile.fiscal_year_start_month)
+    for kind, path in ((ImportKind.BALANCES, balances_path), (ImportKind.ENTRIES, entries_path)):
+        apply_import(session, company, kind, path, ImportOptions(), file_name=path.name, actor=None)
+    return company
 
 
 def _create_users(session: Session, companies: list[Company]) -> list[User]:
