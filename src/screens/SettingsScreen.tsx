@@ -5,6 +5,7 @@ import { SignOutSheet } from '../components/auth/SignOutSheet';
 import { Button } from '../components/common/Button';
 import { Screen } from '../components/common/Screen';
 import { ScreenContent } from '../components/common/ScreenContent';
+import { ContextHeader } from '../components/context/ContextHeader';
 import { AccountSection } from '../components/settings/AccountSection';
 import { AppearanceSection } from '../components/settings/AppearanceSection';
 import { SecuritySection } from '../components/settings/SecuritySection';
@@ -17,6 +18,7 @@ export function SettingsScreen() {
   const [isSignOutOpen, setIsSignOutOpen] = useState(false);
   return (
     <Screen>
+      <ContextHeader />
       <ScreenContent>
         {user && <AccountSection user={user} />}
         <SecuritySection />
