@@ -27,7 +27,9 @@ const COMMA_DECIMAL_NUMBER = /^(\d+|[1-9]\d{0,2}(?:\.\d{3})+),(\d{1,2})$/;
  */
 export function parseAmount(text: string): string | null {
   const signedText = text
-    .replace(/\s/g, '')
+    .trim()
+    // Tabs and line breaks stay: they separate several spreadsheet cells.
+    .replace(/[ \u00a0\u202f]/g, '')
     .replace(/[−–]/g, '-')
     .replace(CURRENCY_AFFIX, '');
   const negativeMatch = NEGATIVE_NOTATION.exec(signedText);
@@ -46,10 +48,13 @@ export function parseAmount(text: string): string | null {
   return PARTIAL_AMOUNT.test(amount) ? amount : null;
 }
 
-/** Groups the digits of a possibly incomplete decimal string. */
+/**
+ * Groups the digits of a possibly incomplete decimal string. Leading zeros stay, ungrouped,
+ * so that the first digit of 1,000 can be deleted and retyped.
+ */
 export function formatAmountInput(amount: string, currency: string): string {
   return amount.replace(
-    /^(-?)0*(\d+)/,
+    /^(-?)([1-9]\d*)/,
     (_match, sign: string, digits: string) =>
       sign + groupDigits(digits, currency),
   );
@@ -76,8 +81,9 @@ export function applyAmountEdit(
   if (isReplacement || !wasParsable) {
     const amount = parseAmount(nextText);
     if (amount !== null) {
+      // Without ".00", the next keystroke continues the integer part.
       return {
-        text: formatAmountInput(amount, currency),
+        text: formatAmountInput(amount.replace(/\.00$/, ''), currency),
         isDecimalFromComma: false,
       };
     }

@@ -26,6 +26,7 @@ export function MakerActions(props: DetailSectionProps) {
     submission.error?.code === 'note_required'
       ? submission.error.message
       : undefined;
+  const error = notePrompt ? undefined : submission.error?.message;
 
   const closeSheet = () => {
     submission.clearError();
@@ -47,7 +48,7 @@ export function MakerActions(props: DetailSectionProps) {
       {allowedActions.includes('edit') ? (
         <ActionBar
           hint={isOffline ? t('common.offlineReadOnly') : undefined}
-          error={notePrompt ? undefined : submission.error?.message}
+          error={error}
         >
           <Button
             label={t('reconciliation.note.action')}
@@ -73,6 +74,7 @@ export function MakerActions(props: DetailSectionProps) {
         </ActionBar>
       ) : (
         <ActionBar
+          error={error}
           hint={t(
             status === 'approved'
               ? 'reconciliation.readOnly.approved'
