@@ -170,6 +170,7 @@ def _run_command(
         exit_with_error(f"{file} is not a file.")
     with open_command_session() as session:
         company = get_company_by_name(session, company_name)
+        currency = company.currency
         preview = _import_file(session, company, kind, file, options, is_dry_run=is_dry_run)
         if (
             not is_dry_run
@@ -183,7 +184,7 @@ def _run_command(
     if preview.problems and not is_dry_run:
         exit_with_error("\n".join(["nothing was imported.", *map(format_problem, preview.problems)]))
     if not should_print_json:
-        print_preview(preview, company.currency)
+        print_preview(preview, currency)
         outcome = "Imported." if preview.has_changes else "The books already hold this. Nothing changed."
         typer.echo("Dry run: nothing was written." if is_dry_run else outcome)
 
