@@ -4,6 +4,8 @@ import signal
 from threading import Event
 
 from tieout.admin.invitations import SEND_INVITATION_JOB, send_invitation
+from tieout.admin.uploads.jobs import PROCESS_UPLOAD_JOB, mark_upload_failed, process_upload
+from tieout.admin.uploads.storage import delete_expired_uploads
 from tieout.attachments.cleanup import delete_attachment_files, delete_orphan_files, delete_unsent_uploads
 from tieout.attachments.extraction import extract_attachment, mark_extraction_failed
 from tieout.attachments.service import DELETE_ATTACHMENT_FILES_JOB, EXTRACT_ATTACHMENT_JOB
@@ -23,6 +25,7 @@ from tieout.jobs.runner import JobRunner, MaintenanceTask
 from tieout.logs import configure_logging
 
 JOB_TYPES: dict[str, JobType] = {
+    PROCESS_UPLOAD_JOB: JobType(process_upload, on_failure=mark_upload_failed, thread_count=2),
     SEND_INVITATION_JOB: JobType(send_invitation),
     SEND_RESET_CODE_JOB: JobType(send_reset_code, thread_count=2),
     EXTRACT_ATTACHMENT_JOB: JobType(extract_attachment, on_failure=mark_extraction_failed, thread_count=2),
@@ -33,6 +36,7 @@ JOB_TYPES: dict[str, JobType] = {
 
 MAINTENANCE_TASKS: list[MaintenanceTask] = [
     delete_expired_credentials,
+    delete_expired_uploads,
     delete_unsent_uploads,
     delete_orphan_files,
 ]

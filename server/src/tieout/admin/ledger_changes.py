@@ -13,6 +13,7 @@ from tieout.auth.models import User
 from tieout.companies.models import Company
 from tieout.companies.service import lock_company, set_company_fields
 from tieout.errors import RuleViolationError
+from tieout.insights.jobs import REGENERATE_INSIGHTS_JOB
 from tieout.jobs.queue import enqueue_job
 from tieout.ledger.group_types import GroupType
 from tieout.ledger.models import GlGroup, LedgerAccount
@@ -104,7 +105,7 @@ def synchronize_reconciliations(
     reopening_changes = [change for change in changes if change.is_reopening]
     if reopening_changes and calculate_changes_digest(reopening_changes) != confirmed_digest:
         raise SignedOffWorkError(reopening_changes)
-    enqueue_job(session, "regenerate_insights", {"company_id": str(company_id)})
+    enqueue_job(session, REGENERATE_INSIGHTS_JOB, {"company_id": str(company_id)})
     return len(reopening_changes)
 
 

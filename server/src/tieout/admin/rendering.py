@@ -15,11 +15,6 @@ from tieout.ledger.group_types import TYPES_BY_CATEGORY
 from tieout.ledger.money import format_money
 from tieout.ledger.periods import format_month
 
-
-def format_count(count: int, singular: str, plural: str | None = None) -> str:
-    return f"{count:,} {singular if count == 1 else plural or f'{singular}s'}"
-
-
 _environment = Environment(
     loader=PackageLoader("tieout.admin"),
     autoescape=True,
@@ -30,7 +25,7 @@ _environment = Environment(
 _environment.globals.update(
     labels=labels, month_names=calendar.month_name, types_by_category=TYPES_BY_CATEGORY
 )
-_environment.filters.update(money=format_money, month=format_month, counted=format_count)
+_environment.filters.update(money=format_money, month=format_month, counted=labels.format_count)
 
 
 def render_page(

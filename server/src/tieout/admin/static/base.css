@@ -93,6 +93,7 @@ main.centered > p { text-align: center; }
 .row { display: flex; flex-wrap: wrap; align-items: center; gap: 12px; }
 .row.spread { justify-content: space-between; }
 .columns { display: grid; grid-template-columns: repeat(auto-fit, minmax(min(100%, 15rem), 1fr)); gap: 16px; align-items: start; }
+.columns.fixed { grid-template-columns: repeat(auto-fill, minmax(min(100%, 18rem), 1fr)); }
 .back-link { display: inline-flex; align-items: center; min-height: 44px; margin: -16px 0 -4px -4px; font-size: 0.875rem; }
 
 @media (max-width: 767px) {

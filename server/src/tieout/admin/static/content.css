@@ -1,10 +1,8 @@
 /* Cards, tables, messages and empty states. */
 .card { padding: 24px; border: 1px solid var(--border); border-radius: 12px; background: var(--surface); }
 .card.flush { overflow: hidden; padding: 0; }
-.card.flush > header, .card.flush > footer, summary { padding: 16px 24px; }
-.card.flush > footer, .card.flush > * + .table-scroll, .card.flush > details { border-top: 1px solid var(--border); }
-summary { cursor: pointer; outline-offset: -2px; }
-summary h2 { display: inline; margin: 0 8px 0 4px; }
+.card.flush > header, .card.flush > footer { padding: 16px 24px; }
+.card.flush > footer, .card.flush > * + .table-scroll { border-top: 1px solid var(--border); }
 
 .neutral { background: var(--neutral-fill); color: var(--neutral-text); }
 .warning { background: var(--warning-fill); color: var(--warning-text); }
@@ -33,11 +31,10 @@ summary h2 { display: inline; margin: 0 8px 0 4px; }
 .steps li > div { flex: 1 1 12rem; }
 .steps .tile.success { background: var(--success-fill); color: var(--success-text); }
 
-.figures { display: flex; flex-wrap: wrap; justify-content: space-between; gap: 16px 32px; }
+.figures { display: grid; grid-template-columns: repeat(auto-fit, minmax(min(100%, 16rem), 1fr)); gap: 16px 32px; }
 .figures dd { font-size: 1.25rem; font-variant-numeric: tabular-nums; font-weight: 700; }
 
 .table-scroll { position: relative; overflow-x: auto; }
-details > .table-scroll { border-top: 1px solid var(--border); }
 table { width: 100%; border-collapse: collapse; }
 th, td { padding: 12px; text-align: left; }
 tr > :first-child { padding-left: 24px; }
@@ -58,7 +55,7 @@ td.number, time { white-space: nowrap; }
 .linked-row a::after { position: absolute; inset: 0; content: ''; }
 
 @media (max-width: 767px) {
-  .card:not(.flush), .card.flush > header, .card.flush > footer, summary, .steps li { padding: 16px; }
+  .card:not(.flush), .card.flush > header, .card.flush > footer, .steps li { padding: 16px; }
   /* A row becomes a block: its first cell as the title, then one line for each labelled cell. */
   thead { display: none; }
   table, tbody, tr, th, td { display: block; }

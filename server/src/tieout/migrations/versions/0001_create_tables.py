@@ -259,6 +259,42 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_reset_codes")),
     )
     op.create_table(
+        "uploads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("balances", "entries", name="importkind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "previewing",
+                "ready",
+                "importing",
+                "imported",
+                "failed",
+                name="uploadstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("progress", sa.Double(), nullable=True),
+        sa.Column("options_json", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("preview_json", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("error_message", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_uploads_actor_id")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_uploads_company_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_uploads")),
+    )
+    op.create_index(op.f("ix_uploads_company_id"), "uploads", ["company_id"], unique=False)
+    op.create_table(
         "attachment_statements",
         sa.Column("attachment_id", sa.Uuid(), nullable=False),
         sa.Column("opening_balance", sa.Numeric(precision=18, scale=2), nullable=False),

@@ -1,0 +1,1 @@
+"""Files that an administrator uploads, from their preview to their import."""
