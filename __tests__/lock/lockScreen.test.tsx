@@ -6,6 +6,7 @@ import {
   advanceTime,
   fillField,
   launchSignedIn,
+  openTab,
   pressButton,
   relaunchApp,
   signIn,
@@ -108,6 +109,14 @@ describe('hidden content', () => {
     expect(screen.queryByText('Asha Nair')).toBeNull();
   });
 
+  test('no figure is shown at launch', async () => {
+    const environment = await launchWithLockEnabled();
+
+    await relaunchApp(environment);
+
+    expect(screen.queryByText(/₹|Kaveri|approved/)).toBeNull();
+  });
+
   test('the screen is hidden while the app is in the background', async () => {
     const { device } = await launchWithLockEnabled();
 
@@ -152,6 +161,21 @@ describe('unlocking', () => {
     await answerBiometricPrompt(device, true);
 
     expect(screen.getByRole('tab', { name: 'Settings' })).toBeSelected();
+  });
+
+  test('a match returns to the open sheet and its draft', async () => {
+    const { device } = await launchWithLockEnabled();
+    await openTab('Reconciliations');
+    await pressButton(/HDFC Bank/);
+    await pressButton('Add note');
+    await fillField('Note', 'Cheque in transit');
+    await backgroundApp(device, 60_000);
+
+    await answerBiometricPrompt(device, true);
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue(
+      'Cheque in transit',
+    );
   });
 
   test('a match unlocks while offline', async () => {
