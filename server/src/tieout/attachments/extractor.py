@@ -17,7 +17,8 @@ from tieout.documents.file_types import FileType
 from tieout.documents.pages import DocumentPage
 from tieout.documents.reader import read_document
 from tieout.errors import TieoutError
-from tieout.statements.statement import Statement
+from tieout.statements.reader import read_statement
+from tieout.statements.statement import InvalidStatementError, Statement
 
 TIMEOUT_SECONDS = 120
 MEMORY_LIMIT_BYTES = 2 * 1024**3
@@ -71,7 +72,14 @@ def extract_content(path: Path, file_type: FileType) -> Extraction:
         readings = read_document(path, file_type)
     except TieoutError as error:
         return Extraction(error=error.message)
-    return Extraction(pages=readings[0])
+    statement_errors = []
+    for pages in readings:
+        try:
+            if statement := read_statement(pages):
+                return Extraction(pages=pages, statement=statement)
+        except InvalidStatementError as error:
+            statement_errors.append(error.message)
+    return Extraction(pages=readings[0], statement_error=next(iter(statement_errors), None))
 
 
 def _run_child_process(path: str, mime: str) -> None:

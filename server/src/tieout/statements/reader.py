@@ -1,0 +1,141 @@
+"""The entry point for reading a statement."""
+
+from contextlib import suppress
+from datetime import date
+from decimal import Decimal
+
+from tieout.documents.pages import DocumentPage, Rows
+from tieout.ledger.money import ZERO
+from tieout.statements import printed_facts
+from tieout.statements.balancing import (
+    BalancedLines,
+    PrintedBalances,
+    Transaction,
+    balance_by_printed_balances,
+    balance_by_running_balances,
+)
+from tieout.statements.statement import InvalidStatementError, Statement, StatementLine
+from tieout.statements.table import StatementTable, TransactionRow, split_table
+from tieout.statements.values import (
+    StatementDateParser,
+    parse_amount,
+    parse_amounts_and_balances,
+    parse_column,
+)
+from tieout.tables.amounts import AmountParser, find_side
+from tieout.tables.cells import UnreadableValueError
+
+_MAX_HEADING_LENGTH = 2000
+_MAX_TEXT_LENGTH = 300
+_MAX_BALANCE = Decimal(10) ** 16
+
+
+def read_statement(pages: list[DocumentPage]) -> Statement | None:
+    """Return None for a document that is not a statement. Raises InvalidStatementError."""
+    table = split_table(pages)
+    if not table.has_header:
+        return None
+    try:
+        return _read_table(table)
+    except UnreadableValueError as error:
+        raise InvalidStatementError(error.message) from error
+
+
+def _read_table(table: StatementTable) -> Statement | None:
+    rows = table.transactions
+    surrounding_text = _join_rows(table.other_rows)
+    date_parser = StatementDateParser([row.date for row in rows], surrounding_text)
+    date_ranges = _parse_date_ranges(surrounding_text, date_parser)
+    latest_day = date_ranges[0][1] if date_ranges else None
+    dates = parse_column(rows, lambda row: date_parser.parse(row.date, latest_day))
+    first_day, last_day = next(
+        (days for days in date_ranges if printed_facts.is_range_plausible(*days, dates)), (None, None)
+    )
+    opening_cells = printed_facts.find_labelled_amounts(table.other_rows, printed_facts.OPENING_LABELS)
+    closing_cells = printed_facts.find_labelled_amounts(table.other_rows, printed_facts.CLOSING_LABELS)
+    # A dormant account's statement has no lines.
+    if not rows and not (opening_cells and closing_cells and last_day):
+        return None
+    amount_parser = AmountParser.detect(
+        [cell for row in rows for cell in (row.balance, row.amount, row.debit, row.credit)] + closing_cells
+    )
+    printed = PrintedBalances(
+        _parse_printed_balances(opening_cells, amount_parser),
+        _parse_printed_balances(closing_cells, amount_parser),
+    )
+    if rows:
+        lines, is_credit_positive = _balance_rows(rows, dates, amount_parser, printed)
+    else:
+        lines = balance_by_printed_balances([], printed)
+        is_credit_positive = True if find_side(closing_cells[0]) else None
+    if max(abs(lines.opening_balance), abs(lines.closing_balance)) >= _MAX_BALANCE:
+        raise InvalidStatementError("The statement’s balance has more than 16 digits.")
+    return Statement(
+        opening_balance=lines.opening_balance + ZERO,
+        closing_balance=lines.closing_balance,
+        lines=_build_lines(lines),
+        is_credit_positive=is_credit_positive,
+        first_day=first_day,
+        last_day=last_day,
+        account_number=printed_facts.find_account_number(_join_rows(table.heading_rows)),
+        heading=_join_rows(table.heading_rows)[:_MAX_HEADING_LENGTH],
+    )
+
+
+def _balance_rows(
+    rows: list[TransactionRow], dates: list[date], amount_parser: AmountParser, printed: PrintedBalances
+) -> tuple[BalancedLines, bool | None]:
+    """Return the validated lines, and whether they are credit-positive."""
+    amounts, balances = parse_amounts_and_balances(rows, amount_parser)
+    transactions = [
+        Transaction(row, day, amount or ZERO, balance)
+        for row, day, amount, balance in zip(rows, dates, amounts.values, balances.values, strict=True)
+    ]
+    balance_count = sum(balance is not None for balance in balances.values)
+    has_signs = amounts.has_sides or any(transaction.amount < 0 for transaction in transactions)
+    # One running balance among many lines would validate nothing.
+    if balance_count > 1 or (balance_count == 1 and (printed.openings or (has_signs and len(rows) == 1))):
+        lines = balance_by_running_balances(transactions, printed, has_unsigned_amounts=not has_signs)
+    elif printed.openings and printed.closings:
+        lines = balance_by_printed_balances(transactions, printed)
+    else:
+        raise InvalidStatementError(
+            "The file has no running balance and no opening and closing balance, so it cannot be checked "
+            "as a statement."
+        )
+    if balances.has_sides:
+        return lines, True
+    return lines, (not lines.is_negated) if amounts.has_sides else None
+
+
+def _parse_date_ranges(text: str, date_parser: StatementDateParser) -> list[tuple[date, date]]:
+    date_ranges = []
+    for first_text, last_text in printed_facts.list_date_ranges(text):
+        # A range elsewhere in the text, such as an offer's, may be in another date order.
+        with suppress(UnreadableValueError):
+            last_day = date_parser.parse(last_text)
+            date_ranges.append((date_parser.parse(first_text, last_day), last_day))
+    return date_ranges
+
+
+def _parse_printed_balances(cells: list[str], parser: AmountParser) -> list[Decimal]:
+    """Return credit-positive amounts where a cell has a marker. A zero counts only when it stands alone."""
+    amounts = [(parse_amount(parser, cell) or ZERO) * (-1 if find_side(cell) else 1) for cell in cells]
+    return list(dict.fromkeys(amount for amount in amounts if amount or not any(amounts)))
+
+
+def _build_lines(lines: BalancedLines) -> list[StatementLine]:
+    return [
+        StatementLine(
+            transaction.date,
+            transaction.row.description[:_MAX_TEXT_LENGTH],
+            transaction.row.reference[:_MAX_TEXT_LENGTH],
+            transaction.amount,
+        )
+        for transaction in sorted(lines.transactions, key=lambda transaction: transaction.date)
+        if transaction.amount
+    ]
+
+
+def _join_rows(rows: Rows) -> str:
+    return "\n".join(" ".join(" ".join(cells).split()) for cells in rows)

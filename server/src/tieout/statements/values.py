@@ -1,0 +1,146 @@
+"""Parses the cells of a statement's transactions. One date order and one decimal separator hold for all."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from datetime import date, timedelta
+from decimal import Decimal
+from typing import TypeVar
+
+from tieout.ledger.money import ZERO, round_half_up
+from tieout.statements.printed_facts import DATE_PATTERN, YEARLESS_DATE_PATTERN
+from tieout.statements.statement import InvalidStatementError
+from tieout.statements.table import TransactionRow
+from tieout.tables.amounts import AmountParser, Side, find_side
+from tieout.tables.cells import UnreadableValueError, get_cell, quote_value
+from tieout.tables.dates import DateParser, is_date
+
+_Value = TypeVar("_Value")
+
+_SIDE_BY_WORD = {
+    **dict.fromkeys(("dr", "d", "db", "debit", "withdrawal"), Side.DEBIT),
+    **dict.fromkeys(("cr", "c", "credit", "deposit"), Side.CREDIT),
+}
+
+
+@dataclass(frozen=True, slots=True)
+class SignedColumn:
+    values: list[Decimal | None]
+    # True when headers or Dr and Cr markers gave the signs. The values are then credit-positive.
+    has_sides: bool
+
+
+class StatementDateParser:
+    """Takes the year of a date such as "03 Dec" from `latest_day`, the latest date that is printed whole."""
+
+    def __init__(self, cells: list[str], surrounding_text: str) -> None:
+        printed_dates = [text for text in DATE_PATTERN.findall(surrounding_text) if is_date(text)]
+        completed_cells = [_append_year(cell, 2000) if _lacks_year(cell) else cell for cell in cells]
+        self._parser = DateParser.detect([*completed_cells, *printed_dates])
+        self._printed_dates = printed_dates
+
+    def parse(self, cell: str, latest_day: date | None = None) -> date:
+        if _lacks_year(cell):
+            # A month of slack allows for a statement that is dated before its last line.
+            limit = (latest_day or self._find_printed_day()) + timedelta(days=31)
+            day = self.parse(_append_year(cell, 2000))
+            year = limit.year - ((day.month, day.day) > (limit.month, limit.day))
+            cell = _append_year(cell, year)
+        parsed_day = self._parser.parse(cell)
+        if parsed_day is None:
+            raise UnreadableValueError("The date is missing.")
+        return parsed_day
+
+    def _find_printed_day(self) -> date:
+        if not self._printed_dates:
+            raise UnreadableValueError("The dates have no year, and the file prints none.")
+        return max(map(self.parse, self._printed_dates))
+
+
+def _lacks_year(cell: str) -> bool:
+    return bool(YEARLESS_DATE_PATTERN.fullmatch(cell))
+
+
+def _append_year(cell: str, year: int) -> str:
+    return f"{cell} {year}"
+
+
+def parse_column(rows: list[TransactionRow], parse: Callable[[TransactionRow], _Value]) -> list[_Value]:
+    """Parse a cell of each row. An error names the row."""
+    values = []
+    for row in rows:
+        try:
+            values.append(parse(row))
+        except UnreadableValueError as error:
+            raise InvalidStatementError(f"{describe_row(row)}: {error.message}") from error
+    return values
+
+
+def describe_row(row: TransactionRow) -> str:
+    return f"The line {quote_value(f'{row.date} {row.description}')} on {row.location}"
+
+
+def parse_amount(parser: AmountParser, cell: str) -> Decimal | None:
+    amount = parser.parse(cell)
+    return None if amount is None else round_half_up(amount)
+
+
+def parse_amounts_and_balances(
+    rows: list[TransactionRow], parser: AmountParser
+) -> tuple[SignedColumn, SignedColumn]:
+    amount_side_index, balance_side_index = _find_side_columns(rows)
+    balances = _parse_marked_column(rows, parser, lambda row: row.balance, balance_side_index)
+    if rows[0].columns.amount is not None:
+        return _parse_marked_column(rows, parser, lambda row: row.amount, amount_side_index), balances
+    debits = _remove_column_sign(parse_column(rows, lambda row: parse_amount(parser, row.debit) or ZERO))
+    credits = _remove_column_sign(parse_column(rows, lambda row: parse_amount(parser, row.credit) or ZERO))
+    return SignedColumn(
+        [credit - debit for debit, credit in zip(debits, credits, strict=True)], True
+    ), balances
+
+
+def _find_side_columns(rows: list[TransactionRow]) -> tuple[int | None, int | None]:
+    """Return the indexes, within a row's `sides`, of the amount's marker and of the balance's."""
+    columns = rows[0].columns
+    marker_indexes = [
+        index
+        for index in range(len(columns.sides))
+        if {get_cell(row.sides, index) for row in rows} - {""} <= _SIDE_BY_WORD.keys()
+    ]
+    amounts_have_signs = columns.amount is None or any(
+        "-" in row.amount or find_side(row.amount) for row in rows
+    )
+    balance_index = next(
+        (index for index in marker_indexes if columns.sides[index] - 1 == columns.balance), None
+    )
+    other_indexes = [index for index in marker_indexes if index != balance_index]
+    if other_indexes or amounts_have_signs:
+        return next(iter(other_indexes), None), balance_index
+    return balance_index, None
+
+
+def _parse_marked_column(
+    rows: list[TransactionRow],
+    parser: AmountParser,
+    get_value_cell: Callable[[TransactionRow], str],
+    side_index: int | None,
+) -> SignedColumn:
+    values = parse_column(rows, lambda row: parse_amount(parser, get_value_cell(row)))
+    sides = [
+        find_side(get_value_cell(row)) or _SIDE_BY_WORD.get(get_cell(row.sides, side_index)) for row in rows
+    ]
+    if not any(sides):
+        return SignedColumn(values, has_sides=False)
+    # A card statement marks only its credits, and a bank statement only an overdrawn balance.
+    unmarked_sign = 1 if Side.DEBIT in sides else -1
+    return SignedColumn(
+        [
+            value and (-side.value * abs(value) if side else unmarked_sign * value)
+            for value, side in zip(values, sides, strict=True)
+        ],
+        has_sides=True,
+    )
+
+
+def _remove_column_sign(amounts: list[Decimal]) -> list[Decimal]:
+    """Some statements print every debit as negative. Otherwise a negative amount is a reversal."""
+    return [abs(amount) for amount in amounts] if max(amounts) <= 0 else amounts
