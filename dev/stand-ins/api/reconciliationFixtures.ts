@@ -67,6 +67,10 @@ function buildRecord(
     notes: [],
     events: [],
     attachments: [],
+    reconcilingItems: [],
+    clearedItems: [],
+    unexplainedAmount: null,
+    appliedStatements: [],
     ...fields,
   };
 }

@@ -23,6 +23,8 @@ from tieout.notifications.hub import run_update_hub
 from tieout.notifications.router import router as updates_router
 from tieout.schemas import ErrorResponse
 from tieout.variances.router import router as variances_router
+from tieout.workpapers.export_router import router as export_router
+from tieout.workpapers.matching_router import router as matching_router
 from tieout.workpapers.router import router as workpapers_router
 
 ROUTERS = (
@@ -34,6 +36,8 @@ ROUTERS = (
     variances_router,
     insights_router,
     workpapers_router,
+    matching_router,
+    export_router,
     attachments_router,
     assistant_router,
 )

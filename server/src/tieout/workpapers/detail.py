@@ -1,8 +1,10 @@
 """Assembles the detail of a reconciliation for one user."""
 
 from datetime import datetime
+from decimal import Decimal
 from uuid import UUID
 
+from pydantic import Field
 from sqlalchemy.orm import Session
 
 from tieout.attachments.models import OwnerType
@@ -14,6 +16,9 @@ from tieout.insights.reconciliation_insight import get_reconciliation_insight
 from tieout.insights.schemas import InsightSummary
 from tieout.ledger.periods import FiscalCalendar
 from tieout.ledger.schemas import GlGroupSummary
+from tieout.matching.applied import list_applied_statements
+from tieout.matching.items import calculate_unexplained_amount, load_items, summarize_items
+from tieout.matching.schemas import AppliedStatementSummary, ItemSummary
 from tieout.reconciliations.models import Reconciliation
 from tieout.reconciliations.queries import list_events, list_notes
 from tieout.reconciliations.rules import ReconciliationAction, is_waiting_for_user, list_allowed_actions
@@ -30,12 +35,18 @@ class ReconciliationDetail(ReconciliationSummary):
     events: list[EventSummary]
     insight: InsightSummary | None
     attachments: list[EvidenceSummary]
+    reconciling_items: list[ItemSummary] = Field(description="The open items, oldest first.")
+    cleared_items: list[ItemSummary] = Field(description="The carried items that cleared in this period.")
+    unexplained_amount: Decimal | None = Field(description="The difference less the open items.")
+    applied_statements: list[AppliedStatementSummary]
 
 
 def build_detail(session: Session, user: User, reconciliation: Reconciliation) -> ReconciliationDetail:
     calendar = FiscalCalendar(reconciliation.company.fiscal_year_start_month)
     is_contributor = user.id in reconciliation.contributor_ids
     allowed_actions = list_allowed_actions(user.role, reconciliation.status, is_contributor)
+    items = load_items(session, reconciliation)
+    open_items = summarize_items([item for item in items if not item.cleared_by], reconciliation)
     return ReconciliationDetail(
         id=reconciliation.id,
         company_id=reconciliation.company_id,
@@ -56,6 +67,10 @@ def build_detail(session: Session, user: User, reconciliation: Reconciliation) -
         allowed_actions=allowed_actions,
         notes=[NoteSummary.model_validate(note) for note in list_notes(session, reconciliation.id)],
         events=[EventSummary.model_validate(event) for event in list_events(session, reconciliation.id)],
+        reconciling_items=open_items,
+        cleared_items=summarize_items([item for item in items if item.cleared_by], reconciliation),
+        unexplained_amount=calculate_unexplained_amount(reconciliation.difference, open_items),
+        applied_statements=list_applied_statements(session, reconciliation),
         attachments=_list_evidence(
             session, user, reconciliation, ReconciliationAction.EDIT in allowed_actions
         ),

@@ -5,6 +5,7 @@ from fastapi import APIRouter
 from tieout.auth.access import CurrentUser
 from tieout.dependencies import DatabaseSession
 from tieout.ledger.context import RequestedContext
+from tieout.matching.items import store_carried_items
 from tieout.reconciliations import queries, service
 from tieout.reconciliations.rules import ReconciliationAction
 from tieout.reconciliations.schemas import (
@@ -60,6 +61,7 @@ def submit_reconciliation(
     reconciliation = service.lock_for_action(
         session, user, reconciliation_id, ReconciliationAction.SUBMIT, request.version
     )
+    store_carried_items(session, reconciliation)
     service.submit_work(session, reconciliation, user)
     return build_detail(session, user, reconciliation)
 

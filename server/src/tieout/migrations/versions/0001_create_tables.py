@@ -495,6 +495,40 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("account_id", name=op.f("pk_account_sources")),
     )
     op.create_table(
+        "applied_statements",
+        sa.Column("reconciliation_id", sa.Uuid(), nullable=False),
+        sa.Column("scope_key", sa.Text(), nullable=False),
+        sa.Column("attachment_id", sa.Uuid(), nullable=False),
+        sa.Column("scope_name", sa.Text(), nullable=False),
+        sa.Column("account_number", sa.Text(), nullable=True),
+        sa.Column(
+            "direction",
+            sa.Enum("as_printed", "reversed", name="direction", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("ledger_balance", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("closing_balance", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("opening_gap", sa.Numeric(precision=24, scale=2), nullable=True),
+        sa.Column("line_count", sa.Integer(), nullable=False),
+        sa.Column("matched_line_count", sa.Integer(), nullable=False),
+        sa.Column("applied_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["attachment_id"],
+            ["attachments.id"],
+            name=op.f("fk_applied_statements_attachment_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["reconciliation_id"],
+            ["reconciliations.id"],
+            name=op.f("fk_applied_statements_reconciliation_id"),
+        ),
+        sa.PrimaryKeyConstraint("reconciliation_id", "scope_key", name=op.f("pk_applied_statements")),
+    )
+    op.create_index(
+        op.f("ix_applied_statements_attachment_id"), "applied_statements", ["attachment_id"], unique=False
+    )
+    op.create_table(
         "insights",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -608,4 +642,31 @@ def upgrade() -> None:
         "reconciliation_notes",
         ["reconciliation_id"],
         unique=False,
+    )
+    op.create_table(
+        "reconciling_items",
+        sa.Column("reconciliation_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("origin_month", sa.Date(), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum("ledger", "statement", "manual", name="itemsource", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("item_date", sa.Date(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("reference", sa.Text(), nullable=False),
+        sa.Column("party", sa.Text(), nullable=False),
+        sa.Column("voucher", sa.Text(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("scope_key", sa.Text(), nullable=False),
+        sa.Column(
+            "cleared_by",
+            sa.Enum("statement", "maker", name="clearedby", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["reconciliation_id"], ["reconciliations.id"], name=op.f("fk_reconciling_items_reconciliation_id")
+        ),
+        sa.PrimaryKeyConstraint("reconciliation_id", "id", name=op.f("pk_reconciling_items")),
     )
