@@ -12,8 +12,8 @@ import {
   answerBiometricPrompt,
   backgroundApp,
   enableLock,
-  setLockSwitch,
   signOut,
+  toggleLockSwitch,
 } from '../support/device';
 
 async function openSettingsWithBiometrics(availability) {
@@ -29,16 +29,16 @@ test('the lock turns on after a biometric confirmation', async () => {
 
   await enableLock(device);
 
-  expect(screen.getByLabelText('App lock')).toHaveProp('value', true);
+  expect(screen.getByLabelText('App lock')).toBeChecked();
 });
 
 test('the lock stays off when the confirmation fails', async () => {
   const { device } = await launchSignedIn();
-  await setLockSwitch(true);
+  await toggleLockSwitch();
 
   await answerBiometricPrompt(device, false);
 
-  expect(screen.getByLabelText('App lock')).toHaveProp('value', false);
+  expect(screen.getByLabelText('App lock')).not.toBeChecked();
 });
 
 test.each([
@@ -49,7 +49,7 @@ test.each([
   async (availability, expectedReason) => {
     await openSettingsWithBiometrics(availability);
 
-    expect(screen.getByLabelText('App lock')).toHaveProp('disabled', true);
+    expect(screen.getByLabelText('App lock')).toBeDisabled();
     expect(screen.getByText(expectedReason)).toBeVisible();
   },
 );
@@ -60,13 +60,13 @@ test('the switch is enabled after returning from enrolling a fingerprint', async
   device.biometricsAvailability = 'available';
   await backgroundApp(device, 5_000);
 
-  expect(screen.getByLabelText('App lock')).toHaveProp('disabled', false);
+  expect(screen.getByLabelText('App lock')).toBeEnabled();
 });
 
 test('a lock that was turned off does not appear at launch', async () => {
   const environment = await launchSignedIn();
   await enableLock(environment.device);
-  await setLockSwitch(false);
+  await toggleLockSwitch();
 
   await relaunchApp(environment);
 

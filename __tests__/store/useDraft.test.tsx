@@ -70,7 +70,7 @@ test.each([
   ['unreadable', '{"version":1,"sta'],
   ['of another version', '{"version":0,"state":[]}'],
 ])(
-  'a stored cache that is %s does not cost the draft',
+  'a stored cache that is %s leaves the draft intact',
   async (_case, storedCache) => {
     const { api, device } = await typeDraft();
     screen.unmount();
@@ -81,3 +81,17 @@ test.each([
     expect(getResult().text).toBe(DRAFT);
   },
 );
+
+test('a failed read of the cache leaves the draft intact', async () => {
+  const { api, device } = await typeDraft();
+  screen.unmount();
+  const { getItem } = device.services.storage;
+  device.services.storage.getItem = key =>
+    key === 'tieout/cache'
+      ? Promise.reject(new Error('Row too big to fit into CursorWindow'))
+      : getItem(key);
+
+  const { getResult } = await renderDraft({ api, device });
+
+  expect(getResult().text).toBe(DRAFT);
+});

@@ -15,14 +15,14 @@ export async function answerBiometricPrompt(
   await simulateEvent(() => prompt.answer(isMatch));
 }
 
-export async function setLockSwitch(isOn: boolean) {
+export async function toggleLockSwitch() {
   await openTab('Settings');
-  fireEvent(screen.getByLabelText('App lock'), 'valueChange', isOn);
+  fireEvent.press(screen.getByRole('switch', { name: 'App lock' }));
   await advanceTime();
 }
 
 export async function enableLock(device: MemoryDevice) {
-  await setLockSwitch(true);
+  await toggleLockSwitch();
   await answerBiometricPrompt(device, true);
 }
 

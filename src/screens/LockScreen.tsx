@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform } from 'react-native';
 
 import { AuthLayout } from '../components/auth/AuthLayout';
+import { CardLink } from '../components/auth/CardLink';
 import { SignOutSheet } from '../components/auth/SignOutSheet';
 import { Button } from '../components/common/Button';
 import { Notice } from '../components/common/Notice';
@@ -71,9 +72,8 @@ export function LockScreen() {
         {isUsingPassword ? (
           <>
             <PasswordUnlockForm email={email} />
-            <Button
+            <CardLink
               label={t('lock.useBiometrics')}
-              variant="text"
               icon="fingerprint"
               onPress={returnToBiometrics}
             />

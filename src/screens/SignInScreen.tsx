@@ -4,28 +4,28 @@ import { useTranslation } from 'react-i18next';
 
 import type { Credentials } from '../api/services/auth';
 import { AuthLayout } from '../components/auth/AuthLayout';
+import { CardLink } from '../components/auth/CardLink';
 import { EmailField } from '../components/auth/EmailField';
 import { PasswordField } from '../components/auth/PasswordField';
 import { SubmitButton } from '../components/auth/SubmitButton';
-import { Button } from '../components/common/Button';
 import { Notice } from '../components/common/Notice';
 import { Text } from '../components/common/Text';
 import { useSagaTask } from '../hooks/useSagaTask';
 import type { AuthStackParamList } from '../navigation/authRoutes';
 import { useAppSelector } from '../store/hooks';
 import { signIn } from '../store/session/sagas';
-import { selectExpiredEmail } from '../store/session/selectors';
+import { selectHasSessionExpired } from '../store/session/selectors';
 
 export function SignInScreen({
   navigation,
   route,
 }: StackScreenProps<AuthStackParamList, 'SignIn'>) {
   const { t } = useTranslation();
-  const expiredEmail = useAppSelector(selectExpiredEmail);
+  const hasSessionExpired = useAppSelector(selectHasSessionExpired);
   const resetEmail = route.params?.resetEmail;
   const { control, handleSubmit, getValues, setFocus, resetField } =
     useForm<Credentials>({
-      values: { email: resetEmail ?? expiredEmail ?? '', password: '' },
+      values: { email: resetEmail ?? '', password: '' },
     });
   const { run, isRunning, error, clearError } = useSagaTask(signIn);
   const submitForm = handleSubmit(({ email, password }) =>
@@ -53,7 +53,7 @@ export function SignInScreen({
       {resetEmail !== undefined && (
         <Notice tone="positive" message={t('auth.passwordChanged')} />
       )}
-      {resetEmail === undefined && expiredEmail !== null && (
+      {resetEmail === undefined && hasSessionExpired && (
         <Notice tone="info" message={t('auth.sessionExpired')} />
       )}
       <EmailField
@@ -74,11 +74,7 @@ export function SignInScreen({
         error={error?.message}
         onPress={submitForm}
       />
-      <Button
-        label={t('auth.forgotPassword')}
-        variant="text"
-        onPress={openPasswordReset}
-      />
+      <CardLink label={t('auth.forgotPassword')} onPress={openPasswordReset} />
     </AuthLayout>
   );
 }

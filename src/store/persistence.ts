@@ -38,7 +38,7 @@ function deserializeSlice(
       return stored.state;
     }
   } catch {
-    // One unreadable slice must not discard the others.
+    // Malformed JSON resets only this slice.
   }
   return rootReducer(undefined, { type: 'persistence/initialState' })[key];
 }
@@ -46,7 +46,12 @@ function deserializeSlice(
 export function createPersistenceEnhancer(
   storage: StorageService,
 ): StoreEnhancer {
-  return rememberEnhancer(storage, Object.keys(SLICE_VERSIONS), {
+  const driver: StorageService = {
+    // redux-remember resets every slice when one read fails, as it does for an oversized cache on Android.
+    getItem: key => storage.getItem(key).catch(() => null),
+    setItem: (key, value) => storage.setItem(key, value),
+  };
+  return rememberEnhancer(driver, Object.keys(SLICE_VERSIONS), {
     prefix: KEY_PREFIX,
     serialize: serializeSlice,
     unserialize: (text, key) => deserializeSlice(text, key as PersistedKey),

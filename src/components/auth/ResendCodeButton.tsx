@@ -5,8 +5,8 @@ import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useSagaTask } from '../../hooks/useSagaTask';
 import { requestResetCode } from '../../store/session/sagas';
 import { showToast } from '../../utils/toast';
-import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
+import { CardLink } from './CardLink';
 
 const RESEND_DELAY_SECONDS = 60;
 
@@ -32,13 +32,12 @@ export function ResendCodeButton({ email }: { email: string }) {
   return (
     <>
       {error && <Notice tone="negative" message={error.message} />}
-      <Button
+      <CardLink
         label={
           seconds > 0
             ? t('auth.reset.resendCountdown', { seconds })
             : t('auth.reset.resend')
         }
-        variant="text"
         isBusy={isRunning}
         isDisabled={seconds > 0}
         onPress={resendCode}

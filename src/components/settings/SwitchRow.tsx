@@ -1,7 +1,7 @@
-import { StyleSheet, Switch, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { useTheme } from '../../hooks/useTheme';
+import { createThemedStyles } from '../../hooks/useTheme';
 import type { IconName } from '../common/Icon';
 import { IconTile } from '../common/IconTile';
 import { Text } from '../common/Text';
@@ -15,7 +15,10 @@ interface SwitchRowProps {
   onChange: (isOn: boolean) => void;
 }
 
-/** Unlike ListRow, it never truncates `description`, which explains a disabled switch. */
+const THUMB_SIZE = 20;
+const THUMB_TRAVEL = 20;
+
+/** A row that is one switch. It moves only when `isOn` changes, so a change can await confirmation. */
 export function SwitchRow({
   icon,
   title,
@@ -24,31 +27,43 @@ export function SwitchRow({
   isDisabled,
   onChange,
 }: SwitchRowProps) {
-  const { colors } = useTheme();
+  const styles = useStyles();
   return (
-    <View style={styles.row}>
+    <Pressable
+      role="switch"
+      aria-label={title}
+      aria-checked={isOn}
+      accessibilityHint={description}
+      disabled={isDisabled}
+      onPress={() => onChange(!isOn)}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+    >
       <IconTile icon={icon} />
       <View style={styles.text}>
-        <Text variant="bodyStrong">{title}</Text>
+        <Text
+          variant="bodyStrong"
+          color={isDisabled ? 'textSecondary' : 'text'}
+        >
+          {title}
+        </Text>
         <Text variant="caption" color="textSecondary">
           {description}
         </Text>
       </View>
-      <Switch
-        aria-label={title}
-        value={isOn}
-        disabled={isDisabled}
-        hitSlop={spacing.md}
-        trackColor={{ false: colors.inputBorder, true: colors.primary }}
-        thumbColor={colors.surface}
-        ios_backgroundColor={colors.inputBorder}
-        onValueChange={value => onChange(value)}
-      />
-    </View>
+      <View
+        style={[
+          styles.track,
+          isOn && styles.trackOn,
+          isDisabled && styles.trackDisabled,
+        ]}
+      >
+        <View style={[styles.thumb, isOn && styles.thumbOn]} />
+      </View>
+    </Pressable>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -56,5 +71,21 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  pressed: { backgroundColor: colors.surfaceMuted },
   text: { flex: 1, gap: 2 },
-});
+  track: {
+    padding: spacing.xs,
+    paddingRight: spacing.xs + THUMB_TRAVEL,
+    borderRadius: THUMB_SIZE,
+    backgroundColor: colors.inputBorder,
+  },
+  trackOn: { backgroundColor: colors.primary },
+  trackDisabled: { backgroundColor: colors.border },
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: THUMB_SIZE / 2,
+    backgroundColor: colors.onPrimary,
+  },
+  thumbOn: { transform: [{ translateX: THUMB_TRAVEL }] },
+}));

@@ -18,11 +18,11 @@ export const auth = {
   reset: {
     title: 'Reset password',
     requestInstructions:
-      'Enter your work email and we’ll send you a 6-digit code.',
+      'We’ll email you a 6-digit code to set a new password.',
     sendCode: 'Send code',
     confirmTitle: 'Check your email',
     confirmInstructions:
-      'If {{email}} has an account, we’ve sent it a 6-digit code. The code is valid for 10 minutes.',
+      'If {{email}} has an account, we’ve sent it a code that works for 10 minutes.',
     code: 'Reset code',
     codeInvalid: 'Enter the 6-digit code from the email.',
     newPassword: 'New password',

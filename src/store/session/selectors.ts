@@ -5,6 +5,6 @@ export function selectUser(state: RootState): User | null {
   return state.session.user;
 }
 
-export function selectExpiredEmail(state: RootState): string | null {
-  return state.session.expiredEmail;
+export function selectHasSessionExpired(state: RootState): boolean {
+  return state.session.hasExpired;
 }

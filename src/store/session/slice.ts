@@ -6,26 +6,24 @@ export type SessionEndReason = 'signed_out' | 'expired';
 
 interface SessionState {
   user: User | null;
-  /** The address of the user whose session expired, until the next sign-in. */
-  expiredEmail: string | null;
+  /** True from an expiry until the next sign-in. */
+  hasExpired: boolean;
 }
 
-const initialState: SessionState = { user: null, expiredEmail: null };
+const initialState: SessionState = { user: null, hasExpired: false };
 
 export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
     sessionStarted(_state, action: PayloadAction<User>) {
-      return { user: action.payload, expiredEmail: null };
+      return { user: action.payload, hasExpired: false };
     },
     userUpdated(state, action: PayloadAction<User>) {
       state.user = action.payload;
     },
-    sessionEnded(state, action: PayloadAction<SessionEndReason>) {
-      const expiredEmail =
-        action.payload === 'expired' ? state.user?.email : null;
-      return { user: null, expiredEmail: expiredEmail ?? null };
+    sessionEnded(_state, action: PayloadAction<SessionEndReason>) {
+      return { user: null, hasExpired: action.payload === 'expired' };
     },
   },
 });
