@@ -29,6 +29,16 @@ function listDevelopmentSources(sourceMapPath: string): string[] {
     );
 }
 
+function compileBytecode(bundlePath: string, bytecodePath: string): void {
+  const args = ['-w', '-O', '-emit-binary', '-out', bytecodePath, bundlePath];
+  if (process.platform === 'linux' && process.arch !== 'x64') {
+    // The Linux build of hermesc is a static x86-64 executable.
+    runProgram('qemu-x86_64', [HERMESC_PATH, ...args]);
+  } else {
+    runProgram(HERMESC_PATH, args);
+  }
+}
+
 function buildReleaseBundle(platform: string): void {
   const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.jsbundle`);
   const sourceMapPath = `${bundlePath}.map`;
@@ -50,14 +60,7 @@ function buildReleaseBundle(platform: string): void {
     );
   }
 
-  runProgram(HERMESC_PATH, [
-    '-w',
-    '-O',
-    '-emit-binary',
-    '-out',
-    bytecodePath,
-    bundlePath,
-  ]);
+  compileBytecode(bundlePath, bytecodePath);
   const megabytes = (statSync(bytecodePath).size / 1e6).toFixed(1);
   console.log(
     `${path.relative(PROJECT_DIRECTORY, bytecodePath)}: ${megabytes} MB`,
