@@ -1,0 +1,7 @@
+import { fetchLedgerEntries } from '../../api/services/ledgerEntries';
+import { defineQuery } from '../queries/query';
+
+export const ledgerEntriesQuery = defineQuery(
+  'ledgerEntries',
+  fetchLedgerEntries,
+);
