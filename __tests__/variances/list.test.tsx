@@ -25,10 +25,10 @@ async function selectMode(name: string) {
   await advanceTime();
 }
 
-/** A row's name is its own text, whereas a bar's name has a colon. */
+/** A group's bar also matches its name, and comes before its row. */
 function getRow(groupName: string) {
   const buttons = screen.getAllByRole('button', { name: groupName });
-  return within(buttons[buttons.length - 1]);
+  return within(buttons.at(-1)!);
 }
 
 test('acceptance check 8: Variance with zero prior', async () => {

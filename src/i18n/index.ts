@@ -5,29 +5,37 @@ import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import { auth } from './en/auth';
+import { charts } from './en/charts';
 import { common } from './en/common';
 import { context } from './en/context';
 import { errors } from './en/errors';
 import { home } from './en/home';
+import { insights } from './en/insights';
+import { ledger } from './en/ledger';
 import { lock } from './en/lock';
 import { offline } from './en/offline';
 import { reconciliation } from './en/reconciliation';
 import { reconciliations } from './en/reconciliations';
 import { settings } from './en/settings';
 import { tabs } from './en/tabs';
+import { variances } from './en/variances';
 
 const translation = {
   auth,
+  charts,
   common,
   context,
   errors,
   home,
+  insights,
+  ledger,
   lock,
   offline,
   reconciliation,
   reconciliations,
   settings,
   tabs,
+  variances,
 };
 
 declare module 'i18next' {

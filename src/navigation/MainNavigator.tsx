@@ -7,11 +7,16 @@ import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { HomeScreen } from '../screens/HomeScreen';
+import { LedgerEntriesScreen } from '../screens/LedgerEntriesScreen';
 import {
   ReconciliationDetailScreen,
   ReconciliationsScreen,
 } from '../screens/ReconciliationsScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
+import {
+  VarianceDetailScreen,
+  VariancesScreen,
+} from '../screens/VariancesScreen';
 import { TabBar } from './TabBar';
 import type { MainStackParamList, MainTabParamList } from './types';
 
@@ -27,6 +32,7 @@ function TabNavigator() {
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Reconciliations" component={ReconciliationsScreen} />
+      <Tab.Screen name="Variances" component={VariancesScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
@@ -47,6 +53,8 @@ export function MainNavigator() {
         name="ReconciliationDetail"
         component={ReconciliationDetailScreen}
       />
+      <Stack.Screen name="VarianceDetail" component={VarianceDetailScreen} />
+      <Stack.Screen name="LedgerEntries" component={LedgerEntriesScreen} />
     </Stack.Navigator>
   );
 }

@@ -10,6 +10,7 @@ interface DetailRoute {
 /** The tabs that have a list and a detail. */
 export const DETAIL_ROUTES = {
   Reconciliations: { screen: 'ReconciliationDetail', scope: 'period' },
+  Variances: { screen: 'VarianceDetail', scope: 'period' },
 } as const satisfies Partial<Record<keyof MainTabParamList, DetailRoute>>;
 
 export type ListTab = keyof typeof DETAIL_ROUTES;

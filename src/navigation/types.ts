@@ -1,6 +1,9 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
 import type { Company } from '../api/services/companies';
+import type { EntryFilter } from '../api/services/ledgerEntries';
+import type { ComparisonMode } from '../api/services/variances';
+import type { Schemas } from '../api/types';
 import type { ActiveContext } from '../store/context/slice';
 import type { ReconciliationFilter } from '../utils/reconciliations';
 
@@ -19,10 +22,22 @@ export type MainTabParamList = {
   Home: undefined;
   Reconciliations:
     { selection?: Selection; filter?: ReconciliationFilter } | undefined;
+  Variances: { selection?: Selection; mode?: ComparisonMode } | undefined;
   Settings: undefined;
 };
 
 export type MainStackParamList = {
   Tabs: NavigatorScreenParams<MainTabParamList> | undefined;
   ReconciliationDetail: Selection;
+  VarianceDetail: Selection;
+  LedgerEntries: {
+    glGroupId: string;
+    /** A month such as "2026-12". */
+    firstMonth: string;
+    lastMonth: string;
+    /** Names what `filter` selects. The default is the GL group's name. */
+    title?: string;
+    filter?: EntryFilter;
+    selectableRanges?: Schemas['RangeSummary'][];
+  };
 };

@@ -8,6 +8,7 @@ import {
   CloseProgressSkeleton,
 } from '../components/home/CloseProgressCard';
 import { WaitingSection } from '../components/home/WaitingSection';
+import { TopVariancesSection } from '../components/variances/TopVariancesSection';
 import type { ActiveScope } from '../hooks/useActiveScope';
 import { useQuery } from '../hooks/useQuery';
 import { reloadRequested } from '../store/connectivity/slice';
@@ -50,6 +51,7 @@ function HomeContent(scope: ActiveScope) {
         <>
           <CloseProgressCard {...scope} items={items} />
           <WaitingSection items={items} currency={scope.company.currency} />
+          <TopVariancesSection {...scope} />
         </>
       )}
     </ScreenContent>

@@ -66,6 +66,7 @@ function buildRecord(
     updatedAt: '2027-01-05T10:00:00Z',
     notes: [],
     events: [],
+    insight: null,
     attachments: [],
     reconcilingItems: [],
     clearedItems: [],

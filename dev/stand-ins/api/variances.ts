@@ -142,7 +142,7 @@ function buildEntryPage(
     entries: remainingEntries.slice(0, PAGE_SIZE),
     nextCursor:
       remainingEntries.length > PAGE_SIZE
-        ? remainingEntries[PAGE_SIZE - 1].id
+        ? (remainingEntries[PAGE_SIZE - 1]?.id ?? null)
         : null,
   };
 }
@@ -153,7 +153,7 @@ export function registerVarianceRoutes(
   reconciliations: Record<string, ReconciliationRecord>,
 ) {
   const records = buildVarianceRecords();
-  const getRecord = (glGroupId: string): VarianceRecord => {
+  const getRecord = (glGroupId?: string): VarianceRecord => {
     const record = Object.values(records).find(
       ({ glGroup }) => glGroup.id === glGroupId,
     );
@@ -162,7 +162,7 @@ export function registerVarianceRoutes(
     }
     return record;
   };
-  const getDetail = (varianceKey: string) => {
+  const getDetail = (varianceKey = '') => {
     const [glGroupId, mode] = varianceKey.split('_');
     return buildDetail(getRecord(glGroupId), mode as Mode);
   };
@@ -191,7 +191,7 @@ export function registerVarianceRoutes(
   api.addRoute('GET', '/ledger-entries', ({ query }) =>
     buildEntryPage(
       getRecord(query.glGroupId),
-      query.lastMonth,
+      String(query.lastMonth),
       Number(query.cursor ?? Infinity),
     ),
   );

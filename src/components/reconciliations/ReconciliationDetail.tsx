@@ -9,6 +9,7 @@ import { DetailHeader } from '../common/DetailHeader';
 import { LoadingState } from '../common/LoadingState';
 import { ScreenContent } from '../common/ScreenContent';
 import { SkeletonBlock, SkeletonRows } from '../common/Skeleton';
+import { ReconciliationInsight } from '../insights/ReconciliationInsight';
 import { BalanceCard, BalanceCardSkeleton } from './BalanceCard';
 import { DetailActions } from './DetailActions';
 import { HistorySection } from './HistorySection';
@@ -50,6 +51,7 @@ export function ReconciliationDetail({ id, company, onBack }: DetailProps) {
       <ScreenContent onRefresh={refresh} isRefreshing={isRefreshing}>
         <ReturnNotice reconciliation={reconciliation} />
         <BalanceCard {...sectionProps} />
+        <ReconciliationInsight reconciliation={reconciliation} />
         <NotesSection {...sectionProps} />
         <HistorySection {...sectionProps} />
       </ScreenContent>

@@ -28,7 +28,7 @@ export function HistoryCard({
       color: index === periodAmounts.length - 1 ? 'primary' : 'infoFill',
     }),
   );
-  const monthCount = countMonths(periodAmounts[periodAmounts.length - 1]);
+  const monthCount = Math.max(...periodAmounts.map(countMonths));
   const subtitle =
     comparison.basis === 'balance'
       ? t('variances.history.balance')
