@@ -1,4 +1,5 @@
 import errno
+import re
 import shutil
 from datetime import timedelta
 from unittest.mock import Mock
@@ -8,7 +9,7 @@ import pytest
 import time_machine
 from sqlalchemy import select
 
-from tests.support.admin_site import get_hidden_fields, get_text
+from tests.support.admin_site import get_text
 from tests.support.reconciliations import ReconciliationClient
 from tieout.admin.uploads import jobs
 from tieout.admin.uploads.storage import delete_expired_uploads, get_upload_path
@@ -30,8 +31,9 @@ class UploadPage:
         return get_text(self.browser.get(self.path))
 
     def submit(self, action="import", **fields):
-        revision = get_hidden_fields(self.browser.get(self.path))["revision"]
-        response = self.browser.post(self.path, {"revision": revision, "action": action, **fields})
+        page = self.browser.get(self.path)
+        shown_fields = dict(re.findall(r'name="(period|revision)" value="([^"]*)"', page.text))
+        response = self.browser.post(self.path, shown_fields | {"action": action} | fields)
         self.run_jobs()
         return response
 

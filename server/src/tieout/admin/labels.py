@@ -45,6 +45,7 @@ IMPORT_KIND_LABELS = {ImportKind.BALANCES: "Trial balance", ImportKind.ENTRIES: 
 NOTICES = {
     "accounts_moved": "Accounts moved. Later imports keep this mapping.",
     "company_created": "Company created. Next, import its trial balance.",
+    "corrections_saved": "Corrections saved. Check the new preview: nothing is imported until you confirm.",
     "invitation_sent": "The instructions are on their way.",
     "password_changed": "Your password is set. Sign in with it.",
     "saved": "Changes saved.",

@@ -7,9 +7,16 @@ from starlette.datastructures import State
 from tieout.admin.access import authenticate_administrator, verify_csrf_token
 from tieout.admin.error_handlers import register_error_handlers
 from tieout.admin.middleware import SiteMiddleware
-from tieout.admin.pages import audit_log, companies, gl_groups, imports, sign_in, users
+from tieout.admin.pages import audit_export, audit_log, companies, gl_groups, imports, sign_in, users
 
-PROTECTED_ROUTERS = (audit_log.router, companies.router, gl_groups.router, imports.router, users.router)
+PROTECTED_ROUTERS = (
+    audit_export.router,
+    audit_log.router,
+    companies.router,
+    gl_groups.router,
+    imports.router,
+    users.router,
+)
 
 
 def create_admin_site(state: State) -> FastAPI:

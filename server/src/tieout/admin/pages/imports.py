@@ -9,7 +9,12 @@ from sqlalchemy.orm import Session, defer
 
 from tieout.admin.access import Administrator, RequestedCompany, SubmittedForm, get_record
 from tieout.admin.rendering import redirect_to, render_page
-from tieout.admin.uploads.forms import group_new_accounts, is_read_differently, parse_options
+from tieout.admin.uploads.forms import (
+    get_shown_period,
+    group_new_accounts,
+    is_read_differently,
+    parse_options,
+)
 from tieout.admin.uploads.jobs import queue_upload
 from tieout.admin.uploads.models import Upload, UploadStatus
 from tieout.admin.uploads.storage import save_upload_file
@@ -94,15 +99,15 @@ def submit_review(
         options = parse_options(form, upload.options, upload.preview)
     except RuleViolationError as error:
         return _render_upload(request, session, upload, error)
-    should_import = form.get("action") == "import"
-    if is_read_differently(options, upload.options):
-        should_import = False
+    needs_new_preview = is_read_differently(options, upload.options)
+    if needs_new_preview:
         options.confirmations = set()
     upload.options_json = options.model_dump(mode="json")
+    should_import = form.get("action") == "import" and not needs_new_preview
     queue_upload(
         session, upload, administrator, UploadStatus.IMPORTING if should_import else UploadStatus.PREVIEWING
     )
-    return redirect_to(f"/uploads/{upload.id}")
+    return redirect_to(f"/uploads/{upload.id}", None if should_import else "corrections_saved")
 
 
 @router.post("/uploads/{upload_id}/retry")
@@ -158,6 +163,7 @@ def _render_upload(
         upload=upload,
         preview=preview,
         options=upload.options,
+        shown_period=get_shown_period(upload.options, preview),
         account_groups=group_new_accounts(preview),
         existing_group_names=set(
             session.scalars(select(GlGroup.name).where(GlGroup.company_id == company.id))

@@ -2,7 +2,10 @@
 const POLL_INTERVAL_MS = 700;
 
 function localizeTimes() {
-  const format = new Intl.DateTimeFormat(undefined, { dateStyle: 'medium', timeStyle: 'short' });
+  const format = new Intl.DateTimeFormat(undefined, {
+    dateStyle: 'medium',
+    timeStyle: 'short',
+  });
   for (const element of document.querySelectorAll('time')) {
     element.textContent = format.format(new Date(element.dateTime));
   }
@@ -35,11 +38,15 @@ function validateFileSize({ target: input }) {
 async function pollProgress(progress) {
   try {
     const response = await fetch(window.location.href);
-    const page = new DOMParser().parseFromString(await response.text(), 'text/html');
+    const page = new DOMParser().parseFromString(
+      await response.text(),
+      'text/html',
+    );
     const latestProgress = page.querySelector('progress');
     if (latestProgress) {
       progress.value = latestProgress.value;
-      document.querySelector('#progress-text').textContent = page.querySelector('#progress-text').textContent;
+      document.querySelector('#progress-text').textContent =
+        page.querySelector('#progress-text').textContent;
     } else if (response.status < 500) {
       window.location.reload();
       return;
@@ -53,5 +60,7 @@ async function pollProgress(progress) {
 localizeTimes();
 document.addEventListener('submit', guardSubmission);
 window.addEventListener('pageshow', resetBusyForms);
-document.querySelector('[data-max-size]')?.addEventListener('change', validateFileSize);
+document
+  .querySelector('[data-max-size]')
+  ?.addEventListener('change', validateFileSize);
 document.querySelectorAll('progress').forEach(pollProgress);

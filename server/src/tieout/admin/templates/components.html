@@ -1,5 +1,5 @@
 {% macro icon(name) -%}
-<svg class="icon" aria-hidden="true"><use href="/admin/static/icons.svg#{{ name }}"></use></svg>
+<svg class="icon" aria-hidden="true"><use href="#icon-{{ name }}"></use></svg>
 {%- endmacro %}
 
 {# tone is success, info, warning or error. #}
@@ -12,7 +12,7 @@
 
 {% macro empty_state(icon_name, title, text) %}
 <section class="card empty-state">
-  <span class="tile">{{ icon(icon_name) }}</span>
+  <span class="tile {{ icon_name if icon_name in ('success', 'error') }}">{{ icon(icon_name) }}</span>
   <h2>{{ title }}</h2>
   <p>{{ text }}</p>
   {% if caller is defined %}<div class="row">{{ caller() }}</div>{% endif %}

@@ -23,19 +23,26 @@ def group_new_accounts(preview: ImportPreview) -> list[list[NewAccount]]:
     return list(accounts_by_group.values())
 
 
+def get_shown_period(options: ImportOptions, preview: ImportPreview) -> date | None:
+    return options.period or (preview.months[0] if len(preview.months) == 1 else None)
+
+
 def parse_options(form: FormData, options: ImportOptions, preview: ImportPreview) -> ImportOptions:
     """Return `options` with the corrections that `form` makes to `preview`."""
+    period = _parse_period(form)
+    if period == get_shown_period(options, preview):
+        period = options.period
     sheet = form.get("sheet") or preview.sheet
     # Submitting the proposed sheet of an ambiguous workbook is a choice too.
     is_sheet_ambiguous = any(problem.code == "ambiguous_sheet" for problem in preview.problems)
     try:
         if sheet != preview.sheet or is_sheet_ambiguous:
             # Every other correction was about the previous sheet.
-            return ImportOptions.model_validate({"sheet": sheet, "period": _parse_period(form)})
+            return ImportOptions.model_validate({"sheet": sheet, "period": period})
         return ImportOptions.model_validate(
             {
                 "sheet": options.sheet,
-                "period": _parse_period(form),
+                "period": period,
                 "column_roles": options.column_roles | _read_column_roles(form, preview),
                 "account_types": options.account_types | _read_account_types(form, preview),
                 "renames": _read_renames(form, options, preview),
@@ -69,7 +76,7 @@ def _read_column_roles(form: FormData, preview: ImportPreview) -> dict[int, str]
 
 
 def _read_account_types(form: FormData, preview: ImportPreview) -> dict[str, str]:
-    account_types = {}
+    account_types: dict[str, str] = {}
     for index, accounts in enumerate(group_new_accounts(preview)):
         chosen_type = str(form.get(f"type_{index}", ""))
         if chosen_type and not (accounts[0].is_confident and accounts[0].type == chosen_type):

@@ -12,6 +12,7 @@
   {% block head %}{% endblock %}
 </head>
 <body>
+  {% include "icons.svg" %}
   {% block body %}{% endblock %}
 </body>
 </html>

@@ -8,7 +8,7 @@
     {% if upload.kind == 'balances' or preview.sheet_names | length > 1 %}
     <div class="columns fixed">
       {% if upload.kind == 'balances' %}
-      {{ ui.text_field('period', 'Period', options.period.strftime('%Y-%m') if options.period else '', hint='Leave it empty to use the file’s period.' if preview.months else 'The month that these balances close.', type='month', placeholder='YYYY-MM') }}
+      {{ ui.text_field('period', 'Period', shown_period.strftime('%Y-%m') if shown_period else '', hint='Choose a month to import only that one.' if preview.months | length > 1 else 'The month that these balances close.', type='month', placeholder='YYYY-MM') }}
       {% endif %}
       {% if preview.sheet_names | length > 1 %}
       <div class="field">
