@@ -15,8 +15,10 @@ _MAX_CANDIDATE_COUNT = 30
 def find_only_combination(total: Decimal, candidates: list[MatchLine]) -> tuple[MatchLine, ...] | None:
     """Return the candidates that sum to `total`, or None unless exactly one combination does.
 
-    A combination is two to four lines, all lines of one day, or all candidates.
+    A combination is two to four lines, all lines of one day, one party's lines of one day, or all lines.
     """
+    if len(candidates) < 2:
+        return None
     found: set[frozenset[int]] = set()
     for indexes in _iterate_combinations(total, candidates):
         found.add(frozenset(indexes))
@@ -27,10 +29,11 @@ def find_only_combination(total: Decimal, candidates: list[MatchLine]) -> tuple[
 
 def _iterate_combinations(total: Decimal, candidates: list[MatchLine]) -> Iterator[tuple[int, ...]]:
     amounts = [line.amount for line in candidates]
-    indexes_by_date: dict[date, list[int]] = defaultdict(list)
+    indexes_by_batch: dict[tuple[date, str | None], list[int]] = defaultdict(list)
     for index, line in enumerate(candidates):
-        indexes_by_date[line.date].append(index)
-    for indexes in (*indexes_by_date.values(), range(len(candidates))):
+        indexes_by_batch[line.date, None].append(index)
+        indexes_by_batch[line.date, line.party].append(index)
+    for indexes in (*indexes_by_batch.values(), range(len(candidates))):
         if len(indexes) > 1 and sum(amounts[index] for index in indexes) == total:
             yield tuple(indexes)
     if len(candidates) <= _MAX_CANDIDATE_COUNT:

@@ -1,10 +1,13 @@
 """The input and output of matching."""
 
+from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
+
+from tieout.ledger.money import ZERO
 
 
 @dataclass(frozen=True, slots=True, eq=False)
@@ -20,6 +23,10 @@ class MatchLine:
     voucher: str = ""
     # Set for a reconciling item of an earlier period.
     carried_item_id: UUID | None = None
+
+
+def sum_amounts(lines: Iterable[MatchLine]) -> Decimal:
+    return sum((line.amount for line in lines), ZERO)
 
 
 class MatchRule(StrEnum):

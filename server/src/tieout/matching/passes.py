@@ -1,9 +1,9 @@
 """Matches statement lines to book lines in passes, from the strongest evidence to the weakest."""
 
+from bisect import bisect_left, bisect_right
 from collections import Counter
-from collections.abc import Callable, Hashable, Iterable, Iterator, Sequence
-from datetime import timedelta
-from decimal import Decimal
+from collections.abc import Callable, Hashable, Iterable, Iterator
+from functools import partial
 
 from tieout.matching.combinations import find_only_combination
 from tieout.matching.lines import (
@@ -15,9 +15,10 @@ from tieout.matching.lines import (
     MatchLine,
     MatchRule,
     Window,
+    sum_amounts,
 )
 from tieout.matching.pairing import Pair, pair_by_date, pair_without_party
-from tieout.matching.pool import Group, LinePool
+from tieout.matching.pool import Group, LinePool, ListKeys
 from tieout.matching.references import MIN_DISTINCTIVE_LENGTH, have_conflicting_references
 
 MatchPass = Callable[[LinePool], None]
@@ -41,7 +42,7 @@ def _is_reference_credible(pool: LinePool, book_line: MatchLine, statement_line:
     return max(map(len, shared_tokens)) >= MIN_DISTINCTIVE_LENGTH
 
 
-def match_by_party(pool: LinePool) -> None:
+def match_by_party(pool: LinePool, window: Window) -> None:
     """The same amount and party, on nearby dates."""
     book_keys = {(line.amount, name) for line in pool.book_lines for name in pool.names[line]}
 
@@ -51,28 +52,24 @@ def match_by_party(pool: LinePool) -> None:
         return keys if len(keys) == 1 else []
 
     for group in filter(all, pool.group_lines(list_keys).values()):
-        _pair_group(pool, MatchRule.PARTY_AND_DATE, group, pair_by_date)
+        _add_pairs(pool, MatchRule.PARTY_AND_DATE, _pair_group(pool, group, pair_by_date, window))
 
 
-def match_by_amount(pool: LinePool) -> None:
+def match_by_amount(pool: LinePool, window: Window) -> None:
     """The same amount on nearby dates, where one side names no party."""
     for book_lines, statement_lines in filter(all, pool.group_lines(lambda line: [line.amount]).values()):
         anonymous_statement_lines = [line for line in statement_lines if not pool.has_party(line)]
         anonymous_book_lines = [line for line in book_lines if not line.party]
         for group in ((book_lines, anonymous_statement_lines), (anonymous_book_lines, statement_lines)):
-            _pair_group(pool, MatchRule.AMOUNT_AND_DATE, group, pair_without_party)
+            _add_pairs(pool, MatchRule.AMOUNT_AND_DATE, _pair_group(pool, group, pair_without_party, window))
 
 
-def _pair_group(pool: LinePool, rule: MatchRule, group: Group, pair_lines: _PairLines) -> None:
-    for window in (USUAL_WINDOW, TIGHT_WINDOW, WIDE_WINDOW, UNLIMITED_WINDOW):
-        book_lines, statement_lines = map(pool.select_unmatched, group)
-        if not book_lines or not statement_lines:
-            return
-        pairs = pair_lines(book_lines, statement_lines, window)
-        if window is UNLIMITED_WINDOW:
-            # Only an item that is known to be outstanding can clear after any delay.
-            pairs = [pair for pair in pairs if pair[0].carried_item_id or pair[1].carried_item_id]
-        _add_pairs(pool, rule, pairs)
+def _pair_group(pool: LinePool, group: Group, pair_lines: _PairLines, window: Window) -> list[Pair]:
+    pairs = pair_lines(pool.select_unmatched(group[0]), pool.select_unmatched(group[1]), window)
+    if window is UNLIMITED_WINDOW:
+        # Only an item that is known to be outstanding can clear after any delay.
+        return [pair for pair in pairs if pair[0].carried_item_id or pair[1].carried_item_id]
+    return pairs
 
 
 def _add_pairs(pool: LinePool, rule: MatchRule, pairs: Iterable[Pair]) -> None:
@@ -86,13 +83,13 @@ def match_reference_batches(pool: LinePool) -> None:
     for group in filter(all, pool.group_lines(lambda line: pool.tokens[line]).values()):
         book_lines, statement_lines = map(pool.select_unmatched, group)
         is_one_against_many = min(len(book_lines), len(statement_lines)) == 1
-        if is_one_against_many and _sum_amounts(book_lines) == _sum_amounts(statement_lines):
+        if is_one_against_many and sum_amounts(book_lines) == sum_amounts(statement_lines):
             pool.add_match(Match(MatchRule.COMBINATION, tuple(book_lines), tuple(statement_lines)))
 
 
-def match_party_combinations(pool: LinePool) -> None:
+def match_party_combinations(pool: LinePool, window: Window) -> None:
     """A few lines of one party against one line."""
-    _add_combinations(pool, lambda line: sorted(pool.names[line] - {""}), lambda line: True, USUAL_WINDOW)
+    _add_combinations(pool, lambda line: sorted(pool.names[line] - {""}), lambda line: True, window)
 
 
 def match_anonymous_combinations(pool: LinePool) -> None:
@@ -103,47 +100,62 @@ def match_anonymous_combinations(pool: LinePool) -> None:
 
 
 def _add_combinations(
-    pool: LinePool,
-    list_keys: Callable[[MatchLine], Sequence[Hashable]],
-    is_target: Callable[[MatchLine], bool],
-    window: Window,
+    pool: LinePool, list_keys: ListKeys, is_target: Callable[[MatchLine], bool], window: Window
 ) -> None:
-    groups = pool.group_lines(lambda line: [(key, line.date) for key in list_keys(line)])
-
-    def list_candidates(target: MatchLine, side_index: int, lags: Iterable[int]) -> list[MatchLine]:
-        keys = [(key, target.date + timedelta(days=lag)) for lag in lags for key in list_keys(target)]
-        return [line for key in keys if key in groups for line in groups[key][side_index]]
-
-    def iterate_matches() -> Iterator[Match]:
-        lags = range(window.min_lag, window.max_lag + 1)
-        for target in filter(is_target, pool.statement_lines):
-            if lines := find_only_combination(
-                target.amount, list_candidates(target, 0, [-lag for lag in lags])
-            ):
-                yield Match(MatchRule.COMBINATION, lines, (target,))
-        for target in filter(is_target, pool.book_lines):
-            candidates = list(dict.fromkeys(list_candidates(target, 1, lags)))
-            if lines := find_only_combination(target.amount, candidates):
-                yield Match(MatchRule.COMBINATION, (target,), lines)
-
-    matches = list(iterate_matches())
+    matches = [
+        match
+        for group in filter(all, pool.group_lines(list_keys).values())
+        for match in _iterate_combination_matches(group, is_target, window)
+    ]
     use_counts = Counter(line for match in matches for line in match.book_lines + match.statement_lines)
     for match in matches:
         if all(use_counts[line] == 1 for line in match.book_lines + match.statement_lines):
             pool.add_match(match)
 
 
-def _sum_amounts(lines: list[MatchLine]) -> Decimal:
-    return sum((line.amount for line in lines), Decimal())
+def _iterate_combination_matches(
+    group: Group, is_target: Callable[[MatchLine], bool], window: Window
+) -> Iterator[Match]:
+    book_lines, statement_lines = (sorted(lines, key=_get_day_number) for lines in group)
+    for target in filter(is_target, statement_lines):
+        candidates = _select_nearby(book_lines, target, -window.max_lag, -window.min_lag)
+        if lines := find_only_combination(target.amount, candidates):
+            yield Match(MatchRule.COMBINATION, lines, (target,))
+    for target in filter(is_target, book_lines):
+        candidates = _select_nearby(statement_lines, target, window.min_lag, window.max_lag)
+        if lines := find_only_combination(target.amount, candidates):
+            yield Match(MatchRule.COMBINATION, (target,), lines)
+
+
+def _select_nearby(
+    sorted_lines: list[MatchLine], target: MatchLine, min_offset: int, max_offset: int
+) -> list[MatchLine]:
+    start = bisect_left(sorted_lines, _get_day_number(target) + min_offset, key=_get_day_number)
+    end = bisect_right(sorted_lines, _get_day_number(target) + max_offset, key=_get_day_number)
+    return sorted_lines[start:end]
+
+
+def _get_day_number(line: MatchLine) -> int:
+    return line.date.toordinal()
 
 
 ALL_PASSES: tuple[MatchPass, ...] = (
     match_by_reference,
     match_reference_batches,
-    match_by_party,
-    match_by_amount,
-    match_party_combinations,
+    partial(match_by_party, window=USUAL_WINDOW),
+    partial(match_by_amount, window=USUAL_WINDOW),
+    partial(match_party_combinations, window=USUAL_WINDOW),
     match_anonymous_combinations,
+    # With fewer rivals left, the likeliest delay decides between the remaining candidates.
+    partial(match_by_party, window=TIGHT_WINDOW),
+    partial(match_party_combinations, window=TIGHT_WINDOW),
+    partial(match_by_amount, window=TIGHT_WINDOW),
+    # Cheques and items carried forward can take weeks.
+    partial(match_by_party, window=WIDE_WINDOW),
+    partial(match_by_amount, window=WIDE_WINDOW),
+    partial(match_party_combinations, window=WIDE_WINDOW),
+    partial(match_by_party, window=UNLIMITED_WINDOW),
+    partial(match_by_amount, window=UNLIMITED_WINDOW),
 )
 
 

@@ -9,7 +9,7 @@ from decimal import Decimal
 from tieout.ledger.group_types import GroupType
 from tieout.ledger.money import ZERO
 from tieout.ledger.periods import get_last_day
-from tieout.matching.lines import MatchLine
+from tieout.matching.lines import MatchLine, sum_amounts
 from tieout.matching.models import Direction
 from tieout.statements.statement import Statement
 
@@ -22,10 +22,6 @@ class PeriodStatement:
     @property
     def closing_balance(self) -> Decimal:
         return self.opening_balance + sum_amounts(self.lines)
-
-
-def sum_amounts(lines: Iterable[MatchLine]) -> Decimal:
-    return sum((line.amount for line in lines), ZERO)
 
 
 def cut_to_period(statement: Statement, month: date, direction: Direction) -> PeriodStatement:

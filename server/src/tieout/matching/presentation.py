@@ -6,9 +6,8 @@ from dataclasses import replace
 
 from tieout.ledger.money import ZERO, format_money
 from tieout.matching.items import calculate_unexplained_amount, summarize_items
-from tieout.matching.lines import Match, MatchLine
+from tieout.matching.lines import Match, MatchLine, sum_amounts
 from tieout.matching.models import ClearedBy
-from tieout.matching.period import sum_amounts
 from tieout.matching.proposal import Proposal
 from tieout.matching.schemas import ItemKind, MatchedLine, MatchSummary, StatementProposal
 from tieout.reconciliations.models import Reconciliation

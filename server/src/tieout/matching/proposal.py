@@ -18,8 +18,9 @@ from tieout.ledger.periods import MonthRange
 from tieout.matching import flags
 from tieout.matching.comparison import Comparison, compare_lines, select_carried_items, update_items
 from tieout.matching.items import Item, load_items
+from tieout.matching.lines import sum_amounts
 from tieout.matching.models import AppliedStatement, Direction
-from tieout.matching.period import PeriodStatement, cut_to_period, suggest_direction, sum_amounts
+from tieout.matching.period import PeriodStatement, cut_to_period, suggest_direction
 from tieout.matching.schemas import ProposalFlag, ScopeKind
 from tieout.matching.scopes import Scope, load_scopes, select_scope
 from tieout.reconciliations.models import Reconciliation

@@ -14,9 +14,9 @@ from tieout.ledger.models import AccountBalance, LedgerAccount, LedgerEntry, Par
 from tieout.ledger.money import ZERO
 from tieout.ledger.periods import MonthRange, add_months, get_last_day
 from tieout.ledger.ties import get_movement
-from tieout.matching.lines import MatchLine
+from tieout.matching.lines import MatchLine, sum_amounts
 from tieout.matching.names import NameIndex
-from tieout.matching.period import PeriodStatement, count_common_amounts, sum_amounts
+from tieout.matching.period import PeriodStatement, count_common_amounts
 from tieout.matching.schemas import ScopeKind
 from tieout.reconciliations.models import Reconciliation
 
