@@ -13,6 +13,7 @@ import {
   typography,
 } from '../../constants/theme';
 import type { ActiveScope } from '../../hooks/useActiveScope';
+import { useIsCompactWidth } from '../../hooks/useIsCompactWidth';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { filterReconciliations } from '../../utils/reconciliations';
 import { Card } from '../common/Card';
@@ -92,6 +93,7 @@ function ProgressBar({ counts }: { counts: StatusCount[] }) {
 function CountButton({ status, count }: StatusCount) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCompact = useIsCompactWidth();
   const openList = useOpenFilteredList();
   const statusName = t(`reconciliations.statuses.${status}`);
   return (
@@ -99,7 +101,11 @@ function CountButton({ status, count }: StatusCount) {
       role="button"
       aria-label={t('home.statusCount', { status: statusName, count })}
       onPress={() => openList(status)}
-      style={({ pressed }) => [styles.count, pressed && styles.pressed]}
+      style={({ pressed }) => [
+        styles.count,
+        isCompact && styles.compactCount,
+        pressed && styles.pressed,
+      ]}
     >
       <Text variant="title" color={`${STATUS_STYLES[status].tone}Text`}>
         {count}
@@ -147,6 +153,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     padding: 2,
     borderRadius: radii.control,
   },
+  // Wraps the five counts as three and two, where they would not fit on one line.
+  compactCount: { minWidth: '30%' },
   pressed: { backgroundColor: colors.surfaceMuted },
   skeleton: { gap: spacing.lg },
 }));

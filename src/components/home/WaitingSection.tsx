@@ -2,6 +2,7 @@ import { t } from 'i18next';
 
 import type { ReconciliationSummary } from '../../api/services/reconciliations';
 import { GROUP_TYPE_ICONS } from '../../constants/glGroups';
+import { useIsCompactWidth } from '../../hooks/useIsCompactWidth';
 import { useOpenDetail } from '../../navigation/useOpenDetail';
 import { useAppSelector } from '../../store/hooks';
 import { selectUser } from '../../store/session/selectors';
@@ -28,6 +29,7 @@ export function WaitingSection({ items, currency }: WaitingSectionProps) {
   const role = useAppSelector(selectUser)?.role;
   const openDetail = useOpenDetail('Reconciliations');
   const openList = useOpenFilteredList();
+  const isCompact = useIsCompactWidth();
   if (role === 'viewer') {
     return null;
   }
@@ -73,7 +75,11 @@ export function WaitingSection({ items, currency }: WaitingSectionProps) {
             key={item.id}
             title={item.glGroup.name}
             subtitle={describeItem(item, currency)}
-            leading={<IconTile icon={GROUP_TYPE_ICONS[item.glGroup.type]} />}
+            leading={
+              !isCompact && (
+                <IconTile icon={GROUP_TYPE_ICONS[item.glGroup.type]} />
+              )
+            }
             trailing={<StatusBadge status={item.status} />}
             onPress={() => openDetail(item.id)}
           />

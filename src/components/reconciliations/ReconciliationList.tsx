@@ -1,13 +1,13 @@
-import { useMemo } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import type { ReconciliationSummary } from '../../api/services/reconciliations';
 import { MIN_TOUCH_TARGET, spacing } from '../../constants/theme';
 import type { ActiveScope } from '../../hooks/useActiveScope';
-import { useQuery } from '../../hooks/useQuery';
+import type { QueryResult } from '../../hooks/useQuery';
 import { useOpenDetail } from '../../navigation/useOpenDetail';
-import { reconciliationListQuery } from '../../store/reconciliations/queries';
 import {
   filterReconciliations,
   groupByCategory,
@@ -17,16 +17,15 @@ import {
 } from '../../utils/reconciliations';
 import { LoadingState } from '../common/LoadingState';
 import { PullToRefresh } from '../common/PullToRefresh';
-import { ScreenContent } from '../common/ScreenContent';
 import { SearchField } from '../common/SearchField';
 import { SectionHeader } from '../common/SectionHeader';
 import { SkeletonBlock, SkeletonRows } from '../common/Skeleton';
 import { StateMessage } from '../common/StateMessage';
-import { EmptyPeriod } from '../context/EmptyPeriod';
 import { ReconciliationRow } from './ReconciliationRow';
 import { StatusFilter } from './StatusFilter';
 
 interface ReconciliationListProps extends ActiveScope {
+  queryResult: QueryResult<ReconciliationSummary[]>;
   selectedId: string | undefined;
   filter: ReconciliationFilter;
   onFilterChange: (filter: ReconciliationFilter) => void;
@@ -38,6 +37,7 @@ interface ReconciliationListProps extends ActiveScope {
 export function ReconciliationList({
   company,
   context,
+  queryResult,
   selectedId,
   filter,
   onFilterChange,
@@ -46,8 +46,10 @@ export function ReconciliationList({
 }: ReconciliationListProps) {
   const { t } = useTranslation();
   const openDetail = useOpenDetail('Reconciliations');
-  const query = reconciliationListQuery(context);
-  const { data: items, error, isRefreshing, refresh } = useQuery(query);
+  const listRef =
+    useRef<SectionList<ReconciliationSummary, CategorySection>>(null);
+  useScrollToTop(listRef);
+  const { data: items, error, isRefreshing, refresh } = queryResult;
   const matches = useMemo(
     () => searchReconciliations(items ?? [], searchText ?? ''),
     [items, searchText],
@@ -64,13 +66,6 @@ export function ReconciliationList({
         <SkeletonBlock width={64} />
         <SkeletonRows rowCount={7} />
       </LoadingState>
-    );
-  }
-  if (items.length === 0) {
-    return (
-      <ScreenContent onRefresh={refresh} isRefreshing={isRefreshing}>
-        <EmptyPeriod company={company} context={context} />
-      </ScreenContent>
     );
   }
 
@@ -98,7 +93,8 @@ export function ReconciliationList({
       </View>
       <SectionList<ReconciliationSummary, CategorySection>
         // A new key resets the scroll position.
-        key={`${query.key}/${filter}`}
+        key={JSON.stringify([context, filter])}
+        ref={listRef}
         sections={sections}
         initialNumToRender={16}
         stickySectionHeadersEnabled={false}
