@@ -51,7 +51,7 @@ async function changeRoleToChecker(
   await page.getByRole('link', { name: user.name }).click();
   await page.getByRole('radio', { name: /^Checker/ }).check();
   await getButton(page, 'Save changes').click();
-  await page.waitForURL(`${adminUrl}/users`);
+  await expect(page.getByText('Changes saved.')).toBeVisible();
 }
 
 test('acceptance check 4: Submit', async ({

@@ -8,6 +8,7 @@ import type {
 import type { Schemas } from '../api/types';
 import { CATEGORIES } from '../constants/glGroups';
 import { isZeroAmount } from './money';
+import { matchesSearch } from './search';
 
 /** `waiting` selects the work whose next step is the signed-in user's. */
 export type ReconciliationFilter = 'all' | 'waiting' | ReconciliationStatus;
@@ -34,18 +35,15 @@ export function searchReconciliations(
   items: ReconciliationSummary[],
   searchText: string,
 ): ReconciliationSummary[] {
-  const words = searchText.toLowerCase().split(/\s+/);
-  return items.filter(({ glGroup, maker, checker }) => {
-    const itemText = [
+  return items.filter(({ glGroup, maker, checker }) =>
+    matchesSearch(
+      searchText,
       glGroup.code,
       glGroup.name,
       maker?.displayName,
       checker?.displayName,
-    ]
-      .join(' ')
-      .toLowerCase();
-    return words.every(word => itemText.includes(word));
-  });
+    ),
+  );
 }
 
 export function groupByCategory(
