@@ -33,7 +33,7 @@ test('a maker sees returned work first, then their unfinished work', async () =>
   await launchSignedIn();
 
   const rows = screen.getAllByRole('button', {
-    name: /(Returned|In progress)$/,
+    name: /Attach the vendor ageing|Difference/,
   });
 
   expect(rows).toHaveLength(2);
@@ -58,7 +58,7 @@ test('a viewer has no waiting work', async () => {
 test('a waiting item opens its detail', async () => {
   await launchSignedIn();
 
-  await pressButton(/^Trade Payables.*Returned$/);
+  await pressButton('Attach the vendor ageing');
 
   expect(screen.getByText('Returned by Rohan Mehta')).toBeOnTheScreen();
 });

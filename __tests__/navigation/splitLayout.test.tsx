@@ -58,7 +58,7 @@ test('selecting a row keeps the filter', async () => {
 test('Home opens a detail beside its list', async () => {
   await launchAtWidth(1024);
 
-  await pressButton(/^HDFC Bank.*In progress$/);
+  await pressButton('Difference ₹0.00');
 
   expect(screen.getByRole('tab', { name: 'Reconciliations' })).toBeSelected();
   expect(screen.getByText(BANK_SUBTITLE)).toBeOnTheScreen();
