@@ -29,7 +29,7 @@ def get_insight(maker, books):
         ("52615", "The ledger agrees with the supporting balance. Payables rose by ₹2,615"),
         (
             "51440",
-            "One bill is exactly that amount: ₹1,175.00 from Vega on 3 Dec (V-2); the support may leave it out.",
+            "One bill is exactly that amount: ₹1,175.00 from Vega on 3 Dec (V-2); the support may leave",
         ),
         ("51895", "It may be a duplicate: ₹720.00 from Sharma on 8 Dec (V-3) appears again on 9 Dec (V-4)."),
         ("50265", "exactly twice one bill, ₹1,175.00 from Vega on 3 Dec (V-2), whose sign may be reversed"),

@@ -7,6 +7,9 @@ from tests.support.books import parse_month
 from tieout.ledger.models import AccountBalance, ImportedPeriod
 from tieout.ledger.periods import FiscalCalendar, add_months
 
+# The other side of bills and invoices. It has no balances, so it has no variance or reconciliation.
+TRADE_ACCOUNT = "Trade Control"
+
 
 def list_monthly_entries(party, amounts, last_month="2026-12"):
     """Return one (day, party, amount) entry a month, ending in `last_month`. A 0 gives no entry."""
@@ -21,6 +24,7 @@ def list_monthly_entries(party, amounts, last_month="2026-12"):
 def post_history(books, name, group_type, entries, *, first_month="2026-05", has_entries=True):
     """Add the group with natural-sign `entries` and the trial balances that tie to them, up to Dec 2026."""
     books.add_account(name, group_type)
+    books.add_account(TRADE_ACCOUNT, "payables")
     group, account = books.groups[name], books.accounts[name]
     sign = 1 if group.type.is_debit_positive else -1
     calendar = FiscalCalendar(books.company.fiscal_year_start_month)
@@ -34,7 +38,10 @@ def post_history(books, name, group_type, entries, *, first_month="2026-05", has
         month = add_months(month, 1)
     books.set_balances("2026-12", {})
     for index, (day, party, amount) in enumerate(entries if has_entries else []):
-        books.add_voucher(day, f"V-{index + 1}", {name: sign * Decimal(amount)}, party)
+        lines = {name: sign * Decimal(amount)}
+        if party is not None and group.type.is_profit_and_loss:
+            lines[TRADE_ACCOUNT] = -lines[name]
+        books.add_voucher(day, f"V-{index + 1}", lines, party)
 
 
 def get_variance_key(books, name, mode="MoM", month="2026-12"):

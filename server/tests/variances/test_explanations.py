@@ -137,8 +137,8 @@ def test_balances_alone_give_the_trend_and_ask_for_entries(explain):
     )
 
     assert text == (
-        "Repairs rose by ₹4,000 (400.0%) to ₹5,000, well above the typical ₹1,005 of the previous six months. "
-        "Importing the ledger entries for Nov 2026 and Dec 2026 would show the drivers."
+        "Repairs rose by ₹4,000 (400.0%) to ₹5,000, well above the typical ₹1,005 of the previous six "
+        "months. Importing the ledger entries for Nov 2026 and Dec 2026 would show the drivers."
     )
 
 
@@ -155,3 +155,19 @@ def test_missing_period_is_named(explain):
     text = explain("Bank", "cash_and_bank", list_monthly_entries("Apex", STEADY), mode="YoY")
 
     assert "the trial balance for Dec 2025 is not imported" in text
+
+
+def test_quarterly_charge_is_recognized(explain):
+    entries = list_monthly_entries(None, [0, 300, 0, 0, 320, 0, 0, 390])
+
+    assert explain("Tax", "tax_expense", entries).endswith("every third month, and was ₹320 in September.")
+
+
+def test_journal_is_not_called_a_bill(viewer, books):
+    post_history(books, "Fees", "operating_expense", list_monthly_entries("Nair", [*STEADY, 1000]))
+    books.set_balances("2026-12", {"Fees": "17010"})
+    books.add_voucher("2026-12-31", "JV-1", {"Fees": 9000}, "Nair")
+
+    assert (
+        "because of one entry: ₹9,000.00 with Nair" in get_variance(viewer, books, "Fees")["insight"]["text"]
+    )

@@ -54,7 +54,7 @@ export const variances = {
     QoQ: 'Last six quarters',
     YoY: 'Last six years',
     balance: 'Closing balances',
-    activity_one: 'Activity of one month',
+    activity_one: 'Monthly activity',
     activity_other: 'Activity of the {{count}} months up to each date',
     year_to_date: 'Year to date',
   },

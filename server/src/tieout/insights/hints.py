@@ -8,6 +8,7 @@ from itertools import combinations
 
 from tieout.ledger.entries import Entry
 from tieout.ledger.group_types import GroupType
+from tieout.ledger.money import format_money
 from tieout.ledger.periods import add_months
 from tieout.variances.facts import VarianceFacts
 from tieout.variances.wording import describe_entry, locate_entry, name_entry_kind, name_month, name_side
@@ -28,23 +29,30 @@ class Difference:
     supporting_balance: Decimal
     # The difference less the reconciling items. Never 0.
     unexplained_amount: Decimal
-    previous_unexplained_amount: Decimal | None
+    previous_difference: Decimal | None
+    # The applied statement's opening balance against the ledger's.
+    opening_gap: Decimal | None
     # Recent entries whose magnitude is that of `unexplained_amount` or half of it, newest first.
     candidate_entries: Sequence[Entry]
 
 
 def list_hints(difference: Difference) -> list[str]:
-    """Return the strongest hints. Divisibility by 9 holds by chance one time in nine, so it is the last resort."""
+    """Return the strongest hints, or else what can be said without one."""
     hints = [
+        _find_opening_gap(difference),
         _find_wrong_supporting_figure(difference),
         _find_transposed_digits(difference),
         _find_recurring_difference(difference),
         _find_duplicate(difference) or _find_exact_entry(difference) or _find_reversed_entry(difference),
     ]
-    found_hints = [hint for hint in hints if hint][:_MAX_HINT_COUNT]
-    if not found_hints and difference.unexplained_amount * 100 % 9 == 0:
+    if found_hints := [hint for hint in hints if hint]:
+        return found_hints[:_MAX_HINT_COUNT]
+    # This holds by chance one time in nine, so it is the last resort.
+    if difference.unexplained_amount * 100 % 9 == 0:
         return ["It is divisible by 9, which can mean that two digits were transposed somewhere."]
-    return found_hints
+    if not difference.facts.sources:
+        return []
+    return ["No single recent entry matches it, so it may be several items or one that is not booked."]
 
 
 def describe_abnormal_side(facts: VarianceFacts, ledger_balance: Decimal) -> str | None:
@@ -58,7 +66,15 @@ def describe_abnormal_side(facts: VarianceFacts, ledger_balance: Decimal) -> str
         GroupType.EQUITY: "it may hold accumulated losses",
     }
     explanation = explanations.get(group_type, "check for an entry on the wrong side or in the wrong account")
-    return f"A {name_side(group_type, ledger_balance)} balance is the abnormal side for this group: {explanation}."
+    side = name_side(group_type, ledger_balance)
+    return f"A {side} balance is the abnormal side for this group: {explanation}."
+
+
+def _find_opening_gap(difference: Difference) -> str | None:
+    if not difference.opening_gap:
+        return None
+    gap = format_money(abs(difference.opening_gap), difference.facts.currency)
+    return f"The opening balances already differ by {gap}, so the cause may lie in an earlier period."
 
 
 def _find_wrong_supporting_figure(difference: Difference) -> str | None:
@@ -68,9 +84,7 @@ def _find_wrong_supporting_figure(difference: Difference) -> str | None:
     if not supporting_balance:
         return None
     if supporting_balance == -difference.ledger_balance:
-        return (
-            "The supporting balance equals the ledger’s with the opposite sign, so its sign may be reversed."
-        )
+        return "The supporting balance is the exact opposite of the ledger’s, so its sign may be reversed."
     if supporting_balance == facts.history.get_closing_balance(facts.gl_group.id, previous_month):
         return (
             f"The supporting balance equals {name_month(facts, previous_month)}’s ledger balance, "
@@ -78,8 +92,8 @@ def _find_wrong_supporting_figure(difference: Difference) -> str | None:
         )
     if not facts.is_balance and supporting_balance == facts.variance.current:
         return (
-            f"The supporting balance equals {name_month(facts, month)} alone, while the ledger balance is the "
-            "year to date, so it may cover the wrong range."
+            f"The supporting balance equals {name_month(facts, month)} alone, while the ledger balance is "
+            "the year to date, so it may cover the wrong range."
         )
     return None
 
@@ -92,7 +106,10 @@ def _find_transposed_digits(difference: Difference) -> str | None:
     if len(ledger_digits) != len(supporting_digits) or sorted(ledger_digits) != sorted(supporting_digits):
         return None
     indexes = [index for index, digit in enumerate(ledger_digits) if digit != supporting_digits[index]]
-    if len(indexes) != 2 or indexes[1] - indexes[0] != 1:
+    is_only_difference = (
+        difference.ledger_balance - difference.supporting_balance == difference.unexplained_amount
+    )
+    if not is_only_difference or len(indexes) != 2 or indexes[1] - indexes[0] != 1:
         return None
     pair = slice(indexes[0], indexes[1] + 1)
     return (
@@ -102,12 +119,12 @@ def _find_transposed_digits(difference: Difference) -> str | None:
 
 
 def _find_recurring_difference(difference: Difference) -> str | None:
-    if difference.previous_unexplained_amount != difference.unexplained_amount:
+    if difference.previous_difference != difference.unexplained_amount:
         return None
     facts = difference.facts
     return (
-        f"{name_month(facts, facts.comparison.prior.last)} had the same difference, so it may be an older item "
-        "that was never corrected."
+        f"{name_month(facts, facts.comparison.prior.last)} had the same difference, so it may be an older "
+        "item that was never corrected."
     )
 
 

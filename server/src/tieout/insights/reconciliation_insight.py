@@ -8,6 +8,7 @@ from sqlalchemy.orm import Session
 
 from tieout.insights.hints import Difference, describe_abnormal_side, list_hints
 from tieout.insights.models import Insight
+from tieout.insights.reconciling_items import describe_items, describe_stale_item, describe_statement
 from tieout.insights.schemas import InsightSummary
 from tieout.insights.store import InsightSubject, get_current_insight
 from tieout.ledger.comparisons import ComparisonMode
@@ -15,6 +16,9 @@ from tieout.ledger.entries import Entry, build_date_condition, build_group_condi
 from tieout.ledger.models import LedgerEntry
 from tieout.ledger.money import format_money
 from tieout.ledger.periods import MonthRange, add_months, format_month
+from tieout.matching.applied import find_applied_statement
+from tieout.matching.items import calculate_unexplained_amount, list_open_items
+from tieout.matching.schemas import AppliedStatementSummary, ItemSummary
 from tieout.reconciliations.models import Reconciliation
 from tieout.variances.analysis import VarianceAnalysis, analyze_mode
 from tieout.variances.explanation import describe_entry_coverage, list_explanation_sentences
@@ -28,8 +32,9 @@ _MAX_CANDIDATE_COUNT = 20
 class _Inputs:
     ledger_balance: Decimal
     supporting_balance: Decimal | None
-    unexplained_amount: Decimal | None
-    previous_unexplained_amount: Decimal | None
+    previous_difference: Decimal | None
+    open_items: list[ItemSummary]
+    statement: AppliedStatementSummary | None
 
 
 def get_reconciliation_insight(session: Session, reconciliation: Reconciliation) -> InsightSummary | None:
@@ -59,8 +64,9 @@ def _load_inputs(session: Session, reconciliation: Reconciliation) -> _Inputs:
     return _Inputs(
         reconciliation.ledger_balance,
         reconciliation.supporting_balance,
-        reconciliation.difference,
         previous_difference,
+        list_open_items(session, reconciliation),
+        find_applied_statement(session, reconciliation),
     )
 
 
@@ -77,26 +83,32 @@ def _write_text(session: Session, reconciliation: Reconciliation, inputs: _Input
 def _describe_difference(
     session: Session, reconciliation: Reconciliation, inputs: _Inputs, facts: VarianceFacts
 ) -> list[str]:
-    amount = inputs.unexplained_amount
+    items, statement = inputs.open_items, inputs.statement
+    amount = calculate_unexplained_amount(reconciliation.difference, items)
     if inputs.supporting_balance is None or amount is None:
         return []
-    if not amount:
-        return ["The ledger agrees with the supporting balance."]
-    position = "above" if amount > 0 else "below"
-    opening = f"The ledger is {format_money(abs(amount), facts.currency)} {position} the supporting balance."
-    hints = list_hints(
-        Difference(
-            facts,
-            inputs.ledger_balance,
-            inputs.supporting_balance,
-            amount,
-            inputs.previous_unexplained_amount,
-            _load_candidate_entries(session, reconciliation, amount),
+    sentences = [describe_statement(statement)] if statement else []
+    if items:
+        sentences.append(describe_items(items, amount, facts.currency))
+    elif amount:
+        magnitude = format_money(abs(amount), facts.currency)
+        sentences.append(
+            f"The ledger is {magnitude} {'above' if amount > 0 else 'below'} the supporting balance."
         )
-    )
-    if not hints and facts.sources:
-        hints = ["No single recent entry matches it, so it may be several items or one that is not booked."]
-    return [opening, *hints]
+    else:
+        sentences.append("The ledger agrees with the supporting balance.")
+    if amount:
+        difference = Difference(
+            facts=facts,
+            ledger_balance=inputs.ledger_balance,
+            supporting_balance=inputs.supporting_balance,
+            unexplained_amount=amount,
+            previous_difference=inputs.previous_difference,
+            opening_gap=statement.opening_gap if statement else None,
+            candidate_entries=_load_candidate_entries(session, reconciliation, amount),
+        )
+        sentences.extend(list_hints(difference))
+    return [*sentences, *filter(None, [describe_stale_item(items, facts.currency)])]
 
 
 def _describe_movement(analysis: VarianceAnalysis, *, is_brief: bool) -> list[str]:

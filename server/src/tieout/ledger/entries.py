@@ -6,9 +6,9 @@ from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Date, Integer, Select, and_, cast, extract, func, select, tuple_
+from sqlalchemy import ColumnElement, Date, Integer, Select, and_, cast, exists, extract, func, select, tuple_
 from sqlalchemy.dialects.postgresql import ARRAY, TIMESTAMP
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, aliased
 
 from tieout.companies.models import Company
 from tieout.errors import NotFoundError
@@ -20,6 +20,7 @@ from tieout.ledger.periods import MonthRange, get_last_day
 # The cast selects the variant of date_trunc that needs no time zone conversion for each row.
 ENTRY_MONTH = cast(func.date_trunc("month", cast(LedgerEntry.entry_date, TIMESTAMP)), Date)
 
+_VoucherAccount = aliased(LedgerAccount)
 _PROFIT_AND_LOSS_TYPES = [group_type for group_type in GroupType if group_type.is_profit_and_loss]
 
 
@@ -46,6 +47,8 @@ class Entry:
     narration: str | None
     reference: str | None
     amount: Decimal
+    # Its voucher posts to receivables or payables, as an invoice or a bill does and a journal does not.
+    is_trade_voucher: bool
 
 
 def get_gl_group(session: Session, company_ids: Collection[UUID], gl_group_id: UUID) -> GlGroup:
@@ -113,8 +116,18 @@ def build_filter_conditions(entry_filter: EntryFilter) -> list[ColumnElement[boo
 def load_entries(session: Session, gl_group: GlGroup, query: Select[LedgerEntry]) -> list[Entry]:
     """Run `query`, a limited selection of `gl_group`'s entries, and return them newest first."""
     entry = query.subquery().c
+    is_trade_voucher = exists().where(
+        _VoucherAccount.id == func.any(entry.voucher_account_ids),
+        _VoucherAccount.gl_group_id == GlGroup.id,
+        GlGroup.type.in_([GroupType.RECEIVABLES, GroupType.PAYABLES]),
+    )
     rows = session.execute(
-        select(*entry, LedgerAccount.name.label("account_name"), Party.name.label("party_name"))
+        select(
+            *entry,
+            LedgerAccount.name.label("account_name"),
+            Party.name.label("party_name"),
+            is_trade_voucher.label("is_trade_voucher"),
+        )
         .join(LedgerAccount, LedgerAccount.id == entry.account_id)
         .outerjoin(Party, Party.id == entry.party_id)
         .order_by(entry.entry_date.desc(), entry.id.desc())
@@ -129,6 +142,7 @@ def load_entries(session: Session, gl_group: GlGroup, query: Select[LedgerEntry]
             narration=row.narration,
             reference=row.reference,
             amount=convert_to_natural_sign(row.amount, gl_group.type),
+            is_trade_voucher=row.is_trade_voucher,
         )
         for row in rows
     ]

@@ -22,6 +22,7 @@ from tieout.variances.wording import (
     list_movements,
     locate_entry,
     name_month,
+    name_origin,
     name_party_role,
     name_range,
     name_source,
@@ -50,8 +51,9 @@ def find_absent_source(analysis: VarianceAnalysis) -> Cause | None:
                 f"There was a charge, {history} before, so a bill or an accrual may be missing.",
                 needs_trend=False,
             )
+        last_month_name = name_month(facts, last_month)
         return Cause(
-            f", mainly because {name_source(source)} has had no entries since {name_month(facts, last_month)}",
+            f", mainly because {name_source(source)} has had no entries since {last_month_name}",
             f"There were entries, {history} up to then.",
         )
     return None
@@ -116,10 +118,10 @@ def describe_revenue_share(analysis: VarianceAnalysis) -> str | None:
         return None
     if min(variance.current, variance.prior) < 0:
         return None
-    facts = analysis.facts
+    prior_name = name_range(analysis.facts, analysis.facts.comparison.prior)
     return (
         f"It is {format_percent(variance.current * 100 / revenue.current)} of revenue, against "
-        f"{format_percent(variance.prior * 100 / revenue.prior)} in {name_range(facts, facts.comparison.prior)}."
+        f"{format_percent(variance.prior * 100 / revenue.prior)} in {prior_name}."
     )
 
 
@@ -133,14 +135,14 @@ def describe_unchanged_activity(analysis: VarianceAnalysis) -> Cause:
             f"{_describe_side(facts, rises)}, while {_describe_side(facts, falls)}.",
         )
     if len(analysis.contributions) == 1:
-        return Cause(f", all of it {_name_origin(analysis.contributions[0])}")
+        return Cause(f", all of it {name_origin(analysis.contributions[0].source)}")
     return Cause()
 
 
 def _describe_only_source(analysis: VarianceAnalysis) -> Cause:
     facts, contribution = analysis.facts, analysis.contributions[0]
     current, prior = contribution.current, contribution.prior
-    origin = _name_origin(contribution)
+    origin = name_origin(contribution.source)
     if not current.count or not prior.count:
         months = facts.comparison.current if current.count else facts.comparison.prior
         entries = format_entry_count(current.count or prior.count)
@@ -159,11 +161,6 @@ def _describe_only_source(analysis: VarianceAnalysis) -> Cause:
         detail=f"{pattern} {origin}, averaging {format_amount(facts, current.net / current.count)} "
         f"against {format_amount(facts, prior.net / prior.count)} before."
     )
-
-
-def _name_origin(contribution: Contribution) -> str:
-    prepositions = {SourceKind.PARTY: "with", SourceKind.ACCOUNT: "in", SourceKind.VOUCHER_TYPE: "for"}
-    return f"{prepositions[contribution.source.kind]} {name_source(contribution.source)}"
 
 
 def _describe_dominant_source(
@@ -189,10 +186,11 @@ def _sum_amounts(contributions: Sequence[Contribution]) -> Decimal:
 
 def _describe_side(facts: VarianceFacts, contributions: Sequence[Contribution]) -> str:
     """Describe contributions that all have one sign, naming at most two."""
-    verb = "rose" if contributions[0].amount > 0 else "fell"
+    first, *others = contributions[:2]
+    verb = "rose" if first.amount > 0 else "fell"
     return join_phrases(
         [
-            f"{name_source(item.source)} {f'{verb} ' if index == 0 else ''}{format_magnitude(facts, item.amount)}"
-            for index, item in enumerate(contributions[:2])
+            f"{name_source(first.source)} {verb} {format_magnitude(facts, first.amount)}",
+            *(f"{name_source(item.source)} {format_magnitude(facts, item.amount)}" for item in others),
         ]
     )

@@ -17,7 +17,9 @@ from tieout.variances.wording import (
     format_movement,
     join_phrases,
     list_movements,
+    locate_entry,
     name_month,
+    name_origin,
     name_range,
     name_side,
     name_source,
@@ -69,9 +71,10 @@ def find_missing_posting(analysis: VarianceAnalysis) -> Cause | None:
         amount = source.monthly_totals[previous_month].net
         month_count = count_regular_months(facts, source)
         if month_count and facts.variance.current and abs(amount) * 2 >= abs(facts.change):
+            history = f"in each of the previous {format_count(month_count)} months"
+            last_posting = f"{format_magnitude(facts, amount)} in {name_month(facts, previous_month)}"
             return Cause(
-                detail=f"{name_source(source)} was posted in each of the previous {format_count(month_count)} "
-                f"months ({format_magnitude(facts, amount)} in {name_month(facts, previous_month)}) but not in "
+                detail=f"{name_source(source)} was posted {history} ({last_posting}) but not in "
                 f"{name_month(facts, latest_month)}, so it may be missing.",
                 needs_trend=False,
             )
@@ -90,10 +93,12 @@ def find_fixed_postings(analysis: VarianceAnalysis) -> Cause | None:
     if len(amounts) != 1 or analysis.contributions[0].current.count != month_count:
         return None
     if month_count == 1:
-        return Cause(f", on one entry for {name_source(source)}")
+        entry = analysis.notable_entries.largest_current
+        location = f", booked {locate_entry(facts, entry)}" if entry else ""
+        return Cause(f", on one entry {name_origin(source)}{location}")
     return Cause(
         f", on {format_count(month_count)} monthly entries of {format_magnitude(facts, amounts.pop())} "
-        f"for {name_source(source)}",
+        f"{name_origin(source)}",
         "Nothing else was posted.",
         needs_trend=False,
     )
@@ -147,9 +152,10 @@ def _name_offsetting_sources(analysis: VarianceAnalysis) -> str | None:
     decreases = [item for item in analysis.contributions if item.amount < 0]
     if not increases or not decreases:
         return None
+    added, removed = (format_magnitude(analysis.facts, items[0].amount) for items in (increases, decreases))
     return (
-        f"{name_source(increases[0].source)} added {format_magnitude(analysis.facts, increases[0].amount)} "
-        f"and {name_source(decreases[0].source)} took {format_magnitude(analysis.facts, decreases[0].amount)} off."
+        f"{name_source(increases[0].source)} added {added} "
+        f"and {name_source(decreases[0].source)} took {removed} off."
     )
 
 

@@ -86,9 +86,9 @@ def _describe_missing_months(facts: VarianceFacts) -> list[str]:
         if months[1:]
         else f"trial balance for {months[0]} is"
     )
+    prior_label = facts.comparison.format_range(facts.comparison.prior)
     return [
-        f"{facts.gl_group.name} cannot be compared with {facts.comparison.format_range(facts.comparison.prior)} "
-        f"because the {subject} not imported.",
+        f"{facts.gl_group.name} cannot be compared with {prior_label} because the {subject} not imported.",
         f"Ask your administrator to import {'them' if months[1:] else 'it'}.",
     ]
 

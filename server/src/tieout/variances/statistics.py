@@ -24,6 +24,9 @@ class UsualRange:
     def is_outlier(self, amount: Decimal) -> bool:
         return abs(amount - self.typical) > self.tolerance
 
+    def is_outlier_on_same_side(self, amount: Decimal, other_amount: Decimal) -> bool:
+        return self.is_outlier(amount) and (amount > self.typical) == (other_amount > self.typical)
+
     def contains(self, amount: Decimal) -> bool:
         return self.low <= amount <= self.high
 

@@ -97,7 +97,7 @@ def _describe_constant_run(facts: VarianceFacts) -> str | None:
     if MonthRange(month, last_month).month_count < _MINIMUM_STREAK_LENGTH or not amount:
         return None
     is_start_of_history = facts.get_amount(MonthRange(month, month).shift(-1)) is None
-    since = f"{format_month(month)}{', the earliest month imported' if is_start_of_history else ''}"
+    since = f"{format_month(month)}{', as far back as the imports show' if is_start_of_history else ''}"
     if facts.is_balance:
         return f"It has closed at this balance every month since {since}."
     return f"It has been {format_amount(facts, amount)} every month since {since}."
@@ -147,7 +147,10 @@ def _describe_activity_level(facts: VarianceFacts) -> Trend | None:
     position = "above" if current > usual.typical else "below"
     if usual.is_outlier(current):
         finding = f"well {position} the typical {typical} of {period}"
-        if usual.is_outlier(prior) and (prior > usual.typical) == (current > usual.typical):
+        year_earlier = facts.get_movement(months.shift(-12))
+        if year_earlier and usual.is_outlier_on_same_side(year_earlier, current):
+            finding += f", as was {format_month_range(months.shift(-12))}, so it looks seasonal"
+        elif usual.is_outlier_on_same_side(prior, current):
             return Trend(f"Both periods are {finding}.")
     elif usual.is_outlier(prior) and facts.comparison.step_month_count < 12:
         finding = (
@@ -172,6 +175,14 @@ def _describe_sparse_activity(facts: VarianceFacts, sample: list[Decimal], curre
         start = name_range(facts, months.shift(-active_count * step))
         rank = f", and {name_range(facts, months)} is the highest so far" if current > max(sample) else ""
         return Trend(f"The activity only began in {start}{rank}.")
+    if (
+        current
+        and months.month_count == 1
+        and active_count > 1
+        and all(bool(amount) == (index % 3 == 2) for index, amount in enumerate(sample))
+    ):
+        previous = f"{format_amount(facts, sample[2])} in {name_range(facts, months.shift(-3))}"
+        return Trend(f"It is booked every third month, and was {previous}.")
     frequency = f"only {format_count(active_count)}" if active_count else "none"
     return Trend(f"It had activity in {frequency} of {name_sample(months, len(sample))}.")
 

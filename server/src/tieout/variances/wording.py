@@ -69,6 +69,11 @@ def name_source(source: Source) -> str:
     return f"“{source.label}”" if source.kind is SourceKind.VOUCHER_TYPE else source.label
 
 
+def name_origin(source: Source) -> str:
+    prepositions = {SourceKind.PARTY: "with", SourceKind.ACCOUNT: "in", SourceKind.VOUCHER_TYPE: "for"}
+    return f"{prepositions[source.kind]} {name_source(source)}"
+
+
 def list_movements(facts: VarianceFacts, contributions: Sequence[Contribution]) -> str:
     return join_phrases(
         [f"{name_source(item.source)} ({format_movement(facts, item.amount)})" for item in contributions]
@@ -88,8 +93,9 @@ def name_side(group_type: GroupType, amount: Decimal) -> str:
 
 
 def name_entry_kind(group_type: GroupType, entry: Entry) -> str:
-    if entry.party_name and entry.amount > 0 and name_party_role(group_type) != "party":
-        return "invoice" if name_party_role(group_type) == "customer" else "bill"
+    role = name_party_role(group_type)
+    if entry.is_trade_voucher and entry.amount > 0 and role != "party":
+        return "invoice" if role == "customer" else "bill"
     if group_type is GroupType.CASH_AND_BANK:
         return "receipt" if entry.amount > 0 else "payment"
     return "entry"
