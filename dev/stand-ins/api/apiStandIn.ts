@@ -53,7 +53,7 @@ export class ApiStandIn {
     this.routes.push({ method, path, handle });
   }
 
-  /** Adds a route that needs a valid access token. It takes precedence over an earlier one for `path`. */
+  /** Adds a route that checks the access token and `companyId`. It replaces an earlier one for `path`. */
   addRoute<M extends Method, P extends Path>(
     method: M,
     path: P,
@@ -64,8 +64,14 @@ export class ApiStandIn {
     this.routes.unshift({
       method,
       path,
-      handle: (request, accessToken) =>
-        handle({ ...request, user: this.accounts.authenticate(accessToken) }),
+      handle: (request, accessToken) => {
+        const user = this.accounts.authenticate(accessToken);
+        const { companyId } = request.query;
+        if (companyId !== undefined && !user.companyIds.includes(companyId)) {
+          throw SWITCHABLE_ERRORS[404];
+        }
+        return handle({ ...request, user });
+      },
     });
   }
 
