@@ -110,7 +110,7 @@ async function runDevelopmentServers(): Promise<void> {
     return;
   }
   printTable('Tieout is running. Mail is printed here. Ctrl-C stops it.', [
-    ['Preview', buildLoopbackUrl(previewPort)],
+    ['Preview', `${buildLoopbackUrl(previewPort)} (F2: device controls)`],
     ['Administration', `${apiUrl}/admin`],
     ['API', apiUrl],
     ['Metro', metroUrl],

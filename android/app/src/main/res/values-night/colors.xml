@@ -1,4 +1,3 @@
 <resources>
-    <color name="background">#0F131C</color>
     <color name="primary">#929CF9</color>
 </resources>

@@ -1,5 +1,4 @@
 <resources>
     <color name="brand">#5558F0</color>
-    <color name="background">#FAFBFC</color>
     <color name="primary">#5558F0</color>
 </resources>
