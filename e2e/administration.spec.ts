@@ -1,13 +1,10 @@
 import { test as base, expect, type Page } from '@playwright/test';
 
 import { openCommandLine } from './support/commandLine';
-import setUpTestRun from './support/globalSetup';
+import { setUpEmptyServers } from './support/globalSetup';
 import { waitForMail } from './support/mail';
 import { signIn } from './support/signIn';
-import {
-  getTestEnvironment,
-  publishTestEnvironment,
-} from './support/testEnvironment';
+import { getTestEnvironment } from './support/testEnvironment';
 
 const ADMINISTRATOR = {
   email: 'admin@example.com',
@@ -35,13 +32,11 @@ Total,"5,00,000.50","5,00,000.50"
 const test = base.extend({
   baseURL: [
     async ({}, provide) => {
-      const sharedEnvironment = getTestEnvironment();
-      const tearDown = await setUpTestRun();
+      const tearDown = await setUpEmptyServers();
       await provide(getTestEnvironment().previewUrl);
       await tearDown();
-      publishTestEnvironment(sharedEnvironment);
     },
-    { scope: 'test', timeout: 300_000 },
+    { scope: 'test', timeout: 120_000 },
   ],
 });
 
@@ -68,7 +63,7 @@ test('an administrator takes an empty database to a maker seeing balances', asyn
   });
 
   await test.step('sign in to the site', async () => {
-    await page.goto(`${getTestEnvironment().apiUrl}/admin`);
+    await page.goto('/api/admin');
     await page.getByLabel('Email').fill(ADMINISTRATOR.email);
     await page.getByLabel('Password').fill(ADMINISTRATOR.password);
     await clickButton(page, 'Sign in');

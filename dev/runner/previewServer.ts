@@ -25,7 +25,8 @@ export async function startPreviewServer({
 }: PreviewServerOptions): Promise<Server> {
   const apiProxy = createProxyMiddleware({
     target: apiUrl,
-    pathFilter: '/api/',
+    // The app links to /api/admin, whose pages continue under /admin/.
+    pathFilter: ['/api/', '/admin/'],
     pathRewrite: { '^/api': '' },
   });
   const app = express();

@@ -26,7 +26,7 @@ import { startPreviewServer } from '../../dev/runner/previewServer';
 import { runProgram } from '../../dev/runner/programs';
 import { startSmtpSink } from '../../dev/runner/smtpSink';
 import { storeMail } from './mail';
-import { publishTestEnvironment } from './testEnvironment';
+import { getTestEnvironment, publishTestEnvironment } from './testEnvironment';
 
 type Cleanup = () => unknown;
 
@@ -70,12 +70,17 @@ function startServerProcess(args: string[], env: NodeJS.ProcessEnv): Cleanup {
   };
 }
 
-async function startServers(cleanups: Cleanup[]): Promise<void> {
+async function createTemporaryDirectory(cleanups: Cleanup[]): Promise<string> {
   const directory = await mkdtemp(path.join(tmpdir(), 'tieout-e2e-'));
   cleanups.push(() => rm(directory, { recursive: true }));
-  const bundleDirectory = path.join(directory, 'bundle');
-  await buildPreviewBundle(bundleDirectory);
+  return directory;
+}
 
+async function startServers(
+  cleanups: Cleanup[],
+  bundleDirectory: string,
+): Promise<void> {
+  const directory = await createTemporaryDirectory(cleanups);
   const mailDirectory = path.join(directory, 'mail');
   await mkdir(mailDirectory);
   const smtpPort = await probePort(0);
@@ -119,25 +124,46 @@ async function startServers(cleanups: Cleanup[]): Promise<void> {
   publishTestEnvironment({
     ...serverOptions,
     previewUrl,
+    bundleDirectory,
     apiUrl,
     mailDirectory,
   });
 }
 
-/** Starts the servers of one test run and returns the teardown, which leaves nothing running or stored. */
-export default async function setUpTestRun(): Promise<Cleanup> {
-  assertServerInstalled();
+/** Runs `setUp` and returns its teardown, which leaves nothing running or stored. */
+async function runSetup(
+  setUp: (cleanups: Cleanup[]) => Promise<void>,
+): Promise<Cleanup> {
   const cleanups: Cleanup[] = [];
-  async function tearDownTestRun(): Promise<void> {
+  async function tearDown(): Promise<void> {
     for (const cleanup of cleanups.reverse()) {
       await cleanup();
     }
   }
   try {
-    await startServers(cleanups);
+    await setUp(cleanups);
   } catch (error) {
-    await tearDownTestRun();
+    await tearDown();
     throw error;
   }
-  return tearDownTestRun;
+  return tearDown;
+}
+
+/** Points this test worker at new servers with an empty database, until the returned teardown runs. */
+export function setUpEmptyServers(): Promise<Cleanup> {
+  const sharedEnvironment = getTestEnvironment();
+  return runSetup(cleanups => {
+    cleanups.push(() => publishTestEnvironment(sharedEnvironment));
+    return startServers(cleanups, sharedEnvironment.bundleDirectory);
+  });
+}
+
+/** Starts the servers that the tests of one run share. */
+export default function setUpTestRun(): Promise<Cleanup> {
+  assertServerInstalled();
+  return runSetup(async cleanups => {
+    const bundleDirectory = await createTemporaryDirectory(cleanups);
+    await buildPreviewBundle(bundleDirectory);
+    await startServers(cleanups, bundleDirectory);
+  });
 }

@@ -1,6 +1,7 @@
 /** What the global setup hands to the test workers. */
 export interface TestEnvironment {
   previewUrl: string;
+  bundleDirectory: string;
   apiUrl: string;
   databaseUrl: string;
   storageDirectory: string;

@@ -243,6 +243,11 @@ main.centered > p {
   .tabs {
     gap: 16px;
   }
+  main > .tabs {
+    justify-content: space-between;
+    gap: 8px;
+    font-size: 0.875rem;
+  }
   .top-bar .tabs {
     order: 1;
     width: 100%;
