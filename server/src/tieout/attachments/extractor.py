@@ -72,14 +72,20 @@ def extract_content(path: Path, file_type: FileType) -> Extraction:
         readings = read_document(path, file_type)
     except TieoutError as error:
         return Extraction(error=error.message)
-    statement_errors = []
-    for pages in readings:
-        try:
-            if statement := read_statement(pages):
-                return Extraction(pages=pages, statement=statement)
-        except InvalidStatementError as error:
-            statement_errors.append(error.message)
-    return Extraction(pages=readings[0], statement_error=next(iter(statement_errors), None))
+    return max(map(_extract_statement, readings), key=_rank_extraction)
+
+
+def _extract_statement(pages: list[DocumentPage]) -> Extraction:
+    try:
+        return Extraction(pages=pages, statement=read_statement(pages))
+    except InvalidStatementError as error:
+        return Extraction(pages=pages, statement_error=error.message)
+
+
+def _rank_extraction(extraction: Extraction) -> tuple[int, bool]:
+    """A reading that misses a page can still add up, so the one with the most lines wins."""
+    line_count = len(extraction.statement.lines) if extraction.statement else -1
+    return line_count, extraction.statement_error is not None
 
 
 def _run_child_process(path: str, mime: str) -> None:

@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Iterator
-from itertools import pairwise
+from itertools import pairwise, takewhile
 
 from tieout.documents.pages import Rows
 from tieout.documents.words import Line, TextBox, group_phrases
@@ -24,7 +24,11 @@ _LEADING_DATE = re.compile(
     r"(?:[-/, ]+[0-9]{4}|-[0-9]{2})?|[a-z]{3,9}\.? ?[0-9]{1,2}\b(?:,? [0-9]{4})?)",
     re.IGNORECASE,
 )
-_COMPLETE_AMOUNT = re.compile(r"[0-9][.,][0-9]{2}(?![0-9,]|\.[0-9])")
+# Digits that wrapped, a placeholder, a currency, or a Dr or Cr marker that is set apart from its amount.
+_AMOUNT_FRAGMENT = re.compile(r"[-+–0-9.,()₹$€£ ]*(?:\(?(?:dr|cr|od|db)\.?\)?|inr|rs\.?)?", re.IGNORECASE)
+_INCOMPLETE_AMOUNT = re.compile(r"[-(]?[0-9][0-9,]{5,}(?:\.[0-9]?)?")
+# An amount further from a header than this many line heights is not in its column.
+_MAX_AMOUNT_DISTANCE_RATIO = 8
 # Lines further apart than this many line heights are not parts of one row.
 _MAX_ROW_GAP_RATIO = 1.0
 
@@ -103,27 +107,20 @@ def _is_amount_column(column: TextBox) -> bool:
 
 
 def _find_column_index(box: TextBox, columns: Line) -> int:
-    """Headers are often centered over left-aligned text, so the kind of content narrows the choice."""
-    indexes = range(len(columns))
-    nearest_index = max(indexes, key=lambda index: columns[index].measure_overlap(box))
-    nearest = columns[nearest_index]
-    if is_amount(box.text) or not box.text.strip("0123456789.,-"):
-        if nearest.measure_overlap(box) > 0 or not _COMPLETE_AMOUNT.search(box.text):
-            return nearest_index
-        candidates = [index for index in indexes if _is_amount_column(columns[index])]
-    elif (
-        len(box.text) <= 4
-        or (_DATE_HEADING.search(nearest.text) and _LEADING_DATE.match(box.text))
-        or (_DATE_HEADING.search(nearest.text) and box.left < nearest.right)
-    ):
-        return nearest_index
-    else:
-        candidates = [
-            index
-            for index in indexes
-            if not _is_amount_column(columns[index]) and not _DATE_HEADING.search(columns[index].text)
-        ]
-    return max(candidates or indexes, key=lambda index: columns[index].measure_overlap(box))
+    """Return the nearest column that suits the box's content."""
+    nearest_first = sorted(range(len(columns)), key=lambda index: -columns[index].measure_overlap(box))
+    return next((index for index in nearest_first if _suits_column(box, columns[index])), nearest_first[0])
+
+
+def _suits_column(box: TextBox, column: TextBox) -> bool:
+    """A header is often centered, so the text of a wide column can be nearer to the header beside it."""
+    overlap = column.measure_overlap(box)
+    if _DATE_HEADING.search(column.text):
+        return overlap > 0 or bool(_LEADING_DATE.fullmatch(box.text))
+    if _is_amount_column(column):
+        is_numeric = is_amount(box.text) or _AMOUNT_FRAGMENT.fullmatch(box.text)
+        return bool(is_numeric) and overlap > -_MAX_AMOUNT_DISTANCE_RATIO * box.height
+    return True
 
 
 def _split_leading_dates(box: TextBox, columns: Line) -> Iterator[TextBox]:
@@ -149,40 +146,41 @@ def _assign_cells(line: Line, columns: Line) -> list[str]:
 
 def _build_rows(lines: list[Line], columns: Line) -> Rows:
     """Join the lines of wrapped cells. A row has exactly one line on which its amounts start."""
-    if not lines:
-        return []
     cells = [_assign_cells(line, columns) for line in lines]
-    gaps = [0.0] + [(lower[0].top - upper[0].bottom) / lower[0].height for upper, lower in pairwise(lines)]
-    row_starts = {0, len(lines)} | {index for index, gap in enumerate(gaps) if gap > _MAX_ROW_GAP_RATIO}
+    # The gap above each line, in line heights.
+    gaps = [
+        round((lower[0].top - max(box.bottom for box in upper)) / lower[0].height, 1)
+        for upper, lower in pairwise([columns, *lines])
+    ]
     date_indexes = [index for index, column in enumerate(columns) if _DATE_HEADING.search(column.text)]
-    has_date = [any(_LEADING_DATE.match(line[index]) for index in date_indexes) for line in cells]
-    for previous_anchor, anchor in pairwise([-1, *_list_amount_line_indexes(cells, columns)]):
-        candidates = range(anchor, previous_anchor, -1)
-        dated_index = next((index for index in candidates if has_date[index]), None)
-        if dated_index is not None:
-            candidates = range(dated_index, previous_anchor, -1)
-        # In a row of vertically centered cells, the text starts above the date and the amounts.
-        row_starts.add(max(candidates, key=lambda index: round(gaps[index], 1)))
+    date_texts = [" ".join(line[index] for index in date_indexes).strip() for line in cells]
+    row_starts = {0, len(lines)} | {index for index, gap in enumerate(gaps) if gap > _MAX_ROW_GAP_RATIO}
+    for previous_index, amount_index in pairwise([-1, *_list_amount_line_indexes(cells, columns)]):
+        row_starts.add(_find_row_start(range(amount_index, previous_index, -1), date_texts, gaps))
     return [
         ["\n".join(filter(None, column_cells)) for column_cells in zip(*cells[start:end], strict=True)]
         for start, end in pairwise(sorted(row_starts))
     ]
 
 
+def _find_row_start(indexes: range, date_texts: list[str], gaps: list[float]) -> int:
+    """`indexes` runs upward from a line of amounts to just below the previous one."""
+    dated_index = next((index for index in indexes if _LEADING_DATE.match(date_texts[index])), indexes[0])
+    # In a row of vertically centered cells, the text starts above the date, after the widest gap.
+    indexes_above = takewhile(lambda index: not date_texts[index], range(dated_index - 1, indexes.stop, -1))
+    return max([dated_index, *indexes_above], key=lambda index: gaps[index])
+
+
 def _list_amount_line_indexes(cells: Rows, columns: Line) -> list[int]:
-    """Leave out a line that holds only the remaining digits of amounts that wrapped."""
+    """Return the lines on which an amount starts. It may wrap to the next line in mid-number."""
     column_indexes = [index for index, column in enumerate(columns) if _is_amount_column(column)]
     return [
         line_index
         for line_index, (previous_line, line) in enumerate(pairwise([[""] * len(columns), *cells]))
-        if any(
-            is_amount(line[index]) and not _is_wrapped_amount(previous_line[index], line[index])
-            for index in column_indexes
-        )
-        or any(_is_wrapped_amount(line[index], "0") and "," in line[index] for index in column_indexes)
+        if any(_is_amount_start(line[index], previous_line[index]) for index in column_indexes)
     ]
 
 
-def _is_wrapped_amount(upper_text: str, lower_text: str) -> bool:
-    is_incomplete = re.fullmatch(r"[-(]?[0-9,]{6,}(?:\.[0-9]?)?", upper_text)
-    return bool(is_incomplete) and ("." in upper_text) != ("." in lower_text)
+def _is_amount_start(text: str, text_above: str) -> bool:
+    is_remainder = _INCOMPLETE_AMOUNT.fullmatch(text_above) and ("." in text_above) != ("." in text)
+    return bool(is_amount(text) or _INCOMPLETE_AMOUNT.fullmatch(text)) and not is_remainder

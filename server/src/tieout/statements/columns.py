@@ -45,7 +45,9 @@ def find_columns(cells: list[str]) -> Columns | None:
     headings = [" ".join(re.findall("[a-z]+", cell.lower())) for cell in cells]
     indexes: dict[re.Pattern[str] | None, list[int]] = {}
     for index, heading in enumerate(headings):
-        indexes.setdefault(_classify_heading(heading), []).append(index)
+        # Tally merges "Particulars" over two columns: To or By, and the account.
+        is_merged = not heading and index > 0 and _classify_heading(headings[index - 1]) is _DESCRIPTION
+        indexes.setdefault(_DESCRIPTION if is_merged else _classify_heading(heading), []).append(index)
 
     def find_first(pattern: re.Pattern[str], avoided: re.Pattern[str] | None = None) -> int | None:
         candidates = indexes.get(pattern, [])

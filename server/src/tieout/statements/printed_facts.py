@@ -31,12 +31,14 @@ _ACCOUNT_NUMBER = re.compile(
 _BALANCE = r"bal(?:ance)?\b"
 # Each list is in order of preference: "brought forward" may be only a page's opening balance.
 OPENING_LABELS = (
-    re.compile(rf"(?:opening|beginning|starting|start|previous) (?:\w+ )?{_BALANCE}", re.IGNORECASE),
+    re.compile(
+        rf"(?:opening|beginning|starting|start|previous|last month.s) (?:\w+ )?{_BALANCE}", re.IGNORECASE
+    ),
     re.compile(r"brought forward|balance forward|\bb/(?:f|d|fwd)\b", re.IGNORECASE),
 )
 CLOSING_LABELS = (
     re.compile(rf"\b(?:closing|ending|end|new) (?:\w+ )?{_BALANCE}", re.IGNORECASE),
-    re.compile(r"(?:balance|(?<!minimum )amount|total) (?:due|outstanding)", re.IGNORECASE),
+    re.compile(r"(?:balance|total amount|(?<!minimum )amount|total) (?:due|outstanding)", re.IGNORECASE),
     re.compile(r"carried forward|\bc/(?:f|d|fwd)\b", re.IGNORECASE),
 )
 _LABEL_FILLER = re.compile(

@@ -1,5 +1,6 @@
 """The entry point for reading a statement."""
 
+import re
 from contextlib import suppress
 from datetime import date
 from decimal import Decimal
@@ -23,10 +24,11 @@ from tieout.statements.values import (
     parse_column,
 )
 from tieout.tables.amounts import AmountParser, find_side
-from tieout.tables.cells import UnreadableValueError
+from tieout.tables.cells import UnreadableValueError, quote_value
 
 _MAX_HEADING_LENGTH = 2000
 _MAX_TEXT_LENGTH = 300
+_DECIMAL_AMOUNT = re.compile(r"[0-9]\.[0-9]{2}(?![0-9.])")
 _MAX_BALANCE = Decimal(10) ** 16
 
 
@@ -46,7 +48,7 @@ def _read_table(table: StatementTable) -> Statement | None:
     surrounding_text = _join_rows(table.other_rows)
     date_parser = StatementDateParser([row.date for row in rows], surrounding_text)
     date_ranges = _parse_date_ranges(surrounding_text, date_parser)
-    latest_day = date_ranges[0][1] if date_ranges else None
+    latest_day = max((last_day for _, last_day in date_ranges), default=None)
     dates = parse_column(rows, lambda row: date_parser.parse(row.date, latest_day))
     first_day, last_day = next(
         (days for days in date_ranges if printed_facts.is_range_plausible(*days, dates)), (None, None)
@@ -56,6 +58,8 @@ def _read_table(table: StatementTable) -> Statement | None:
     # A dormant account's statement has no lines.
     if not rows and not (opening_cells and closing_cells and last_day):
         return None
+    if not closing_cells:
+        _check_for_unread_lines(table)
     amount_parser = AmountParser.detect(
         [cell for row in rows for cell in (row.balance, row.amount, row.debit, row.credit)] + closing_cells
     )
@@ -80,6 +84,19 @@ def _read_table(table: StatementTable) -> Statement | None:
         account_number=printed_facts.find_account_number(_join_rows(table.heading_rows)),
         heading=_join_rows(table.heading_rows)[:_MAX_HEADING_LENGTH],
     )
+
+
+def _check_for_unread_lines(table: StatementTable) -> None:
+    """Without a printed closing balance, nothing else would reveal that the last lines were skipped."""
+    for cells in table.other_rows[len(table.heading_rows) :]:
+        text = " ".join(" ".join(cells).split())
+        has_label = any(map(printed_facts.is_balance_label, cells)) or "total" in text.lower()
+        if (
+            printed_facts.DATE_PATTERN.match(text)
+            and len(_DECIMAL_AMOUNT.findall(text)) > 1
+            and not has_label
+        ):
+            raise InvalidStatementError(f"The line {quote_value(text)} could not be split into its columns.")
 
 
 def _balance_rows(
@@ -115,6 +132,9 @@ def _parse_date_ranges(text: str, date_parser: StatementDateParser) -> list[tupl
         with suppress(UnreadableValueError):
             last_day = date_parser.parse(last_text)
             date_ranges.append((date_parser.parse(first_text, last_day), last_day))
+    if len(date_ranges) > 1:
+        # One file may hold the statements of several consecutive months.
+        date_ranges.append((min(date_ranges)[0], max(date_ranges)[1]))
     return date_ranges
 
 

@@ -11,7 +11,9 @@ from tieout.tables.amounts import is_amount
 from tieout.tables.cells import get_cell
 from tieout.tables.dates import is_date
 
-_TOTAL_LABEL = re.compile(r"(?:(?:sub|grand|page|transactions?)[- ]?)?totals?\b", re.IGNORECASE)
+_TOTAL_LABEL = re.compile(
+    r"(?:(?:sub|grand|page|transactions?)[- ]?)?totals?\b(?: debits| credits)?", re.IGNORECASE
+)
 _PLACEHOLDER = re.compile(r"[-–—\s]*|n\.?/?a\.?|nil|null", re.IGNORECASE)
 _OVERDRAWN_MARKER = re.compile(r"(?<=[0-9 ])(?:OD|DB)$")
 _SERIAL_DATE = re.compile(r"[45][0-9]{4}")
@@ -65,10 +67,16 @@ def split_table(pages: list[DocumentPage]) -> StatementTable:
                 previous.reference = f"{previous.reference} {row.reference}".strip()
             else:
                 is_after_transaction = False
-                table.other_rows.append(cells)
+                table.other_rows.append(_condense_balance_row(row) or cells)
                 if columns is None:
                     table.heading_rows.append(cells)
     return table
+
+
+def _condense_balance_row(row: TransactionRow | None) -> list[str] | None:
+    """Reduce an opening or closing row of the table to its label and its balance."""
+    is_balance_row = row and is_amount(row.balance) and is_balance_label(row.description)
+    return [row.description, row.balance] if row and is_balance_row else None
 
 
 def _find_header(cells: list[str], next_cells: list[str]) -> Columns | None:
@@ -125,7 +133,7 @@ def _clean_amount(cell: str) -> str:
 def _is_transaction(row: TransactionRow, cells: list[str], previous: TransactionRow | None) -> bool:
     """Two readable cells among date, amount and balance suffice. The third is then parsed, or is an error."""
     amounts = [cell for cell in (row.amount, row.debit, row.credit) if cell]
-    if not amounts or any(is_balance_label(cell) for cell in cells if cell):
+    if any(is_balance_label(cell) for cell in cells if cell):
         return False
     has_amount = any(is_amount(cell) for cell in amounts)
     if is_date(row.date) or YEARLESS_DATE_PATTERN.fullmatch(row.date) or _SERIAL_DATE.fullmatch(row.date):

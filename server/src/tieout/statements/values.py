@@ -104,18 +104,19 @@ def _find_side_columns(rows: list[TransactionRow]) -> tuple[int | None, int | No
     marker_indexes = [
         index
         for index in range(len(columns.sides))
-        if {get_cell(row.sides, index) for row in rows} - {""} <= _SIDE_BY_WORD.keys()
+        if (words := {get_cell(row.sides, index) for row in rows} - {""}) and words <= _SIDE_BY_WORD.keys()
     ]
     amounts_have_signs = columns.amount is None or any(
         "-" in row.amount or find_side(row.amount) for row in rows
     )
-    balance_index = next(
-        (index for index in marker_indexes if columns.sides[index] - 1 == columns.balance), None
-    )
-    other_indexes = [index for index in marker_indexes if index != balance_index]
-    if other_indexes or amounts_have_signs:
-        return next(iter(other_indexes), None), balance_index
-    return balance_index, None
+    if len(marker_indexes) > 1 and columns.amount is not None and columns.balance is not None:
+        first_index, second_index = marker_indexes[:2]
+        return (
+            (first_index, second_index) if columns.amount < columns.balance else (second_index, first_index)
+        )
+    marker_index = marker_indexes[-1] if marker_indexes else None
+    follows_balance = marker_index is not None and columns.sides[marker_index] - 1 == columns.balance
+    return (None, marker_index) if follows_balance and amounts_have_signs else (marker_index, None)
 
 
 def _parse_marked_column(
