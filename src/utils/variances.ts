@@ -3,7 +3,12 @@ import { t } from 'i18next';
 import type { VarianceList, VarianceSummary } from '../api/services/variances';
 import type { Schemas } from '../api/types';
 import type { ColorName } from '../constants/theme';
-import { formatMoney, isZeroAmount, type MoneyPrecision } from './money';
+import {
+  formatMoney,
+  isZeroAmount,
+  MINUS_SIGN,
+  type MoneyPrecision,
+} from './money';
 import { matchesSearch } from './search';
 
 /** The first `count` groups that changed. The server has ranked `items` by absolute change. */
@@ -44,6 +49,13 @@ export function describeEffect({
   return t(isFavourable ? 'variances.favourable' : 'variances.unfavourable');
 }
 
+const WORD_JOINER = '\u2060';
+
+/** Prevents a line break between a minus sign and its amount, which would then read as positive. */
+export function attachMinusSigns(text: string): string {
+  return text.replaceAll(MINUS_SIGN, MINUS_SIGN + WORD_JOINER);
+}
+
 /** Returns "₹1,04,068 to ₹7,45,389", or only the current amount when the prior one is missing. */
 export function formatAmounts(
   { current, prior }: VarianceSummary,
@@ -53,12 +65,13 @@ export function formatAmounts(
   if (current === null) {
     return undefined;
   }
-  const currentText = formatMoney(current, currency, { precision });
+  const formatAmount = (amount: string) =>
+    attachMinusSigns(formatMoney(amount, currency, { precision }));
   return prior === null
-    ? t('variances.currentOnly', { current: currentText })
+    ? t('variances.currentOnly', { current: formatAmount(current) })
     : t('variances.amounts', {
-        prior: formatMoney(prior, currency, { precision }),
-        current: currentText,
+        prior: formatAmount(prior),
+        current: formatAmount(current),
       });
 }
 

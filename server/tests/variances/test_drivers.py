@@ -44,8 +44,30 @@ def test_drivers_beyond_the_largest_eight_are_totalled_as_other(viewer, books):
 
     assert list_drivers(get_variance(viewer, books, "Sales"))[-2:] == [
         ("Party 3", "3.00"),
-        ("Other (2)", "3.00"),
+        ("Other", "3.00"),
     ]
+
+
+def test_many_small_parties_count_in_the_total_and_in_the_breadth(viewer, books):
+    entries = [
+        (f"2026-{month}-10", f"Party {size}", size * factor)
+        for size in range(1, 31)
+        for month, factor in ((11, 1), (12, 2))
+    ]
+    post_history(books, "Sales", "revenue", entries, first_month="2026-10")
+
+    variance = get_variance(viewer, books, "Sales")
+
+    assert list_drivers(variance)[-2:] == [("Party 23", "23.00"), ("Other", "253.00")]
+    assert "a broad rise across all 30 customers" in variance["insight"]["text"]
+
+
+def test_accounts_under_a_debtors_heading_are_the_parties(viewer, books):
+    post_history(books, "Debtors", "receivables", [("2026-12-10", None, 100)])
+    books.accounts["Debtors"].name, books.accounts["Debtors"].is_party = "Apex Motors", True
+    books.session.commit()
+
+    assert list_drivers(get_variance(viewer, books, "Debtors")) == [("Apex Motors", "100.00")]
 
 
 def test_movement_without_entries_is_its_own_driver(viewer, books):

@@ -11,6 +11,7 @@ import {
   type InsightOwnerQuery,
 } from '../../store/insights/sagas';
 import { formatTimestamp } from '../../utils/periods';
+import { attachMinusSigns } from '../../utils/variances';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
@@ -56,7 +57,7 @@ export function InsightCard({
       </View>
       <View style={styles.body}>
         <Text variant="bodySmall" selectable aria-live="polite">
-          {insight?.text ?? t('insights.unavailable')}
+          {insight ? attachMinusSigns(insight.text) : t('insights.unavailable')}
         </Text>
         {insight?.isOutdated && (
           <Notice tone="warning" message={t('insights.outdated')} />

@@ -49,6 +49,12 @@ class Comparison:
         step_indexes = reversed(range(range_count - 1))
         return [*(self.prior.shift(-index * self.step_month_count) for index in step_indexes), self.current]
 
+    def get_entry_ranges(self) -> tuple[MonthRange, MonthRange | None]:
+        """Return the months whose entries add to the change, and those whose entries subtract from it."""
+        if self.basis is Basis.BALANCE:
+            return MonthRange(add_months(self.prior.last, 1), self.current.last), None
+        return self.current, self.prior
+
     def format_range(self, months: MonthRange) -> str:
         label = format_month_range(months)
         return f"{label} (year to date)" if self.basis is Basis.YEAR_TO_DATE else label

@@ -87,8 +87,10 @@ def describe_composition(analysis: VarianceAnalysis) -> Cause:
     opponents = [item for item in analysis.contributions if item.amount * facts.change < 0]
     if not leaders:
         return Cause()
-    leading_total, opposing_total = _sum_amounts(leaders), _sum_amounts(opponents)
-    if abs(opposing_total) >= abs(leading_total) * _MATERIAL_SHARE:
+    changes = [*(item.amount for item in analysis.contributions), *facts.minor_party_changes]
+    leading_changes = [change for change in changes if change * facts.change > 0]
+    leading_total = sum(leading_changes, ZERO)
+    if opponents and abs(sum(changes, ZERO) - leading_total) >= abs(leading_total) * _MATERIAL_SHARE:
         return Cause(
             ", the net of larger movements in both directions",
             f"{_describe_side(facts, leaders)}, while {_describe_side(facts, opponents)}.",
@@ -102,8 +104,8 @@ def describe_composition(analysis: VarianceAnalysis) -> Cause:
     is_all_parties = all(item.source.kind is SourceKind.PARTY for item in analysis.contributions)
     role = name_party_role(facts.gl_group.type)
     plural = "items" if not is_all_parties else "parties" if role == "party" else f"{role}s"
-    total_count = format_count(len(analysis.contributions))
-    share = "all" if len(leaders) == len(analysis.contributions) else f"{format_count(len(leaders))} of"
+    total_count = format_count(len(changes))
+    share = "all" if len(leading_changes) == len(changes) else f"{format_count(len(leading_changes))} of"
     return Cause(
         f", a broad {'rise' if facts.change > 0 else 'fall'} across {share} {total_count} {plural}",
         f"It is led by {list_movements(facts, leaders[:2])}{offset}.",
@@ -178,10 +180,6 @@ def _describe_dominant_source(
     additions = [f"{list_movements(facts, leaders[1:2])} added to it"] if leaders[1:] else []
     offsets = [f"{list_movements(facts, opponents[:1])} partly offset it"] if opponents else []
     return Cause(clause, f"{', while '.join([*additions, *offsets])}." if additions or offsets else None)
-
-
-def _sum_amounts(contributions: Sequence[Contribution]) -> Decimal:
-    return sum((item.amount for item in contributions), ZERO)
 
 
 def _describe_side(facts: VarianceFacts, contributions: Sequence[Contribution]) -> str:

@@ -34,7 +34,8 @@ from tieout.variances.drivers import (
     list_contributions,
     list_entry_drivers,
 )
-from tieout.variances.facts import NotableEntries, VarianceFacts, get_entry_ranges, get_source_months
+from tieout.variances.facts import NotableEntries, VarianceFacts, get_source_months
+from tieout.variances.major_parties import split_parties
 from tieout.variances.sources import load_sources
 
 # Six comparable years, and the month before them that their activity needs.
@@ -86,13 +87,15 @@ def _analyze(
     session: Session, company: Company, gl_group: GlGroup, comparison: Comparison, history: BalanceHistory
 ) -> VarianceAnalysis:
     if calculate_variance(history, gl_group.id, comparison).change is None:
-        return VarianceAnalysis(VarianceFacts(gl_group, company.currency, comparison, history, (), {}))
+        return VarianceAnalysis(VarianceFacts(gl_group, company.currency, comparison, history, (), (), {}))
+    is_minor_party, minor_party_changes = split_parties(session, company, gl_group, comparison)
     facts = VarianceFacts(
         gl_group,
         company.currency,
         comparison,
         history,
-        load_sources(session, company, gl_group, get_source_months(comparison)),
+        load_sources(session, company, gl_group, get_source_months(comparison), is_minor_party),
+        minor_party_changes,
         _load_group_profit_transfers(session, company, gl_group, comparison),
     )
     revenue = _load_revenue(session, company, facts) if gl_group.type is GroupType.COST_OF_SALES else None
@@ -111,7 +114,7 @@ def _load_group_profit_transfers(
 ) -> dict[date, Decimal]:
     if gl_group.type is not GroupType.EQUITY:
         return {}
-    transfers = load_profit_transfers(session, company, get_entry_ranges(comparison)[0])
+    transfers = load_profit_transfers(session, company, comparison.get_entry_ranges()[0])
     return {month: amount for (gl_group_id, month), amount in transfers.items() if gl_group_id == gl_group.id}
 
 

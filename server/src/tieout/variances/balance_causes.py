@@ -8,7 +8,7 @@ from tieout.ledger.periods import add_months
 from tieout.variances.analysis import VarianceAnalysis
 from tieout.variances.drivers import Contribution, count_regular_months
 from tieout.variances.facts import VarianceFacts
-from tieout.variances.sources import EntryTotals, SourceKind
+from tieout.variances.sources import EntryTotals
 from tieout.variances.wording import (
     Cause,
     format_count,
@@ -66,7 +66,7 @@ def find_missing_posting(analysis: VarianceAnalysis) -> Cause | None:
     latest_month = facts.current_months.last
     previous_month = add_months(latest_month, -1)
     for source in facts.sources:
-        if source.kind is SourceKind.PARTY or max(source.monthly_totals) != previous_month:
+        if source.kind.has_party or max(source.monthly_totals) != previous_month:
             continue
         amount = source.monthly_totals[previous_month].net
         month_count = count_regular_months(facts, source)

@@ -9,7 +9,7 @@ from tieout.ledger.entries import EntryFilter
 from tieout.ledger.money import ZERO
 from tieout.ledger.periods import add_months
 from tieout.variances.facts import LOOKBACK_MONTH_COUNT, VarianceFacts
-from tieout.variances.sources import EntryTotals, Source
+from tieout.variances.sources import EntryTotals, Source, SourceKind
 from tieout.variances.statistics import find_usual_range
 
 MAX_NAMED_DRIVER_COUNT = 8
@@ -57,16 +57,11 @@ class Contribution:
 
 
 def list_contributions(facts: VarianceFacts) -> list[Contribution]:
-    """Return the sources with entries in either range, largest absolute contribution first."""
-    current_months, prior_months = facts.driver_ranges
+    """Return the named sources with entries in either range, largest absolute contribution first."""
     contributions = [
-        Contribution(
-            source,
-            source.get_totals(current_months),
-            source.get_totals(prior_months) if prior_months else EntryTotals(),
-        )
+        _measure_source(facts, source)
         for source in facts.sources
-        if source is not facts.settlement_source
+        if source is not facts.settlement_source and source.kind is not SourceKind.MINOR_PARTIES
     ]
     active_contributions = [item for item in contributions if item.current.count or item.prior.count]
     return sorted(active_contributions, key=lambda item: -abs(item.amount))
@@ -86,8 +81,21 @@ def list_entry_drivers(facts: VarianceFacts, contributions: Sequence[Contributio
         )
         for item in moving_contributions[:MAX_NAMED_DRIVER_COUNT]
     ]
-    other_amounts = [item.amount for item in moving_contributions[MAX_NAMED_DRIVER_COUNT:]]
-    return _complete_drivers(facts, drivers, other_amounts)
+    other_contributions = [
+        *moving_contributions[MAX_NAMED_DRIVER_COUNT:],
+        *(
+            _measure_source(facts, source)
+            for source in facts.sources
+            if source.kind is SourceKind.MINOR_PARTIES
+        ),
+    ]
+    return _complete_drivers(facts, drivers, [item.amount for item in other_contributions])
+
+
+def _measure_source(facts: VarianceFacts, source: Source) -> Contribution:
+    current_months, prior_months = facts.driver_ranges
+    prior_totals = source.get_totals(prior_months) if prior_months else EntryTotals()
+    return Contribution(source, source.get_totals(current_months), prior_totals)
 
 
 def list_account_drivers(
@@ -112,11 +120,8 @@ def _complete_drivers(
     """Add last year's profit, the total of the unnamed drivers, and whatever is then left of the change."""
     if facts.profit_transfer:
         drivers = [Driver(DriverKind.PROFIT_TRANSFER, "Last year’s profit", facts.profit_transfer), *drivers]
-    if other_amounts:
-        drivers = [
-            *drivers,
-            Driver(DriverKind.OTHER, f"Other ({len(other_amounts)})", sum(other_amounts, ZERO)),
-        ]
+    if other_total := sum(other_amounts, ZERO):
+        drivers = [*drivers, Driver(DriverKind.OTHER, "Other", other_total)]
     if gap := facts.change - sum((driver.amount for driver in drivers), ZERO):
         drivers = [*drivers, Driver(DriverKind.ENTRY_GAP, "Not covered by entries", gap)]
     return drivers

@@ -13,16 +13,9 @@ from tieout.ledger.models import GlGroup
 from tieout.ledger.money import ZERO
 from tieout.ledger.periods import MonthRange, add_months
 from tieout.ledger.ties import get_movement
-from tieout.variances.sources import EntryTotals, Source, SourceKind, sum_totals
+from tieout.variances.sources import EntryTotals, Source, sum_totals
 
 LOOKBACK_MONTH_COUNT = 6
-
-
-def get_entry_ranges(comparison: Comparison) -> tuple[MonthRange, MonthRange | None]:
-    """Return the months whose entries add to the change, and the months whose entries subtract from it."""
-    if comparison.basis is Basis.BALANCE:
-        return MonthRange(add_months(comparison.prior.last, 1), comparison.current.last), None
-    return comparison.current, comparison.prior
 
 
 def get_source_months(comparison: Comparison) -> MonthRange:
@@ -39,6 +32,8 @@ class VarianceFacts:
     history: BalanceHistory
     # They cover get_source_months(comparison).
     sources: Sequence[Source]
+    # The change of each party inside the SourceKind.MINOR_PARTIES source.
+    minor_party_changes: Sequence[Decimal]
     # Last year's profit that moved into this equity group, by month.
     profit_transfers: Mapping[date, Decimal]
 
@@ -57,11 +52,11 @@ class VarianceFacts:
 
     @property
     def current_months(self) -> MonthRange:
-        return get_entry_ranges(self.comparison)[0]
+        return self.comparison.get_entry_ranges()[0]
 
     @property
     def prior_months(self) -> MonthRange | None:
-        return get_entry_ranges(self.comparison)[1]
+        return self.comparison.get_entry_ranges()[1]
 
     @cached_property
     def monthly_totals(self) -> dict[date, EntryTotals]:
@@ -109,7 +104,7 @@ class VarianceFacts:
         if any(self.get_totals(months).net != self.get_movement(months) for months in compared_ranges):
             return None
         for source in self.sources:
-            if source.kind is not SourceKind.PARTY and all(
+            if not source.kind.has_party and all(
                 balance and source.monthly_totals.get(month, EntryTotals()).net == -balance
                 for month, balance in opening_balances.items()
             ):
@@ -121,7 +116,7 @@ class VarianceFacts:
         """The months whose entries add to a driver, and the months whose entries subtract from it."""
         if self.settlement_source is not None:
             return self.comparison.current, self.comparison.prior
-        return get_entry_ranges(self.comparison)
+        return self.comparison.get_entry_ranges()
 
     def get_amount(self, months: MonthRange) -> Decimal | None:
         return get_amount(self.history, self.gl_group.id, self.comparison.basis, months)

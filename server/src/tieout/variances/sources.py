@@ -7,7 +7,7 @@ from datetime import date
 from decimal import Decimal
 from enum import StrEnum
 
-from sqlalchemy import case, func, or_, select
+from sqlalchemy import ColumnElement, case, func, or_, select
 from sqlalchemy.orm import Session
 
 from tieout.companies.models import Company
@@ -23,6 +23,12 @@ class SourceKind(StrEnum):
     PARTY = "party"
     ACCOUNT = "account"
     VOUCHER_TYPE = "voucher_type"
+    # All parties that are too small to be a driver, together.
+    MINOR_PARTIES = "minor_parties"
+
+    @property
+    def has_party(self) -> bool:
+        return self in (SourceKind.PARTY, SourceKind.MINOR_PARTIES)
 
 
 @dataclass(frozen=True, slots=True)
@@ -64,7 +70,8 @@ class Source:
 @dataclass(frozen=True, slots=True)
 class _Bucket:
     month: date
-    account_id: int
+    # None for the entries of minor parties.
+    account_id: int | None
     party_id: int | None
     party_name: str | None
     voucher_account_ids: tuple[int, ...]
@@ -76,8 +83,14 @@ def sum_totals(totals: Iterable[EntryTotals]) -> EntryTotals:
     return sum(totals, EntryTotals())
 
 
-def load_sources(session: Session, company: Company, gl_group: GlGroup, months: MonthRange) -> list[Source]:
-    buckets = _load_buckets(session, company, gl_group, months)
+def load_sources(
+    session: Session,
+    company: Company,
+    gl_group: GlGroup,
+    months: MonthRange,
+    is_minor_party: ColumnElement[bool],
+) -> list[Source]:
+    buckets = _load_buckets(session, company, gl_group, months, is_minor_party)
     if not buckets:
         return []
     counterpart_ids = {account_id for bucket in buckets for account_id in bucket.voucher_account_ids}
@@ -92,7 +105,9 @@ def load_sources(session: Session, company: Company, gl_group: GlGroup, months: 
 
     buckets_by_source: dict[tuple[SourceKind, EntryFilter], list[_Bucket]] = defaultdict(list)
     for bucket in buckets:
-        if bucket.account_id in party_account_ids:
+        if bucket.account_id is None:
+            key = SourceKind.MINOR_PARTIES, EntryFilter()
+        elif bucket.account_id in party_account_ids:
             key = SourceKind.PARTY, EntryFilter(account_id=bucket.account_id)
         elif bucket.party_id is not None:
             key = SourceKind.PARTY, EntryFilter(party_id=bucket.party_id)
@@ -120,6 +135,8 @@ def _sum_by_month(buckets: list[_Bucket]) -> dict[date, EntryTotals]:
 
 
 def _choose_label(entry_filter: EntryFilter, buckets: list[_Bucket], account_names: Mapping[int, str]) -> str:
+    if buckets[0].account_id is None:
+        return "Other"
     if entry_filter.account_id is not None:
         return account_names[entry_filter.account_id]
     if buckets[0].party_name is not None:
@@ -137,26 +154,39 @@ def _choose_label(entry_filter: EntryFilter, buckets: list[_Bucket], account_nam
     return f"Entries against {counterpart_names[0]}{' and others' if len(counterpart_names) > 1 else ''}"
 
 
-def _load_buckets(session: Session, company: Company, gl_group: GlGroup, months: MonthRange) -> list[_Bucket]:
+def _load_buckets(
+    session: Session,
+    company: Company,
+    gl_group: GlGroup,
+    months: MonthRange,
+    is_minor_party: ColumnElement[bool],
+) -> list[_Bucket]:
     has_no_party = LedgerEntry.party_id.is_(None)
-    month = ENTRY_MONTH.label("month")
-    voucher_accounts = case((has_no_party, LedgerEntry.voucher_account_ids)).label("voucher_accounts")
-    narration = func.coalesce(LedgerEntry.narration, "").collate("C")
-    bucket = (
+    entry = (
         select(
-            month,
-            LedgerEntry.account_id,
-            LedgerEntry.party_id,
-            voucher_accounts,
-            func.min(narration).filter(has_no_party).label("first_narration"),
-            func.max(narration).filter(has_no_party).label("last_narration"),
-            func.count().label("entry_count"),
-            func.sum(LedgerEntry.amount).filter(LedgerEntry.amount > 0).label("debits"),
-            func.sum(LedgerEntry.amount).filter(LedgerEntry.amount < 0).label("credits"),
-            func.max(func.abs(LedgerEntry.amount)).label("largest"),
+            ENTRY_MONTH.label("month"),
+            case((~is_minor_party, LedgerEntry.account_id)).label("account_id"),
+            case((~is_minor_party, LedgerEntry.party_id)).label("party_id"),
+            case((has_no_party & ~is_minor_party, LedgerEntry.voucher_account_ids)).label("voucher_accounts"),
+            case((has_no_party, func.coalesce(LedgerEntry.narration, "").collate("C"))).label("narration"),
+            LedgerEntry.amount,
         )
         .where(build_group_condition(company, gl_group), build_date_condition(months))
-        .group_by(month, LedgerEntry.account_id, LedgerEntry.party_id, voucher_accounts)
+        .subquery()
+        .c
+    )
+    key_columns = (entry.month, entry.account_id, entry.party_id, entry.voucher_accounts)
+    bucket = (
+        select(
+            *key_columns,
+            func.min(entry.narration).label("first_narration"),
+            func.max(entry.narration).label("last_narration"),
+            func.count().label("entry_count"),
+            func.sum(entry.amount).filter(entry.amount > 0).label("debits"),
+            func.sum(entry.amount).filter(entry.amount < 0).label("credits"),
+            func.max(func.abs(entry.amount)).label("largest"),
+        )
+        .group_by(*key_columns)
         .subquery()
     )
     query = select(bucket, Party.name).outerjoin(Party, Party.id == bucket.c.party_id)
