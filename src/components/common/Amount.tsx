@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { ColorName, TextVariant } from '../../constants/theme';
 import { formatMoney, type MoneyFormat } from '../../utils/money';
@@ -13,8 +13,13 @@ interface AmountProps extends MoneyFormat {
   color?: ColorName;
 }
 
-// The longest text that fits a card on a 320 dp screen in the `display` variant.
-const MAX_DISPLAY_LENGTH = 15;
+/** Returns the largest heading variant in which `scaledLength` characters fit a card at 320 dp. */
+function selectDisplayVariant(scaledLength: number): TextVariant {
+  if (scaledLength <= 15) {
+    return 'display';
+  }
+  return scaledLength <= 20 ? 'headline' : 'title';
+}
 
 /** Stays on one line, and reduces its font size when the line is too narrow. */
 export function Amount({
@@ -25,12 +30,16 @@ export function Amount({
   ...format
 }: AmountProps) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const text = value === null ? '—' : formatMoney(value, currency, format);
-  const isTooLong = variant === 'display' && text.length > MAX_DISPLAY_LENGTH;
   return (
     <Text
       aria-label={value === null ? t('common.notSet') : undefined}
-      variant={isTooLong ? 'headline' : variant}
+      variant={
+        variant === 'display'
+          ? selectDisplayVariant(text.length * fontScale)
+          : variant
+      }
       color={color}
       numberOfLines={1}
       adjustsFontSizeToFit

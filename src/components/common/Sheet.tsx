@@ -22,7 +22,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radii, spacing } from '../../constants/theme';
+import { MAX_BAR_FONT_SCALE, radii, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { IconButton } from './IconButton';
 import { SHEET_ANIMATION_MS, useSheetVisibility } from './SheetProvider';
@@ -125,7 +125,12 @@ function SheetPanel({
         <View {...dragResponder.panHandlers}>
           <View style={styles.handle} />
           <View style={styles.header}>
-            <Text role="heading" variant="title" style={styles.fill}>
+            <Text
+              role="heading"
+              variant="title"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              style={styles.fill}
+            >
               {title}
             </Text>
             <IconButton
