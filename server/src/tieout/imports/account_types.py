@@ -15,6 +15,7 @@ _ALL_TYPES = frozenset(GroupType)
 _TYPES_BY_WORDS = {normalize_words(group_type): group_type for group_type in GroupType}
 _PARTY_HEADING = re.compile(r"(sundry |trade )?(debtors|creditors)|trade (receivables|payables)")
 _MIN_CODE_BLOCK_SIZE = 4
+_MAJORITY_SHARE = 0.75
 
 
 class Suggestion(NamedTuple):
@@ -58,6 +59,7 @@ def _build_heading_rule(entry: dict[str, Any]) -> _HeadingRule:
 
 
 _VOCABULARY = load_vocabulary("account_types.toml")
+_ABBREVIATIONS: dict[str, str] = _VOCABULARY["abbreviations"]
 _HEADING_RULES = [_build_heading_rule(entry) for entry in _VOCABULARY["headings"]]
 _NAME_RULES = [
     _NameRule(
@@ -94,18 +96,28 @@ def find_party_heading(account: AccountEvidence) -> str | None:
 def suggest_types(accounts: Sequence[AccountEvidence]) -> list[Suggestion]:
     """Return one suggestion for each of `accounts`."""
     suggestions = [_suggest_type(account) for account in accounts]
-    blocks = defaultdict(list)
-    for index, account in enumerate(accounts):
-        code = account.label.code
-        if code[:1].isdigit() and not any(map(is_standard_heading, account.headings)):
-            blocks[len(code), code[0]].append(index)
-    for indexes in blocks.values():
-        types = [
-            type_ for type_, is_confident in map(suggestions.__getitem__, indexes) if type_ and is_confident
-        ]
-        for index in indexes if len(types) >= _MIN_CODE_BLOCK_SIZE else []:
-            suggestions[index] = _revise_by_code_block(accounts[index], suggestions[index], types)
-    return suggestions
+    codes = [account.label.code for account in accounts]
+    type_counts: dict[tuple[int, str], Counter[GroupType]] = defaultdict(Counter)
+    for code, (group_type, is_confident) in zip(codes, suggestions, strict=True):
+        if group_type and is_confident:
+            for block in _list_code_blocks(code):
+                type_counts[block][group_type] += 1
+    revised_suggestions = []
+    for account, suggestion in zip(accounts, suggestions, strict=True):
+        own_count = Counter([suggestion.type] if suggestion.type and suggestion.is_confident else [])
+        blocks = (type_counts[block] - own_count for block in _list_code_blocks(account.label.code))
+        neighbor_types = next((counts for counts in blocks if counts.total() >= _MIN_CODE_BLOCK_SIZE), None)
+        if neighbor_types and not any(map(is_standard_heading, account.headings)):
+            suggestion = _revise_by_neighbors(account, suggestion, neighbor_types)
+        revised_suggestions.append(suggestion)
+    return revised_suggestions
+
+
+def _list_code_blocks(code: str) -> list[tuple[int, str]]:
+    """Return the ranges that contain a numeric code, narrowest first, each as code length and prefix."""
+    return (
+        [(len(code), code[:length]) for length in range(len(code) - 1, 0, -1)] if code[:1].isdigit() else []
+    )
 
 
 def _suggest_type(account: AccountEvidence) -> Suggestion:
@@ -136,7 +148,7 @@ def _find_name_rule(account: AccountEvidence, allowed_types: frozenset[GroupType
     leaf_name = account.label.name.rpartition(":")[2]
     matches = []
     for name in [leaf_name, *parents]:
-        words = normalize_words(name)
+        words = " ".join(_ABBREVIATIONS.get(word, word) for word in normalize_words(name).split())
         rules = (
             rule
             for rule in _NAME_RULES
@@ -151,12 +163,14 @@ def _find_name_rule(account: AccountEvidence, allowed_types: frozenset[GroupType
     )
 
 
-def _revise_by_code_block(
-    account: AccountEvidence, suggestion: Suggestion, block_types: list[GroupType]
+def _revise_by_neighbors(
+    account: AccountEvidence, suggestion: Suggestion, neighbor_types: Counter[GroupType]
 ) -> Suggestion:
-    """Codes with the same first digit nearly always share a category, such as 6000 to 6999 for expenses."""
-    category, count = Counter(group_type.category for group_type in block_types).most_common(1)[0]
-    if count < 0.8 * len(block_types):
+    """Neighboring codes nearly always share a category, such as 6000 to 6999 for expenses."""
+    category, count = Counter(group_type.category for group_type in neighbor_types.elements()).most_common(1)[
+        0
+    ]
+    if count < _MAJORITY_SHARE * neighbor_types.total():
         return suggestion
     if suggestion.type and suggestion.type.category is category:
         return Suggestion(suggestion.type, is_confident=True)
@@ -171,5 +185,9 @@ def _revise_by_code_block(
         return Suggestion(rule.type, is_confident=not suggestion.is_confident or not rule.is_guess)
     if suggestion.is_confident:
         return Suggestion(suggestion.type, is_confident=False)
-    common_type, type_count = Counter(block_types).most_common(1)[0]
-    return Suggestion(common_type, is_confident=type_count >= 0.8 * len(block_types))
+    # Balance sheet types differ from one code to the next, so only an expense is taken on trust.
+    common_type, type_count = neighbor_types.most_common(1)[0]
+    is_plain_expense = category is Category.EXPENSE and account.amount >= 0
+    return Suggestion(
+        common_type, is_plain_expense and type_count >= _MAJORITY_SHARE * neighbor_types.total()
+    )

@@ -1,11 +1,12 @@
 """Combines a row's debit, credit, amount and Dr/Cr cells into one debit-positive amount."""
 
+import re
 from decimal import Decimal
 
 from tieout.imports.layout import Layout
 from tieout.imports.problems import CellError
 from tieout.imports.schemas import ColumnRole
-from tieout.tables.amounts import AmountParser, find_side
+from tieout.tables.amounts import AmountParser, is_amount
 from tieout.tables.cells import UnreadableValueError, get_cell, quote_value
 
 # S and H are SAP's Soll and Haben.
@@ -25,8 +26,14 @@ class AmountColumns:
         sided_roles = [ColumnRole(f"{role_prefix}debit"), ColumnRole(f"{role_prefix}credit")]
         self.is_signed = not any(role in layout.indexes for role in sided_roles)
         roles = [ColumnRole(f"{role_prefix}amount")] if self.is_signed else sided_roles
+        # SAP writes the Credit column's amounts with a minus sign already.
+        is_negative = [
+            role in layout.indexes and _is_all_negative(layout.columns[layout.indexes[role]].values)
+            for role in sided_roles
+        ]
+        negated_role = None if is_negative == [False, True] else sided_roles[1]
         self._columns = [
-            (role, layout.indexes[role], role is sided_roles[1]) for role in roles if role in layout.indexes
+            (role, layout.indexes[role], role is negated_role) for role in roles if role in layout.indexes
         ]
         side_roles = (role for role in layout.indexes if role == f"{role_prefix}side" and self.is_signed)
         self._side_role = next(side_roles, None)
@@ -40,24 +47,25 @@ class AmountColumns:
         return [get_cell(cells, index) for _, index, _ in self._columns]
 
     def read_amount(self, cells: list[str]) -> Decimal | None:
-        """Return None when every cell is empty or a dash. Raises CellError."""
+        """Return None when every cell is empty or a dash. `cells` is padded. Raises CellError."""
         total = None
-        cell_count = len(cells)
-        for role, index, is_credit in self._columns:
-            if index >= cell_count or not (cell := cells[index]):
+        for role, index, should_negate in self._columns:
+            if not (cell := cells[index]):
                 continue
             try:
-                amount = self._parse(cell)
+                amount = self._parse(cell, should_negate)
             except UnreadableValueError as error:
                 raise CellError(role, error.message) from None
-            if amount is None:
-                continue
-            if is_credit and find_side(cell) is None:
-                amount = -amount
-            total = amount if total is None else total + amount
+            if amount is not None:
+                total = amount if total is None else total + amount
         if self._side_role and total:
             return _apply_side(total, get_cell(cells, self._side_index), self._side_role)
         return total
+
+
+def _is_all_negative(cells: list[str]) -> bool:
+    nonzero_cells = [cell for cell in cells if is_amount(cell) and re.search("[1-9]", cell)]
+    return bool(nonzero_cells) and all(re.search("[-−(]", cell) for cell in nonzero_cells)
 
 
 def _apply_side(amount: Decimal, side_cell: str, side_role: ColumnRole) -> Decimal:

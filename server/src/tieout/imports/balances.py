@@ -10,11 +10,12 @@ from sqlalchemy.dialects.postgresql import insert
 from tieout.imports import balance_checks
 from tieout.imports.balance_accounts import check_renames, resolve_accounts
 from tieout.imports.balance_checks import Balances, Timeline
-from tieout.imports.bulk import copy_rows
+from tieout.imports.bulk import BulkWriter
 from tieout.imports.chart import Chart
 from tieout.imports.problems import describe_imbalance, format_count, join_names
 from tieout.imports.run import ImportRun
 from tieout.imports.schemas import Confirmation, Problem, VanishedAccount
+from tieout.imports.signs import normalize_signs
 from tieout.imports.ties import list_tie_warnings
 from tieout.imports.trial_balance import BalanceRow, TrialBalance, read_trial_balance
 from tieout.ledger.balances import list_imported_months
@@ -39,6 +40,9 @@ def import_balances(run: ImportRun) -> None:
     months = [month for month in rows_by_month if month is not None]
     imported_months = list_imported_months(run.session, run.company.id)
     chart = Chart(run.session, run.company.id, run.options)
+    if not trial_balance.has_explicit_sides and (problem := normalize_signs(chart, list(rows_by_month.values()))):
+        run.preview.problems.append(problem)
+        return
     is_latest = max(months, default=date.min) >= max(imported_months, default=date.min)
     accounts = resolve_accounts(chart, rows, run.options.renames, is_latest=is_latest)
     types = {key: chart.get_group(account).type for key, account in accounts.items()}
@@ -47,7 +51,7 @@ def import_balances(run: ImportRun) -> None:
     run.preview.gl_group_count = len({account.gl_group_id for account in accounts.values()})
     run.preview.problems += chart.problems + check_renames(chart, run.options.renames)
     for month, month_rows in rows_by_month.items():
-        _check_totals(run, month, month_rows, types, has_explicit_sides=trial_balance.has_explicit_sides)
+        _check_totals(run, month, month_rows)
     if not months or not _check_magnitude(run, rows):
         return
     balances_by_month = {month: _sum_by_account(rows_by_month[month], accounts) for month in months}
@@ -92,43 +96,15 @@ def _select_months(run: ImportRun, trial_balance: TrialBalance) -> dict[date | N
     return {month: rows_by_month[None]}
 
 
-def _check_totals(
-    run: ImportRun,
-    month: date | None,
-    rows: list[BalanceRow],
-    types: dict[str, GroupType],
-    *,
-    has_explicit_sides: bool,
-) -> None:
-    """Add the month to the preview's totals, after settling what the signs of a lone column mean."""
-    if not has_explicit_sides and round_half_up(sum((row.amount for row in rows), ZERO)):
-        # Some exports show each balance in its natural sign. Only an exact zero sum proves that.
-        flipped_amounts = [convert_to_natural_sign(row.amount, types[row.label.key]) for row in rows]
-        if not round_half_up(sum(flipped_amounts, ZERO)):
-            for row, amount in zip(rows, flipped_amounts, strict=True):
-                row.amount = amount
+def _check_totals(run: ImportRun, month: date | None, rows: list[BalanceRow]) -> None:
+    """Add the month to the preview's totals."""
     debits = round_half_up(sum((row.amount for row in rows if row.amount > 0), ZERO))
     credits = round_half_up(sum((-row.amount for row in rows if row.amount < 0), ZERO))
     run.preview.total_debits += debits
     run.preview.total_credits += credits
-    subject = format_month(month) if month else "The file"
-    if not has_explicit_sides and debits and not credits:
-        run.add_problem(
-            "missing_sides",
-            f"{subject}: no balance is marked as a credit. Dr and Cr are lost when a Tally report is saved "
-            "as CSV; import the original Excel file, or export separate Debit and Credit columns.",
-        )
-    elif debits != credits:
+    if debits != credits:
+        subject = format_month(month) if month else "The file"
         run.preview.problems.append(describe_imbalance(subject, debits, credits, run.company.currency, ""))
-    totals: dict[Category, Decimal] = defaultdict(Decimal)
-    for row in rows:
-        totals[types[row.label.key].category] += row.amount
-    if not has_explicit_sides and totals[Category.INCOME] > 0 > totals[Category.EXPENSE]:
-        run.add_problem(
-            "reversed_signs",
-            f"{subject}: income is positive and expenses are negative, so the balance column seems to show "
-            'credits as positive. Correct that column to "Closing credit".',
-        )
 
 
 def _check_magnitude(run: ImportRun, rows: list[BalanceRow]) -> bool:
@@ -243,11 +219,12 @@ def _store_balances(run: ImportRun, balances_by_month: dict[date, Balances]) -> 
             AccountBalance.month.in_(balances_by_month), AccountBalance.account_id.in_(company_account_ids)
         )
     )
-    rows = (
-        (account_id, month, amount)
+    lines = [
+        f"{account_id}\t{month}\t{amount}\n"
         for month, balances in balances_by_month.items()
         for account_id, amount in balances.items()
-    )
-    copy_rows(run.session, "account_balances (account_id, month, amount)", rows)
+    ]
+    with BulkWriter(run.session) as writer:
+        writer.copy_lines("account_balances (account_id, month, amount)", lines)
     periods = [{"company_id": run.company.id, "month": month} for month in balances_by_month]
     run.session.execute(insert(ImportedPeriod).values(periods).on_conflict_do_nothing())

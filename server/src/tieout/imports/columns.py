@@ -5,8 +5,9 @@ from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import date
 from functools import cached_property
+from itertools import zip_longest
 
-from tieout.imports.months import list_date_spans
+from tieout.imports.months import find_month, list_date_spans
 from tieout.imports.names import normalize_words
 from tieout.imports.schemas import ColumnRole, ImportKind
 from tieout.imports.vocabulary import compile_phrases, load_vocabulary
@@ -22,6 +23,7 @@ _ROLE_PATTERNS = {
 _AMOUNT_WORDS = {tag: compile_phrases(phrases) for tag, phrases in _VOCABULARY["amounts"].items()}
 _CODE_VALUE = re.compile(r"[A-Za-z]{0,4}[-_]?[0-9][0-9A-Za-z./_-]*")
 _SIDE_VALUE = re.compile(r"(dr?|cr?|debit|credit|s|h|to|by)\.?", re.IGNORECASE)
+_DECIMAL_ENDING = re.compile(r"[0-9][.,][0-9]{2}\)?-?$")
 _YEAR = re.compile(r"\b(?:fy ?)?(20[0-9]{2})\b|\bfy ?([0-9]{2})\b")
 
 ColumnIndexes = dict[ColumnRole, int]
@@ -41,6 +43,9 @@ class Column:
         """The names of the amount vocabularies that occur in the header."""
         words = normalize_words(self.header)
         tags = {tag for tag, pattern in _AMOUNT_WORDS.items() if pattern.search(words)}
+        # Tally heads one column with both "Debit Amount" and "Inwards Qty".
+        if "quantity" in tags and "amount" not in tags:
+            tags.add("excluded")
         return tags - {"debit", "credit"} if {"debit", "credit"} <= tags else tags
 
     @cached_property
@@ -62,7 +67,11 @@ class Column:
         """A debit or credit column can be empty, and an unreadable value must not disqualify a column."""
         if self.tags & {"debit", "credit"} and not self.holds_sides:
             return True
-        return any(map(is_amount, self.values)) and not self.holds_mostly(is_date)
+        return any(map(is_amount, self.values)) and not self.holds_dates
+
+    @cached_property
+    def holds_dates(self) -> bool:
+        return self.holds_mostly(is_date)
 
     @cached_property
     def holds_sides(self) -> bool:
@@ -96,7 +105,26 @@ def assign_roles(kind: ImportKind, columns: list[Column], month: date | None) ->
         indexes |= _assign_entry_amount_roles(amount_columns)
     indexes |= _assign_side_roles(kind, unassigned, indexes)
     _correct_account_roles(kind, columns, indexes)
+    if kind is ImportKind.ENTRIES and ColumnRole.DATE not in indexes:
+        indexes |= _find_unnamed_voucher_columns(columns, indexes)
     return indexes
+
+
+def _find_unnamed_voucher_columns(columns: list[Column], indexes: ColumnIndexes) -> ColumnIndexes:
+    """Sage's journal has no header over the date and the voucher number that follows it."""
+    unassigned = [column for column in columns if column.index not in indexes.values()]
+    for column, next_column in zip_longest(unassigned, unassigned[1:]):
+        if column.holds_dates:
+            has_number = (
+                ColumnRole.VOUCHER not in indexes
+                and next_column
+                and not next_column.header
+                and next_column.holds_codes
+            )
+            return {ColumnRole.DATE: column.index} | (
+                {ColumnRole.VOUCHER: next_column.index} if has_number else {}
+            )
+    return {}
 
 
 def _assign_named_roles(kind: ImportKind, columns: list[Column]) -> ColumnIndexes:
@@ -117,10 +145,13 @@ def _assign_named_roles(kind: ImportKind, columns: list[Column]) -> ColumnIndexe
 
 def _can_hold_role(column: Column, role: ColumnRole) -> bool:
     if role is ColumnRole.PERIOD:
-        # "Period" also heads the period's movement.
-        return not column.holds_mostly(
-            lambda value: re.search(r"[0-9][.,][0-9]{2}\)?-?$", value) and not is_date(value)
+        # "Period" also heads the period's movement, or SAP's number of the one period that was exported.
+        is_movement = (
+            column.holds_mostly(lambda value: _DECIMAL_ENDING.search(value) and not find_month(value))
+            and not column.holds_dates
         )
+        is_period_number = len(set(column.values)) == 1 and len(column.values[0]) <= 3
+        return not is_movement and not is_period_number
     if role is ColumnRole.CODE:
         is_row_counter = column.values[:3] == ["1", "2", "3"] and normalize_words(column.header) in (
             "no",
@@ -185,9 +216,15 @@ def _assign_balance_roles(columns: list[Column], month: date | None) -> ColumnIn
 
 
 def _sort_by_recency(columns: list[Column], month: date | None) -> list[Column]:
-    def get_recency(column: Column) -> tuple[bool, bool, date, int]:
+    def get_recency(column: Column) -> tuple[bool, bool, date, int, bool]:
         is_requested = column.closing_day is not None and get_month_of(column.closing_day) == month
-        return is_requested, "local" in column.tags, column.closing_day or date.min, column.year or 0
+        return (
+            is_requested,
+            "local" in column.tags,
+            column.closing_day or date.min,
+            column.year or 0,
+            "net" in column.tags,
+        )
 
     return sorted(columns, key=get_recency, reverse=True)
 

@@ -9,6 +9,7 @@ from tieout.ledger.periods import MonthRange, format_month, format_month_range
 
 _OPTIONS_BY_PROBLEM_CODE = {
     "ambiguous_sheet": "--sheet NAME",
+    "ambiguous_columns": "--column LETTER=ROLE",
     "missing_columns": "--column LETTER=ROLE",
     "missing_period": "--period YYYY-MM",
     "reversed_signs": "--column LETTER=credit",

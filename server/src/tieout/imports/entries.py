@@ -1,26 +1,25 @@
 """Imports ledger entries. They replace the stored entries from the file's first date to its last."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import date
 from decimal import Decimal
-from typing import Any
 
 from sqlalchemy import ColumnElement, delete, func, select, text
 
-from tieout.imports.bulk import copy_rows
+from tieout.imports.bulk import BulkWriter
 from tieout.imports.chart import Chart
 from tieout.imports.entry_accounts import create_unknown_accounts
-from tieout.imports.entry_rows import ENTRY_COLUMNS, EntryRowBuilder
+from tieout.imports.entry_writer import EntryWriter, UnknownAccount
 from tieout.imports.journal import JournalReader, Voucher
+from tieout.imports.names import normalize_key
 from tieout.imports.problems import describe_imbalance, format_count, join_names
 from tieout.imports.run import ImportRun
 from tieout.imports.schemas import Confirmation
 from tieout.imports.ties import list_tie_warnings
-from tieout.ledger.models import LedgerEntry
+from tieout.ledger.models import LedgerEntry, Party
 from tieout.ledger.money import ZERO, round_half_up
 from tieout.ledger.periods import MonthRange, format_month, get_month_of
 
-_BATCH_ROW_COUNT = 20_000
 _ANALYZE_ENTRY_COUNT = 5_000
 _READING_PROGRESS_SHARE = 0.85
 
@@ -30,19 +29,16 @@ class _Summary:
     entry_count: int = 0
     debits: Decimal = ZERO
     credits: Decimal = ZERO
-    first_date: date = date.max
-    last_date: date = date.min
+    dates: set[date] = field(default_factory=set)
     unbalanced_count: int = 0
     first_unbalanced_row_number: int = 0
 
     def add_voucher(self, voucher: Voucher) -> None:
-        debits = sum([line[2] for line in voucher.lines if line[2] > ZERO], ZERO)
         self.entry_count += len(voucher.lines)
-        self.debits += debits
-        self.credits += debits - voucher.balance
-        self.first_date = min(self.first_date, voucher.key[0])
-        self.last_date = max(self.last_date, voucher.key[0])
-        if voucher.balance and round_half_up(voucher.balance):
+        self.debits += voucher.debits
+        self.credits += voucher.credits
+        self.dates.add(voucher.key[0])
+        if voucher.debits != voucher.credits and round_half_up(voucher.debits - voucher.credits):
             self.unbalanced_count += 1
             self.first_unbalanced_row_number = min(
                 self.first_unbalanced_row_number or voucher.first_row_number, voucher.first_row_number
@@ -53,25 +49,17 @@ def import_entries(run: ImportRun) -> None:
     chart = Chart(run.session, run.company.id, run.options)
     # Ids only grow, so this id separates the stored entries from the file's.
     last_stored_id = run.session.scalar(select(func.max(LedgerEntry.id))) or 0
-    builder = EntryRowBuilder(run.session, run.company.id, chart)
     with run.session.begin_nested() as savepoint:
-        summary = _copy_entries(run, builder)
-        has_new_parties = not run.preview.problems and create_unknown_accounts(
-            chart, builder.unknown_accounts.values()
-        )
-        if has_new_parties:
-            # The new accounts are parties, which the other lines of their vouchers inherit.
-            run.session.execute(
-                delete(LedgerEntry).where(
-                    LedgerEntry.id > last_stored_id, LedgerEntry.account_id.in_(chart.accounts)
-                )
-            )
-            builder.store_new_parties()
-            builder = EntryRowBuilder(run.session, run.company.id, chart)
-            _copy_entries(run, builder)
+        summary, unknown_accounts = _copy_entries(run, chart)
         if run.preview.problems:
             return
-        builder.store_new_parties()
+        if create_unknown_accounts(chart, unknown_accounts):
+            # Some of the new accounts are parties, which the other lines of their vouchers inherit.
+            is_new = (LedgerEntry.id > last_stored_id) & LedgerEntry.account_id.in_(chart.accounts)
+            run.session.execute(
+                delete(LedgerEntry).where(is_new).execution_options(synchronize_session=False)
+            )
+            _copy_entries(run, chart)
         _report_summary(run, summary)
         run.preview.new_accounts = chart.new_accounts
         run.preview.problems += chart.problems
@@ -81,36 +69,36 @@ def import_entries(run: ImportRun) -> None:
     if run.preview.has_changes and summary.entry_count >= _ANALYZE_ENTRY_COUNT:
         # SKIP_LOCKED: another company's import holds this lock until it commits.
         run.session.execute(text("ANALYZE (SKIP_LOCKED) ledger_entries, ledger_accounts, parties"))
-    months = MonthRange(get_month_of(summary.first_date), get_month_of(summary.last_date))
+    months = MonthRange(get_month_of(min(summary.dates)), get_month_of(max(summary.dates)))
     run.preview.months = months.list_months()
     run.preview.warnings += list_tie_warnings(run.session, run.company, months, chart.groups.values())
 
 
-def _copy_entries(run: ImportRun, builder: EntryRowBuilder) -> _Summary:
+def _copy_entries(run: ImportRun, chart: Chart) -> tuple[_Summary, list[UnknownAccount]]:
     reader = JournalReader(
         run.layout, lambda fraction: run.report_progress(fraction * _READING_PROGRESS_SHARE)
     )
+    parties = run.session.execute(select(Party.name, Party.id).where(Party.company_id == run.company.id))
+    party_ids = {normalize_key(name): party_id for name, party_id in parties}
     summary = _Summary()
-    rows: list[tuple[Any, ...]] = []
-    for voucher in reader.iterate_vouchers():
-        summary.add_voucher(voucher)
-        rows += builder.build_rows(voucher)
-        if len(rows) >= _BATCH_ROW_COUNT:
-            copy_rows(run.session, ENTRY_COLUMNS, rows)
-            rows.clear()
-    copy_rows(run.session, ENTRY_COLUMNS, rows)
+    with BulkWriter(run.session) as bulk_writer:
+        entry_writer = EntryWriter(bulk_writer, run.company.id, chart, party_ids)
+        for voucher in reader.iterate_vouchers():
+            summary.add_voucher(voucher)
+            entry_writer.write_voucher(voucher)
+        entry_writer.finish()
     run.preview.problems += reader.problems
     if not reader.problems and not summary.entry_count:
         run.add_problem("no_rows", "The file has a header, but no entries.")
-    return summary
+    return summary, list(entry_writer.unknown_accounts.values())
 
 
 def _report_summary(run: ImportRun, summary: _Summary) -> None:
     preview = run.preview
     preview.entry_count, preview.first_date, preview.last_date = (
         summary.entry_count,
-        summary.first_date,
-        summary.last_date,
+        min(summary.dates),
+        max(summary.dates),
     )
     preview.total_debits, preview.total_credits = (
         round_half_up(summary.debits),
@@ -122,6 +110,8 @@ def _report_summary(run: ImportRun, summary: _Summary) -> None:
         if summary.unbalanced_count
         else ""
     )
+    if summary.unbalanced_count > 0.9 * summary.entry_count:
+        unbalanced_note += " The file shows one line of each voucher; in Tally, export the detailed day book."
     if preview.total_debits != preview.total_credits:
         preview.problems.append(
             describe_imbalance(

@@ -1,15 +1,18 @@
 """Creates the accounts that entries name and that no trial balance lists."""
 
+import re
 from collections.abc import Collection
 
 from tieout.imports.account_types import AccountEvidence, Suggestion, suggest_types
 from tieout.imports.chart import AccountDraft, Chart
-from tieout.imports.entry_rows import UnknownAccount
-from tieout.imports.names import AccountLabel
-from tieout.ledger.group_types import Category, GroupType
+from tieout.imports.entry_writer import UnknownAccount
+from tieout.imports.names import normalize_words
+from tieout.ledger.group_types import GroupType
 
-_PURCHASE_TYPES = {GroupType.INVENTORY, GroupType.GST_INPUT, GroupType.TDS_PAYABLE, GroupType.COST_OF_SALES}
-_PARTY_TYPES = (GroupType.PAYABLES, GroupType.RECEIVABLES)
+_PURCHASE_TYPES = {GroupType.INVENTORY, GroupType.GST_INPUT, GroupType.COST_OF_SALES}
+_TRADE_NAME_TYPES = {GroupType.OPERATING_EXPENSE, GroupType.FIXED_ASSET}
+_PARTY_GROUP_NAMES = {GroupType.PAYABLES: "Sundry Creditors", GroupType.RECEIVABLES: "Sundry Debtors"}
+_COMPANY_NAME = re.compile(r"\b(ltd|limited|pvt|llp|llc|inc|plc|corp|co|associates|enterprises|traders)\b")
 
 
 def create_unknown_accounts(chart: Chart, accounts: Collection[UnknownAccount]) -> bool:
@@ -19,50 +22,44 @@ def create_unknown_accounts(chart: Chart, accounts: Collection[UnknownAccount]) 
         for account in accounts
     ]
     suggestions = dict(zip((account.id for account in accounts), suggest_types(evidence), strict=True))
-    types = {account_id: chart.get_group(account).type for account_id, account in chart.accounts.items()}
-    types |= {
-        account_id: type_
-        for account_id, (type_, is_confident) in suggestions.items()
-        if type_ and is_confident
-    }
-    drafts = []
-    for account in accounts:
-        counterpart_types = {types[id_] for id_ in account.counterpart_ids - {account.id} if id_ in types}
-        party_type = _infer_party_type(account.label, suggestions[account.id], counterpart_types)
-        suggestion = Suggestion(party_type, is_confident=True) if party_type else suggestions[account.id]
-        chosen_type = chart.find_chosen_type(account.label) or party_type
-        is_party = (
-            chosen_type in _PARTY_TYPES
-            and suggestions[account.id].type not in _PARTY_TYPES
-            and not account.label.code
-        )
-        control_groups = [group for group in chart.groups.values() if is_party and group.type is chosen_type]
-        gl_group_name = control_groups[0].name if len(control_groups) == 1 else ""
-        drafts.append(
-            AccountDraft(
-                account.label,
-                suggestion,
-                gl_group_name=gl_group_name,
-                is_party=is_party,
-                reserved_id=account.id,
-            )
-        )
+    types = {account_id: suggestion.type for account_id, suggestion in suggestions.items()}
+    types |= {account_id: chart.get_group(account).type for account_id, account in chart.accounts.items()}
+    drafts = [_build_draft(chart, account, suggestions[account.id], types) for account in accounts]
     chart.create_accounts(drafts)
     return any(draft.is_party for draft in drafts)
 
 
-def _infer_party_type(
-    label: AccountLabel, suggestion: Suggestion, counterpart_types: set[GroupType]
-) -> GroupType | None:
-    """A ledger that completes a bill is a vendor, and one that completes a sale is a customer."""
-    is_named_like_expense = suggestion.type is not None and suggestion.type.category is Category.EXPENSE
-    has_expense = any(type_.category is Category.EXPENSE for type_ in counterpart_types)
-    # "Sharma Transport" reads as an expense, unless its bills already have one.
-    is_typed_by_name = suggestion.is_confident and not (is_named_like_expense and has_expense)
-    if label.code or is_typed_by_name or counterpart_types.intersection(_PARTY_TYPES):
-        return None
-    is_customer = GroupType.REVENUE in counterpart_types
-    is_vendor = bool(counterpart_types & _PURCHASE_TYPES)
+def _build_draft(
+    chart: Chart, account: UnknownAccount, suggestion: Suggestion, types: dict[int, GroupType | None]
+) -> AccountDraft:
+    # A trading name can read like an expense, as "Sharma Transport" does.
+    is_typed_by_name = suggestion.is_confident and suggestion.type not in _TRADE_NAME_TYPES
+    if account.label.code or is_typed_by_name:
+        return AccountDraft(account.label, suggestion, reserved_id=account.id)
+    party_type = chart.find_chosen_type(account.label) or _infer_party_type(account, types)
+    if party_type not in (GroupType.PAYABLES, GroupType.RECEIVABLES):
+        is_company = _COMPANY_NAME.search(normalize_words(account.label.name)) is not None
+        return AccountDraft(
+            account.label,
+            Suggestion(suggestion.type, suggestion.is_confident and not is_company),
+            reserved_id=account.id,
+        )
+    control_groups = [group for group in chart.groups.values() if group.type is party_type]
+    return AccountDraft(
+        account.label,
+        Suggestion(party_type, is_confident=True),
+        gl_group_name=control_groups[0].name if len(control_groups) == 1 else _PARTY_GROUP_NAMES[party_type],
+        is_party=True,
+        reserved_id=account.id,
+    )
+
+
+def _infer_party_type(account: UnknownAccount, types: dict[int, GroupType | None]) -> GroupType | None:
+    """A ledger credited with a bill is a vendor, and one debited with a sale is a customer."""
+    is_vendor = any(types[account_id] in _PURCHASE_TYPES for account_id in account.debited_counterpart_ids)
+    is_customer = any(
+        types[account_id] is GroupType.REVENUE for account_id in account.credited_counterpart_ids
+    )
     if is_customer == is_vendor:
         return None
     return GroupType.RECEIVABLES if is_customer else GroupType.PAYABLES

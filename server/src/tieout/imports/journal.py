@@ -15,7 +15,7 @@ from tieout.imports.outline import is_total_label
 from tieout.imports.problems import MAX_ROW_PROBLEM_COUNT, CellError, describe_cell_error
 from tieout.imports.schemas import ColumnRole, Problem, ProgressCallback
 from tieout.ledger.money import ZERO
-from tieout.tables.cells import UnreadableValueError, quote_value
+from tieout.tables.cells import UnreadableValueError, get_cell, quote_value
 from tieout.tables.dates import DateParser
 
 _PROGRESS_ROW_INTERVAL = 20_000
@@ -46,7 +46,8 @@ class Voucher:
     first_row_number: int
     # From a row of its own. It applies to the lines that have none.
     narration: str = ""
-    balance: Decimal = ZERO
+    debits: Decimal = ZERO
+    credits: Decimal = ZERO
     lines: list[Line] = field(default_factory=list)
 
     @property
@@ -69,8 +70,15 @@ class JournalReader:
         # Each row gets an empty cell appended, which a role without a column reads at index -1.
         self._get_text_cells = itemgetter(*(layout.indexes.get(role, -1) for role in _TEXT_ROLES))
         self._row_width = max(layout.indexes.values()) + 1
+        # Tally writes the amounts of cost centres, bills and stock items in columns without a header.
+        self._detail_indexes = [
+            column.index
+            for column in layout.columns[: self._row_width]
+            if not column.header and column.index not in layout.indexes.values()
+        ]
         self._account_role = ColumnRole.ACCOUNT if ColumnRole.ACCOUNT in layout.indexes else ColumnRole.CODE
         self._current: Voucher | None = None
+        self._previous_voucher_cells = ("", "", "")
         # Vouchers that do not balance yet. An export sorted by account scatters their lines.
         self._open_vouchers: dict[_VoucherKey, Voucher] = {}
         self._completed: list[Voucher] = []
@@ -110,9 +118,15 @@ class JournalReader:
         if amount is None:
             self._read_row_without_amount(row_number, cells)
             return
-        voucher = self._select_voucher(row_number, day, voucher_type.strip(), number.strip())
+        voucher = self._current
+        # Most lines of a flat export repeat the voucher cells of the line above.
+        if voucher is None or not number or (day, voucher_type, number) != self._previous_voucher_cells:
+            voucher = self._select_voucher(row_number, day, voucher_type, number)
         voucher.lines.append((label, party, amount, narration, reference, section))
-        voucher.balance += amount
+        if amount > ZERO:
+            voucher.debits += amount
+        else:
+            voucher.credits -= amount
 
     def _build_label(self, code_cell: str, name_cell: str) -> AccountLabel | None:
         """Return None for cells that name no account: empty ones, rulers and totals."""
@@ -120,7 +134,7 @@ class JournalReader:
         words = normalize_words(str(label))
         if not words or is_total_label(words) or _SUMMARY_LABEL.fullmatch(words):
             return None
-        if len(str(label)) > MAX_NAME_LENGTH and label.code:
+        if len(str(label)) > MAX_NAME_LENGTH and code_cell:
             raise CellError(
                 self._account_role, f"{quote_value(str(label))} has more than {MAX_NAME_LENGTH} characters."
             )
@@ -148,20 +162,19 @@ class JournalReader:
         except UnreadableValueError:
             return
         if is_dated:
-            voucher = self._select_voucher(row_number, day, voucher_type.strip(), number.strip())
+            voucher = self._select_voucher(row_number, day, voucher_type, number)
             voucher.narration = voucher.narration or narration
-        elif (
-            self._current
-            and sum(bool(cell.strip()) for cell in cells) == 1
-            and normalize_words(narration or name)
-        ):
-            self._current.narration = narration or name
+        elif self._current and not any(get_cell(cells, index).strip() for index in self._detail_indexes):
+            text = narration or name
+            self._current.narration = text if normalize_words(text) else self._current.narration
 
     def _select_voucher(self, row_number: int, date_cell: str, voucher_type: str, number: str) -> Voucher:
         try:
             day = self._parse_date(date_cell)
         except UnreadableValueError as error:
             raise CellError(ColumnRole.DATE, error.message) from None
+        self._previous_voucher_cells = (date_cell, voucher_type, number)
+        voucher_type, number = voucher_type.strip(), number.strip()
         current = self._current
         if current is not None and _is_continuation(current, day, voucher_type, number):
             return current
@@ -176,7 +189,7 @@ class JournalReader:
         voucher = self._current
         if voucher is None or not voucher.lines:
             return
-        if voucher.balance:
+        if voucher.debits != voucher.credits:
             self._open_vouchers[voucher.key] = voucher
         else:
             self._completed.append(voucher)
@@ -189,4 +202,4 @@ def _is_continuation(voucher: Voucher, day: date | None, voucher_type: str, numb
     if number:
         return number == current_number
     # Without a number, a dated line starts a new voucher once the previous one balances.
-    return day is None or bool(voucher.balance) or not voucher.lines
+    return day is None or voucher.debits != voucher.credits or not voucher.lines

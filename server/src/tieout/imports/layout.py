@@ -12,11 +12,17 @@ from tieout.imports.names import clean_text, normalize_words
 from tieout.imports.schemas import ColumnRole, ImportKind
 from tieout.tables.amounts import is_amount
 from tieout.tables.cells import NumberedRow, Sheet, get_cell
+from tieout.tables.dates import is_date
 
 _MAX_HEADER_ROW_INDEX = 50
 _SAMPLE_ROW_COUNT = 200
 _SAMPLE_VALUE_COUNT = 40
 _MAX_COLUMN_COUNT = 200
+_REPORT_TITLES = {
+    ImportKind.BALANCES: re.compile(r"\b(trial balance|tb)\b"),
+    ImportKind.ENTRIES: re.compile(r"\b(journal|day ?book|entries|transactions|general ledger)\b"),
+}
+_DATE_PART = re.compile(r"[0-9]+|\b(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*")
 _YEAR = re.compile(r"20[0-9]{2}")
 _DEBIT_HEADER = re.compile(r"(debit|dr)s?( amount)?")
 _CREDIT_HEADER = re.compile(r"(credit|cr)s?( amount)?")
@@ -36,15 +42,14 @@ class Layout:
     @property
     def header_hash(self) -> str:
         """Identify the header across months, although its dates change."""
-        headers = [
-            re.sub(
-                r"[0-9]+|\b(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*",
-                "",
-                normalize_words(column.own_header),
-            )
-            for column in self.columns
-        ]
+        headers = [_DATE_PART.sub("", normalize_words(column.own_header)) for column in self.columns]
         return hashlib.sha256("|".join(headers).rstrip("|").encode()).hexdigest()
+
+    @property
+    def is_titled(self) -> bool:
+        """Whether the sheet's name or title says that it is the kind of report being imported."""
+        texts = [self.sheet.name, *(cell for cells in self.leading_rows[:-1] for cell in cells)]
+        return any(_REPORT_TITLES[self.kind].search(normalize_words(text)) for text in texts)
 
     def get_role(self, column_index: int) -> ColumnRole:
         roles = (role for role, index in self.indexes.items() if index == column_index)
@@ -89,7 +94,7 @@ def list_layouts(kind: ImportKind, sheets: list[Sheet], month: date | None) -> l
         candidates = [
             _build_layout(kind, sheet, rows, row_index, month)
             for row_index, cells in enumerate(rows[:_MAX_HEADER_ROW_INDEX])
-            if _is_header_like(cells) and sum(bool(cell.strip()) for cell in cells) >= 2
+            if _can_start_header(kind, cells)
         ]
         if candidates:
             layouts.append(max(candidates, key=score_layout))
@@ -101,6 +106,12 @@ def score_layout(layout: Layout) -> tuple[int, int, int]:
     # When no header is recognized, the widest row is offered for correction.
     width = sum(bool(column.own_header) for column in layout.columns) if layout.list_missing_columns() else 0
     return -len(layout.list_missing_columns()), named_role_count, width
+
+
+def _can_start_header(kind: ImportKind, cells: list[str]) -> bool:
+    """Dates head the columns of a trial balance, but in a journal they start a voucher."""
+    is_voucher = kind is ImportKind.ENTRIES and any(map(is_date, cells))
+    return _is_header_like(cells) and sum(bool(cell.strip()) for cell in cells) >= 2 and not is_voucher
 
 
 def _is_header_like(cells: list[str]) -> bool:
@@ -127,13 +138,22 @@ def _build_layout(
         first_index -= 1
     header_rows, data_rows = rows[first_index:end_index], rows[end_index:]
     column_count = max(map(len, rows[first_index:]))
+    # Tally repeats the company's name, which can hold any word, above the amount columns.
+    titles = {clean_text(cell) for cells in rows[:first_index] for cell in cells[:1]}
     header_cells = [
-        [text for cells in header_rows if (text := clean_text(get_cell(cells, index)))]
+        [
+            text
+            for cells in header_rows
+            if (text := clean_text(get_cell(cells, index)))
+            and (cells is header_rows[-1] or text not in titles)
+        ]
         for index in range(column_count)
     ]
+    values = [_sample_values(data_rows, index) for index in range(column_count)]
+    _align_amount_headers(header_cells, values)
     _share_captions(header_cells)
     columns = [
-        Column(index, " ".join(texts), texts[-1] if texts else "", _sample_values(data_rows, index))
+        Column(index, " ".join(texts), texts[-1] if texts else "", values[index])
         for index, texts in enumerate(header_cells)
     ]
     return Layout(kind, sheet, rows[:end_index], columns, assign_roles(kind, columns, month))
@@ -142,6 +162,18 @@ def _build_layout(
 def _sample_values(rows: list[list[str]], column_index: int) -> list[str]:
     values = (get_cell(cells, column_index) for cells in rows)
     return list(islice((value for value in values if value.strip(" -")), _SAMPLE_VALUE_COUNT))
+
+
+def _align_amount_headers(header_cells: list[list[str]], values: list[list[str]]) -> None:
+    """Merged cells can leave a header one column beside its amounts, as in Sage's reports."""
+    for index, texts in enumerate(header_cells):
+        if not texts or values[index] or not has_amount_words(texts[-1]):
+            continue
+        for neighbor in (index + 1, index - 1):
+            is_free = 0 < neighbor < len(values) and not header_cells[neighbor]
+            if is_free and values[neighbor] and all(map(is_amount, values[neighbor])):
+                header_cells[neighbor], header_cells[index] = texts, []
+                break
 
 
 def _share_captions(header_cells: list[list[str]]) -> None:

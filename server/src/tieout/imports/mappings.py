@@ -13,6 +13,7 @@ from tieout.imports.schemas import (
     ROLE_LABELS,
     ColumnPreview,
     ColumnRole,
+    ImportKind,
     ImportOptions,
     ImportPreview,
     Problem,
@@ -31,7 +32,13 @@ def select_layout(
     if options.sheet:
         sheets = [sheet for sheet in sheets if normalize_key(sheet.name) == normalize_key(options.sheet)]
     month = options.period and get_month_of(options.period)
-    layouts = _apply_remembered_roles(session, company_id, list_layouts(preview.kind, sheets, month))
+    remembered_roles = _load_remembered_roles(session, company_id, preview.kind)
+    layouts = [
+        layout.correct_roles(
+            dict(zip(range(len(layout.columns)), remembered_roles.get(layout.header_hash, []), strict=False))
+        )
+        for layout in list_layouts(preview.kind, sheets, month)
+    ]
     if not layouts:
         message = (
             "No header row was found. The file needs a row that names its columns, "
@@ -41,12 +48,16 @@ def select_layout(
         )
         preview.problems.append(Problem(code="missing_header", message=message))
         return None
+    layouts = [
+        layout for layout in layouts if layout.is_titled and not layout.list_missing_columns()
+    ] or layouts
     layout = max(layouts, key=score_layout)
     preview.sheet = layout.sheet.name
     problem = _check_sheets(layout, layouts) or _check_corrections(layout, options)
     if problem is None:
         layout = layout.correct_roles(options.column_roles)
-        problem = _check_columns(layout)
+        is_corrected = bool(options.column_roles) or layout.header_hash in remembered_roles
+        problem = _check_columns(layout) or (None if is_corrected else _check_repeated_headers(layout))
     preview.columns = _describe_columns(layout)
     if problem is not None:
         preview.problems.append(problem)
@@ -61,14 +72,11 @@ def remember_layout(session: Session, company_id: UUID, layout: Layout) -> None:
     )
 
 
-def _apply_remembered_roles(session: Session, company_id: UUID, layouts: list[Layout]) -> list[Layout]:
-    mappings = session.scalars(select(ColumnMapping).where(ColumnMapping.company_id == company_id))
-    roles_by_header = {(mapping.kind, mapping.header_hash): mapping.roles for mapping in mappings}
-    corrected_layouts = []
-    for layout in layouts:
-        roles = roles_by_header.get((layout.kind, layout.header_hash), [])[: len(layout.columns)]
-        corrected_layouts.append(layout.correct_roles(dict(enumerate(map(ColumnRole, roles)))))
-    return corrected_layouts
+def _load_remembered_roles(
+    session: Session, company_id: UUID, kind: ImportKind
+) -> dict[str, list[ColumnRole]]:
+    query = select(ColumnMapping).where(ColumnMapping.company_id == company_id, ColumnMapping.kind == kind)
+    return {mapping.header_hash: list(map(ColumnRole, mapping.roles)) for mapping in session.scalars(query)}
 
 
 def _check_sheets(best_layout: Layout, layouts: list[Layout]) -> Problem | None:
@@ -104,6 +112,24 @@ def _check_columns(layout: Layout) -> Problem | None:
         f"read as the header: {headers}. Choose what each column holds."
     )
     return Problem(code="missing_columns", message=message)
+
+
+def _check_repeated_headers(layout: Layout) -> Problem | None:
+    index = layout.indexes.get(ColumnRole.DEBIT, layout.indexes.get(ColumnRole.AMOUNT))
+    if index is None:
+        return None
+    chosen = layout.columns[index]
+    for column in layout.columns:
+        if normalize_key(column.header) == normalize_key(chosen.header) and column.values not in (
+            chosen.values,
+            [],
+        ):
+            letters = " and ".join(
+                format_column_letter(index) for index in sorted((chosen.index, column.index))
+            )
+            message = f'Columns {letters} are both headed "{chosen.header}". Choose the columns to import.'
+            return Problem(code="ambiguous_columns", message=message)
+    return None
 
 
 def _describe_columns(layout: Layout) -> list[ColumnPreview]:

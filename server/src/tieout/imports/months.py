@@ -99,7 +99,7 @@ def find_report_range(title_rows: Iterable[list[str]]) -> ReportRange | None:
 def _join_captions(cells: list[str]) -> list[str]:
     """Join a caption such as "As at" or "To:" to the cell that follows it."""
     phrases: list[str] = []
-    for text in filter(None, (clean_text(cell).lower() for cell in cells)):
+    for text in filter(None, (clean_text(line).lower() for cell in cells for line in cell.splitlines())):
         if phrases and re.search(
             r"(:|\b(as (at|of|on)|from|to|period|ended|ending|printed|on))$", phrases[-1]
         ):

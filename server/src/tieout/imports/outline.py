@@ -4,14 +4,15 @@ import re
 from dataclasses import dataclass, field
 from decimal import Decimal
 from functools import cached_property
-from itertools import accumulate, combinations
+from itertools import accumulate, combinations, pairwise
 
 from tieout.imports.account_types import is_standard_heading
 from tieout.imports.names import normalize_words
 from tieout.ledger.money import ZERO
 
 _TOTAL = re.compile(
-    r"((grand|sub|report|net|overall|final|page) ?)?totals?( (for .*|amount|balance|debits?|credits?))?"
+    r"((grand|sub|report|net|overall|final|page) ?)?totals?"
+    r"( (for .*|trial balance|amount|balance|debits?|credits?))?"
     r"|(carried|brought) (over|forward)|sum|difference|out of balance|check( ?sum)?"
 )
 _NAMED_TOTAL = re.compile(r"(?:sub ?)?totals? (?:of )?(.+)|(.+) (?:sub ?)?totals?")
@@ -20,6 +21,7 @@ _PROFIT = re.compile(
 )
 _MAX_SEARCHED_ROW_COUNT = 12
 _MAX_CHILD_COUNT = 5000
+_ROUNDING_TOLERANCE = 1
 
 
 @dataclass(eq=False)
@@ -52,16 +54,30 @@ def list_account_rows(rows: list[OutlineRow]) -> list[OutlineRow]:
     rows, section_ends = _remove_totals(rows)
     amount_indents = {row.indent for row in rows if row.amount is not None}
     is_indented = len(amount_indents) > 1 or any(row.indent < min(amount_indents, default=0) for row in rows)
-    roots = _nest_by_indent(rows) if is_indented else _nest_sections(_nest_by_sums(rows), section_ends)
-    _assign_headings(roots)
-    excluded_rows = _list_subtotal_rows(rows, section_ends)
+    roots = _nest_by_indent(rows) if is_indented else _nest_by_sums(rows)
+    # Rows without amounts are accounts only if they have a code or are indented under a heading.
+    listed_rows = {child for row in rows for child in row.children}
+    _assign_headings(_nest_sections(roots, section_ends))
+    subtotal_rows = _list_subtotal_rows(rows, section_ends)
     return [
         row
         for row in rows
-        if row not in excluded_rows
-        # A row without amounts is an account only if it has a code or is listed among accounts.
-        and (row.amount is not None or (not row.children and (row.code or (is_indented and row.headings))))
+        if row not in subtotal_rows
+        and (row.amount is not None or (not row.children and (row.code or row in listed_rows)))
     ]
+
+
+def remove_footer(rows: list[OutlineRow]) -> list[OutlineRow]:
+    """Drop the notes, check figures and other reports below the final total."""
+    last_coded_index = max((index for index, row in enumerate(rows) if row.code), default=None)
+    total_indexes = [index for index, row in enumerate(rows) if not row.code and _TOTAL.fullmatch(row.words)]
+    running_totals = list(accumulate(row.amount or ZERO for row in rows))
+    for index in total_indexes:
+        is_last = index == total_indexes[-1] if last_coded_index is None else index > last_coded_index
+        is_balanced = abs(running_totals[index]) < _ROUNDING_TOLERANCE and any(running_totals[:index])
+        if is_last and (is_balanced or rows[index].words.startswith("grand")):
+            return rows[: index + 1]
+    return rows
 
 
 def _remove_totals(rows: list[OutlineRow]) -> tuple[list[OutlineRow], dict[OutlineRow, int]]:
@@ -72,13 +88,15 @@ def _remove_totals(rows: list[OutlineRow]) -> tuple[list[OutlineRow], dict[Outli
     for row in rows:
         match = _NAMED_TOTAL.fullmatch(row.words)
         subject = (match[1] or match[2]).removeprefix("for ") if match else ""
-        if subject in rows_by_words:
+        if subject and subject in rows_by_words:
             section_ends[rows_by_words[subject]] = row.row_number
         elif row.code or not (
             _TOTAL.fullmatch(row.words) or (match and _is_subtotal(row, subject, kept_rows))
         ):
             kept_rows.append(row)
-            rows_by_words[row.words] = row
+            # An account can have the name of its section, as "Sales" has under "Sales".
+            if row.words not in rows_by_words or rows_by_words[row.words] in section_ends:
+                rows_by_words[row.words] = row
     return kept_rows, section_ends
 
 
@@ -144,12 +162,13 @@ def _count_summed_rows(row: OutlineRow, following_rows: list[OutlineRow]) -> int
 
 def _nest_sections(rows: list[OutlineRow], section_ends: dict[OutlineRow, int]) -> list[OutlineRow]:
     """Nest rows under section rows that have no amounts. Without a total, a section ends at the next."""
-    named_sections = [
-        row
-        for row in rows
-        if row.amount is None and not row.code and (row.is_bold or is_standard_heading(row.words))
-    ]
-    open_ended_sections = set(named_sections if len(named_sections) > 1 else []) - section_ends.keys()
+    headings = [row for row in rows if not row.code and (row.is_bold or is_standard_heading(row.words))]
+    named_sections = {row for row in headings if row.amount is None}
+    # Among headings that already have their accounts, one without amounts is merely empty.
+    has_sections = len(named_sections) > 1 and sum(bool(row.children) for row in headings) < len(
+        named_sections
+    )
+    open_ended_sections = named_sections - section_ends.keys() if has_sections else set()
     roots: list[OutlineRow] = []
     ancestors: list[OutlineRow] = []
     for row in rows:
@@ -178,6 +197,15 @@ def _list_subtotal_rows(rows: list[OutlineRow], section_ends: dict[OutlineRow, i
     unproven = [row for row in parents if row not in proven]
     subtotals = proven | {row for row in unproven if proven or (row.is_bold and not row.code)}
     doubtful_rows = unproven + [row for row in rows if not row.code and _PROFIT.fullmatch(row.words)]
+    if len(proven) > 1:
+        # Without indents, a subtotal of one account looks like two accounts with equal balances.
+        doubtful_rows += [
+            row
+            for row, below in pairwise(rows)
+            if row.amount and row.amount == below.amount and not row.children and not row.code
+        ]
+    elif proven:
+        doubtful_rows += proven
     gap = sum(row.amount or ZERO for row in rows if row not in subtotals)
     if len(doubtful_rows) > _MAX_SEARCHED_ROW_COUNT:
         return subtotals

@@ -18,7 +18,7 @@ from tieout.imports.names import (
     normalize_words,
     split_account_label,
 )
-from tieout.imports.outline import OutlineRow, is_total_label, list_account_rows
+from tieout.imports.outline import OutlineRow, is_total_label, list_account_rows, remove_footer
 from tieout.imports.problems import MAX_ROW_PROBLEM_COUNT, CellError, describe_cell_error
 from tieout.imports.schemas import ColumnRole, Problem
 from tieout.ledger.money import ZERO
@@ -28,6 +28,7 @@ from tieout.tables.dates import DateParser
 
 # Amounts of different companies or currencies must not be added up.
 _ENTITY_HEADER = re.compile(r"company( code| name)?|co ?cd|entity|subsidiary|currency|crcy|curr")
+_SCALED_UNIT = re.compile(r"\bin (thousands|lakhs|lacs|millions|crores)\b|['’$£₹]000s?\b", re.IGNORECASE)
 _INDENT_PER_COLUMN = 100
 
 
@@ -69,9 +70,11 @@ class _TrialBalanceReader:
         self._movement_columns = AmountColumns(layout, parser, "movement_")
         self._date_parser = DateParser.detect(layout.iterate_cells([ColumnRole.PERIOD]))
         self._name_indexes = _list_name_indexes(layout)
+        self._has_codes_in_names = _has_codes_in_names(layout)
         self._problems: list[Problem] = []
 
     def read(self) -> TrialBalance:
+        self._check_unit()
         outlines = self._read_outlines()
         rows_by_month = {month: self._build_rows(list_account_rows(rows)) for month, rows in outlines.items()}
         closing_columns = [
@@ -94,24 +97,45 @@ class _TrialBalanceReader:
             problems=self._problems[:MAX_ROW_PROBLEM_COUNT],
         )
 
+    def _check_unit(self) -> None:
+        if match := _SCALED_UNIT.search(
+            " ".join(cell for cells in self._layout.leading_rows for cell in cells)
+        ):
+            message = f'The title says "{match[0]}", so the amounts are scaled. Export the exact amounts.'
+            self._problems.append(Problem(code="scaled_amounts", message=message))
+
     def _get_cell(self, cells: list[str], role: ColumnRole) -> str:
         return get_cell(cells, self._layout.indexes.get(role))
 
     def _read_outlines(self) -> dict[date | None, list[OutlineRow]]:
+        """Return each month's rows without the footer, in which an unreadable cell is not a problem."""
         outlines: dict[date | None, list[OutlineRow]] = defaultdict(list)
+        problems: dict[OutlineRow, Problem] = {}
         month = None
         for row_number, cells in self._layout.iterate_data_rows():
+            cells += [""] * (len(self._layout.columns) - len(cells))
             try:
-                row = self._read_row(row_number, cells)
-                if row is not None:
+                if row := self._read_row(row_number, cells):
                     month = self._read_month(row, month)
                     outlines[month].append(row)
             except CellError as error:
                 if not self._layout.is_repeated_header(cells):
-                    self._problems.append(describe_cell_error(self._layout, row_number, error))
-            if len(self._problems) >= MAX_ROW_PROBLEM_COUNT:
-                break
-        return outlines
+                    code = clean_code(self._get_cell(cells, ColumnRole.CODE))
+                    row = OutlineRow(
+                        row_number,
+                        cells,
+                        "",
+                        code if _is_code(code) else "",
+                        None,
+                        ZERO,
+                        is_bold=False,
+                        indent=0,
+                    )
+                    outlines[month].append(row)
+                    problems[row] = describe_cell_error(self._layout, row_number, error)
+        bodies = {month: remove_footer(rows) for month, rows in outlines.items()}
+        self._problems += [problems[row] for rows in bodies.values() for row in rows if row in problems]
+        return {} if self._problems else bodies
 
     def _read_month(self, row: OutlineRow, previous_month: date | None) -> date | None:
         """A row with an empty Period cell continues the period above it, as under a merged cell."""
@@ -127,7 +151,7 @@ class _TrialBalanceReader:
             return previous_month
 
     def _read_row(self, row_number: int, cells: list[str]) -> OutlineRow | None:
-        """Return None for an empty row, a ruler or an unlabelled total."""
+        """Return None for an empty row or a ruler."""
         name_index = next((index for index in self._name_indexes if get_cell(cells, index).strip()), None)
         name_cell = get_cell(cells, name_index)
         code = clean_code(self._get_cell(cells, ColumnRole.CODE))
@@ -135,28 +159,42 @@ class _TrialBalanceReader:
             # Section names and totals are often written in the first column, whatever its role.
             name_cell, code = self._get_cell(cells, ColumnRole.CODE), ""
         text = clean_text(name_cell)
-        if not normalize_words(code + text):
-            return None
-        if len(text) + len(code) > MAX_NAME_LENGTH and any(self._closing_columns.list_cells(cells)):
-            role = ColumnRole.ACCOUNT if name_index is not None else ColumnRole.CODE
-            raise CellError(role, f"{quote_value(code + text)} has more than {MAX_NAME_LENGTH} characters.")
         if is_total_label(code):
             text, code = f"{code} {text}", ""
+        if not normalize_words(code + text):
+            if not any(map(is_amount, self._closing_columns.list_cells(cells))):
+                return None
+            text = "Total"
         is_total = not code and text.lower().startswith(("total", "grand total"))
-        amount, opening_amount = self._read_amounts(cells, is_total=is_total)
-        if ColumnRole.CODE not in self._layout.indexes and not is_total:
+        amount, opening_amount = self._read_amounts(cells, text, is_total=is_total)
+        if len(text) + len(code) > MAX_NAME_LENGTH and amount is not None:
+            role = ColumnRole.ACCOUNT if name_index is not None else ColumnRole.CODE
+            raise CellError(role, f"{quote_value(code + text)} has more than {MAX_NAME_LENGTH} characters.")
+        if self._has_codes_in_names and not is_total:
             code = split_account_label(text).code
         indent = get_indent(name_cell) + _INDENT_PER_COLUMN * (name_index or 0)
         if name_index is None and code:
             indent = _INDENT_PER_COLUMN * self._layout.indexes.get(ColumnRole.ACCOUNT, 0)
-        return OutlineRow(row_number, cells, text, code, amount, opening_amount, is_bold(name_cell), indent)
+        return OutlineRow(
+            row_number,
+            cells,
+            text[:MAX_NAME_LENGTH],
+            code[:MAX_NAME_LENGTH],
+            amount,
+            opening_amount,
+            is_bold(name_cell),
+            indent,
+        )
 
-    def _read_amounts(self, cells: list[str], *, is_total: bool) -> tuple[Decimal | None, Decimal]:
+    def _read_amounts(self, cells: list[str], text: str, *, is_total: bool) -> tuple[Decimal | None, Decimal]:
         all_columns = (self._closing_columns, self._opening_columns, self._movement_columns)
         amount_cells = [cell for columns in all_columns for cell in columns.list_cells(cells)]
-        # A total can be a formula that was never calculated.
-        if not any(cell.strip() for cell in amount_cells) or (
-            is_total and any(cell.startswith("=") and not is_amount(cell) for cell in amount_cells)
+        # The amounts of a total are not needed, and can be formulas that were never calculated.
+        is_uncalculated = is_total and any(cell.startswith("=") for cell in amount_cells)
+        if (
+            not any(cell.strip() for cell in amount_cells)
+            or is_uncalculated
+            or (is_total and is_total_label(text))
         ):
             return None, ZERO
         opening_amount = self._opening_columns.read_amount(cells) or ZERO
@@ -180,8 +218,9 @@ class _TrialBalanceReader:
         return rows
 
     def _build_row(self, row: OutlineRow) -> BalanceRow:
-        has_code_column = ColumnRole.CODE in self._layout.indexes
-        label = AccountLabel(row.code, row.text) if has_code_column else split_account_label(row.text)
+        label = (
+            split_account_label(row.text) if self._has_codes_in_names else AccountLabel(row.code, row.text)
+        )
         path = [split_account_label(parent).name for parent in row.text.split(":")[:-1]]
         column_heading = clean_text(self._get_cell(row.cells, ColumnRole.HEADING))
         return BalanceRow(
@@ -207,13 +246,23 @@ class _TrialBalanceReader:
             first_row.words == second_row.words
             and bool(differing_columns)
             and not any(
-                _ENTITY_HEADER.fullmatch(normalize_words(column.header)) for column in differing_columns
+                column.holds_dates or _ENTITY_HEADER.fullmatch(normalize_words(column.header))
+                for column in differing_columns
             )
         )
 
 
 def _is_code(text: str) -> bool:
     return " " not in text and any(character.isdigit() for character in text)
+
+
+def _has_codes_in_names(layout: Layout) -> bool:
+    """A number in only a few names, as in "Citi Bank (528828019)", is not a code."""
+    if ColumnRole.CODE in layout.indexes:
+        return False
+    names = layout.columns[layout.indexes[ColumnRole.ACCOUNT]].values
+    coded_count = sum(bool(split_account_label(name).code) for name in names)
+    return coded_count * 3 > len(names) or any(" · " in name for name in names)
 
 
 def _list_name_indexes(layout: Layout) -> list[int]:

@@ -92,6 +92,10 @@ class AmountParser:
     def __init__(self, decimal_separator: str) -> None:
         self.decimal_separator = decimal_separator
         self._digits_pattern = _DIGITS_PATTERNS[decimal_separator]
+        # What Decimal reads directly. Nearly every cell of a large export takes this shortcut.
+        self._plain_pattern = re.compile(
+            r"-?[0-9]{1,15}" + (r"(?:\.[0-9]{1,6})?" if decimal_separator == "." else "")
+        )
 
     @classmethod
     def detect(cls, cells: Iterable[str]) -> Self:
@@ -115,11 +119,14 @@ class AmountParser:
             )
         return cls(".")
 
-    def parse(self, cell: str) -> Decimal | None:
+    def parse(self, cell: str, is_credit_column: bool = False) -> Decimal | None:
         """Return the unrounded amount, or None for an empty cell or a dash.
 
-        An amount marked Cr is negative. Raises UnreadableValueError.
+        An amount marked Cr is negative, and an unmarked one is negated if `is_credit_column`.
+        Raises UnreadableValueError.
         """
+        if type(cell) is str and self._plain_pattern.fullmatch(cell):
+            return -Decimal(cell) if is_credit_column else Decimal(cell)
         amount = _get_stored_number(cell)
         if amount is None:
             amount = self._parse_text(cell)
@@ -129,7 +136,7 @@ class AmountParser:
             raise UnreadableValueError(f"{quote_value(cell)} has more than 16 digits.")
         side = find_side(cell)
         if side is None:
-            return amount
+            return -amount if is_credit_column else amount
         # "-500 Cr" and "(500) Cr" state the credit twice.
         return -abs(amount) if side is Side.CREDIT else amount
 

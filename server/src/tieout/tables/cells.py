@@ -69,9 +69,9 @@ def is_bold(cell: str) -> bool:
 
 
 def get_indent(cell: str) -> int:
-    """Return the cell's indent level plus its count of leading spaces."""
+    """Return the cell's indent level plus its leading spaces. A single space is a typing slip."""
     indent_level = cell.indent if isinstance(cell, SpreadsheetCell) else 0
-    return indent_level + len(cell) - len(cell.lstrip())
+    return indent_level + max(len(cell) - len(cell.lstrip()) - 1, 0)
 
 
 def format_column_letter(column_index: int) -> str:

@@ -15,6 +15,8 @@ _ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 _SAMPLE_LINE_COUNT = 200
 _QUOTED_FIELD = re.compile(r'"[^"]*"')
 _NOT_A_TABLE = "The file is not a CSV, XLSX or XLS table. Export it again in one of these formats."
+_MARKUP = "The file is a web page, XML or PDF, whatever its name says. Save it from Excel as XLSX or CSV."
+_BINARY = f"{_NOT_A_TABLE} If it is text, it contains NUL characters: save it again as CSV UTF-8."
 
 
 class DelimitedSheet:
@@ -31,7 +33,7 @@ class DelimitedSheet:
         with path.open(encoding=self._encoding, errors="replace") as file:
             text_sample = "".join(islice(file, _SAMPLE_LINE_COUNT))
         if text_sample.lstrip().startswith(("<", "MIME-Version", "%PDF")):
-            raise UnreadableFileError(_NOT_A_TABLE)
+            raise UnreadableFileError(_MARKUP)
         self._delimiter = _detect_delimiter(text_sample)
         # Leading spaces are otherwise kept, because they indent the accounts under a heading.
         self._has_padded_quotes = f'{self._delimiter} "' in _QUOTED_FIELD.sub('"', text_sample)
@@ -62,16 +64,15 @@ def _scan_bytes(path: Path) -> tuple[int, bytes]:
         is_utf_16 = file.read(2) in (b"\xff\xfe", b"\xfe\xff")
         file.seek(0)
         while block := file.read(MEGABYTE):
+            if not is_utf_16:
+                # A sample that ends inside a character would not decode.
+                block += file.readline(MEGABYTE)
             block_line_count = max(block.count(b"\n"), block.count(b"\r"))
-            has_overlong_line = block_line_count == 0 and len(block) == MEGABYTE
-            if has_overlong_line or (b"\0" in block and not is_utf_16):
+            if b"\0" in block and not is_utf_16:
+                raise UnreadableFileError(_BINARY)
+            if block_line_count <= 1 and len(block) >= MEGABYTE:
                 raise UnreadableFileError(_NOT_A_TABLE)
             line_count += block_line_count
-            if not is_utf_16:
-                block += (line_end := file.readline(MEGABYTE))
-                line_count += line_end.count(b"\n")
-                if b"\0" in line_end:
-                    raise UnreadableFileError(_NOT_A_TABLE)
             if not sample and not block.isascii():
                 sample = block
     return line_count, sample
@@ -79,7 +80,7 @@ def _scan_bytes(path: Path) -> tuple[int, bytes]:
 
 def _detect_delimiter(text_sample: str) -> str:
     """Prefer a rare delimiter that most lines have, because commas also occur inside amounts."""
-    lines = [line for line in _QUOTED_FIELD.sub("", text_sample).splitlines() if line.strip()]
+    lines = [line for line in _QUOTED_FIELD.sub('"', text_sample).splitlines() if line.strip()]
     line_counts = {delimiter: sum(delimiter in line for line in lines) for delimiter in "\t;|,"}
     required_count = max(line_counts.values()) * 0.7
     return next((delimiter for delimiter in "\t;|" if line_counts[delimiter] > required_count), ",")

@@ -1,0 +1,141 @@
+from datetime import date
+
+import pytest
+import xlsxwriter
+
+CASH_AND_SALES = {"Cash": "500.00", "Sales": "500.00"}
+
+
+@pytest.mark.parametrize(
+    "content",
+    [
+        pytest.param("N/C,Name,Debit,Credit\n0100,Cash,500,\n4000,Sales,,500\n,Totals:,500,500", id="Sage"),
+        pytest.param(
+            "Account,Description,Dr,Cr\n100,Cash,500,\n400,Sales,,500\n,,500,500", id="codes under Account"
+        ),
+        pytest.param("Ledger,Balance,Dr/Cr\nCash,500,Dr\nSales,500,Cr", id="side column"),
+        pytest.param("Account,Balance\nCash,500\nSales,500", id="natural signs"),
+        pytest.param("Account,Debit,Credit\nCash,500,\nSales,,500-", id="negative credit column"),
+        pytest.param("Account,2025,2026\nCash,9,500\nSales,-9,-500", id="latest year"),
+        pytest.param(
+            "Account,Debit,Credit,Net Debit,Net Credit\nCash,700,200,500,\nSales,,500,,500", id="net columns"
+        ),
+        pytest.param(
+            "Account,Opening,Debit,Credit\nCash,100,450,50\nSales,-100,,400", id="opening and movements"
+        ),
+        pytest.param(
+            ",Period,,Year to Date,\nAccount,Debit,Credit,Debit,Credit\nCash,9,,500,\nSales,,9,,500",
+            id="captions",
+        ),
+        pytest.param("Account,Debit,,Credit,\nCash,,500,,\nSales,,,,500", id="amounts beside their headers"),
+        pytest.param(
+            "Account,Debit,Credit\nCash,500,\nAccount,Debit,Credit\nSales,,500", id="repeated header"
+        ),
+        pytest.param(
+            "Account,Debit,Credit\nCash,500,\nSales,,500\nTotal,500,500\nChecked by,Asha,\nMargin,12,",
+            id="footer",
+        ),
+        pytest.param(
+            "Code,Name,Branch,Balance\n1,Cash,A,200\n1,Cash,B,300\n4,Sales,A,-500", id="rows by branch"
+        ),
+        pytest.param(
+            "Particulars,Debit,Credit\nCurrent Assets,500,\nCash-in-Hand,500,\nCash,500,\n"
+            "Sales Accounts,,500\nSales,,500",
+            id="subtotals without indents",
+        ),
+    ],
+)
+def test_layout_gives_the_same_balances(balances, content):
+    balances.apply(content, "2026-04")
+    assert balances.get_balances("2026-04") == CASH_AND_SALES
+
+
+@pytest.mark.parametrize(
+    "title",
+    [
+        "As at 30 April 2026",
+        "1-Apr-26 to 30-Apr-26",
+        "Date:,11/01/2027\nFor the month ended 04/30/2026",
+        "April 2026",
+        'From:,"Month 1, April 2026"\nTo:,"Month 1, April 2026"',
+    ],
+)
+def test_period_comes_from_the_title(balances, title):
+    preview = balances.preview(f"Trial Balance\n{title}\nAccount,Debit,Credit\nCash,5,\nSales,,5")
+    assert preview.months == [date(2026, 4, 1)]
+
+
+def test_stale_subtotal_is_ignored(balances, tmp_path):
+    path = tmp_path / "tally.xlsx"
+    with xlsxwriter.Workbook(path) as workbook:
+        sheet = workbook.add_worksheet()
+        bold, indented = workbook.add_format({"bold": True}), workbook.add_format({"indent": 2})
+        sheet.write_row(0, 0, ["Particulars", "Debit", "Credit"])
+        sheet.write_row(1, 0, ["Current Assets", 480], bold)
+        sheet.write_row(2, 0, ["Cash", 500], indented)
+        sheet.write_row(3, 0, ["Sales", None, 500], bold)
+    balances.apply(path, "2026-04")
+    assert balances.get_balances("2026-04") == CASH_AND_SALES
+
+
+def test_parent_keeps_its_own_balance_when_its_total_follows(balances):
+    balances.apply(
+        "Account,Debit,Credit\nTravel,100,\n   Meals,400,\nTotal Travel,500,\nSales,,500", "2026-04"
+    )
+    assert balances.get_balances("2026-04") == {"Travel": "100.00", "Meals": "400.00", "Sales": "500.00"}
+
+
+def test_accounts_under_a_creditors_heading_roll_up(balances):
+    content = (
+        "Account,Debit,Credit\nSundry Creditors,,500\n  Total Logistics,,300\n  Rao & Co,,200\nRent,500,"
+    )
+    balances.apply(content, "2026-04")
+    assert balances.get_balances("2026-04") == {"Sundry Creditors": "500.00", "Rent": "500.00"}
+
+
+def test_equal_names_under_different_headings_stay_separate(balances):
+    balances.apply(
+        "Account,Group,Debit,Credit\nFreight,Direct Expenses,5,\nFreight,Direct Incomes,,5", "2026-04"
+    )
+    assert balances.get_types() == {
+        "Direct Expenses:Freight": "cost_of_sales",
+        "Direct Incomes:Freight": "revenue",
+    }
+
+
+@pytest.mark.parametrize(
+    ("content", "expected_code"),
+    [
+        ("Account,Debit,Credit,Debit,Credit\nCash,1,,5,\nSales,,1,,5", "ambiguous_columns"),
+        ("Account,Balance\nCash,-500\nRent,-100\nSales,600", "reversed_signs"),
+        ("Account,Balance\nCash,500\nSales,300", "missing_sides"),
+        ("Amounts in lakhs\nAccount,Debit,Credit\nCash,5,\nSales,,5", "scaled_amounts"),
+        ("Code,Name,Debit,Credit\n1,Cash,5,\n1,Cash,5,\n4,Sales,,10", "repeated_account"),
+        ("CoCd,Code,Name,Balance\nA,1,Cash,5\nB,1,Cash,5\nA,4,Sales,-10", "repeated_account"),
+        ("Konto,Soll,Haben\nCash,5,\nSales,,5", "missing_columns"),
+    ],
+)
+def test_ambiguous_file_is_refused(balances, content, expected_code):
+    assert balances.list_problem_codes(content, "2026-04") == [expected_code]
+
+
+def test_unreadable_amount_names_row_column_and_value(balances):
+    [problem] = balances.preview("Account,Debit,Credit\nCash,5,\nSales,,5O", "2026-04").problems
+    assert problem.message == 'Row 3, column C (Credit): "5O" is not an amount.'
+
+
+def test_column_corrections_are_remembered(balances):
+    balances.apply("Konto,Soll,Haben\nCash,5,\nSales,,5", "2026-04", column_roles={1: "debit", 2: "credit"})
+    balances.apply("Konto,Soll,Haben\nCash,500,\nSales,,500", "2026-05")
+    assert balances.get_balances("2026-05") == CASH_AND_SALES
+
+
+def test_sheets_with_the_same_columns_need_a_choice(balances, tmp_path):
+    path = tmp_path / "months.xlsx"
+    with xlsxwriter.Workbook(path) as workbook:
+        for name in ("April", "May"):
+            sheet = workbook.add_worksheet(name)
+            for index, row in enumerate([["Account", "Balance"], ["Cash", 5], ["Sales", -5]]):
+                sheet.write_row(index, 0, row)
+    assert balances.list_problem_codes(path, "2026-04") == ["ambiguous_sheet"]
+    assert balances.list_problem_codes(path, "2026-04", sheet="April") == []
