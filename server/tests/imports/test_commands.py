@@ -2,7 +2,7 @@ import json
 
 import pytest
 
-from tests.support.imports import SAMPLE_DIRECTORY
+from tests.support.imports import PLAIN_BALANCES, PLAIN_ENTRIES, SAMPLE_DIRECTORY
 
 UNBALANCED = "Account,Debit,Credit\nCash,500,\nSales,,400"
 
@@ -25,10 +25,8 @@ def test_import_balances_prints_count_and_totals_as_json(import_balances):
 
 
 def test_import_entries_prints_count_and_totals_as_json(run_cli, import_balances, company):
-    import_balances(SAMPLE_DIRECTORY / "trial-balance-plain.csv")
-    output = run_cli(
-        "import-entries", SAMPLE_DIRECTORY / "ledger-entries-plain.csv", "--company", company.name, "--json"
-    )
+    import_balances(PLAIN_BALANCES)
+    output = run_cli("import-entries", PLAIN_ENTRIES, "--company", company.name, "--json")
     result = json.loads(output.stdout)
     assert (result["entryCount"], result["totalDebits"]) == (428, "37146604.38")
 

@@ -2,11 +2,10 @@ from decimal import Decimal
 
 import pytest
 
-from tests.support.imports import SAMPLE_DIRECTORY, Importer
+from tests.support.imports import PLAIN_BALANCES, PLAIN_ENTRIES, SAMPLE_DIRECTORY, Importer
 from tieout.imports.schemas import ImportKind
 from tieout.imports.templates import build_template
 
-PLAIN_BALANCES = SAMPLE_DIRECTORY / "trial-balance-plain.csv"
 TALLY_BALANCES = SAMPLE_DIRECTORY / "trial-balance-tally.xlsx"
 DAY_BOOK = SAMPLE_DIRECTORY / "ledger-entries-tally.xlsx"
 
@@ -38,7 +37,7 @@ def test_export_gives_the_balances_and_types_of_the_plain_layout(
 
 def test_plain_entries_tie_to_the_plain_balances(balances, entries):
     balances.apply(PLAIN_BALANCES)
-    result = entries.apply(SAMPLE_DIRECTORY / "ledger-entries-plain.csv")
+    result = entries.apply(PLAIN_ENTRIES)
     assert (result.entry_count, result.warnings) == (428, [])
 
 

@@ -10,7 +10,9 @@ from tieout.imports.schemas import ImportKind, ImportOptions
 from tieout.imports.service import apply_import, preview_import
 from tieout.ledger.models import GlGroup, LedgerAccount, LedgerBalance, LedgerEntry, Party
 
-SAMPLE_DIRECTORY = Path(__file__).parents[1] / "imports" / "samples"
+SAMPLE_DIRECTORY = Path(__file__).parents[1] / "fixtures" / "imports"
+PLAIN_BALANCES = SAMPLE_DIRECTORY.parent / "evidence" / "trial-balances-2026-11-12.csv"
+PLAIN_ENTRIES = SAMPLE_DIRECTORY.parent / "evidence" / "ledger-entries-2026-12.csv"
 
 
 class Importer:

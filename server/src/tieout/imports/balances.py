@@ -19,7 +19,7 @@ from tieout.imports.signs import normalize_signs
 from tieout.imports.ties import list_tie_warnings
 from tieout.imports.trial_balance import BalanceRow, TrialBalance, read_trial_balance
 from tieout.ledger.balances import list_imported_months
-from tieout.ledger.group_types import Category, GroupType, convert_to_natural_sign
+from tieout.ledger.group_types import convert_to_natural_sign
 from tieout.ledger.models import AccountBalance, ImportedPeriod, LedgerAccount
 from tieout.ledger.money import ZERO, round_half_up
 from tieout.ledger.periods import FiscalCalendar, MonthRange, format_month, get_last_day, get_month_of
@@ -40,7 +40,9 @@ def import_balances(run: ImportRun) -> None:
     months = [month for month in rows_by_month if month is not None]
     imported_months = list_imported_months(run.session, run.company.id)
     chart = Chart(run.session, run.company.id, run.options)
-    if not trial_balance.has_explicit_sides and (problem := normalize_signs(chart, list(rows_by_month.values()))):
+    if not trial_balance.has_explicit_sides and (
+        problem := normalize_signs(chart, list(rows_by_month.values()))
+    ):
         run.preview.problems.append(problem)
         return
     is_latest = max(months, default=date.min) >= max(imported_months, default=date.min)

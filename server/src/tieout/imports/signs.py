@@ -32,7 +32,9 @@ def normalize_signs(chart: Chart, rows_by_month: list[list[BalanceRow]]) -> Prob
     for rows in rows_by_month:
         # Some exports show each balance in its natural sign. Only an exact zero sum proves that.
         converted_amounts = [
-            convert_to_natural_sign(row.amount, group_type) if (group_type := types[row.label.key]) else row.amount
+            convert_to_natural_sign(row.amount, group_type)
+            if (group_type := types[row.label.key])
+            else row.amount
             for row in rows
         ]
         is_balanced = not round_half_up(sum((row.amount for row in rows), ZERO))
@@ -53,10 +55,17 @@ def normalize_signs(chart: Chart, rows_by_month: list[list[BalanceRow]]) -> Prob
 def _list_provisional_types(chart: Chart, rows_by_key: dict[str, BalanceRow]) -> dict[str, GroupType | None]:
     """Type the accounts without looking at their amounts, whose side is not known yet."""
     rows = rows_by_key.values()
-    suggestions = suggest_types([AccountEvidence(row.label, [*row.headings, row.type_text], ZERO) for row in rows])
+    suggestions = suggest_types(
+        [AccountEvidence(row.label, [*row.headings, row.type_text], ZERO) for row in rows]
+    )
     types = {}
     for row, suggestion in zip(rows, suggestions, strict=True):
         account = chart.find_account(row.label)
         stored_type = chart.get_group(account).type if account else None
-        types[row.label.key] = chart.find_chosen_type(row.label) or stored_type or find_stated_type(row.type_text) or suggestion.type
+        types[row.label.key] = (
+            chart.find_chosen_type(row.label)
+            or stored_type
+            or find_stated_type(row.type_text)
+            or suggestion.type
+        )
     return types
