@@ -124,3 +124,19 @@ def test_evidence_cannot_be_filed_under_another_company(create_user_client, comp
     maker = create_user_client("Ira", "maker", [company, other_company])
 
     assert upload_file(maker, other_company, reconciliation_id=bank.id).status_code == 404
+
+
+def test_no_database_connection_is_held_while_the_body_arrives(client, maker, company):
+    pool = client.app.state.session_factory.kw["bind"].pool
+    fields = {"companyId": str(company.id), "ownerType": "message"}
+    form = client.build_request("POST", "/attachments", data=fields, files={"file": ("a.csv", CSV_CONTENT)})
+    connection_counts = []
+
+    def iterate_body():
+        connection_counts.append(pool.checkedout())
+        yield form.read()
+
+    headers = {"Authorization": f"Bearer {maker.access_token}", "Content-Type": form.headers["Content-Type"]}
+    response = client.post("/attachments", content=iterate_body(), headers=headers)
+
+    assert (response.status_code, connection_counts) == (200, [0])

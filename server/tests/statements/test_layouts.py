@@ -213,3 +213,12 @@ def test_table_without_dated_amounts_is_no_statement():
 def test_statement_that_does_not_add_up_is_refused_with_the_cause(rows, expected_message):
     with pytest.raises(InvalidStatementError, match=expected_message):
         read_rows(HEADER, *rows)
+
+
+def test_statement_of_bills_without_balances_says_why_it_is_not_checked():
+    with pytest.raises(InvalidStatementError, match="No table of dates, amounts and balances"):
+        read_rows("Statement of bills", "Date,Bill No.,Taxable Value", "05-10-2026,PI-1,500.00")
+
+
+def test_undated_statement_without_lines_is_no_statement():
+    assert read_rows(HEADER, "02/12/2026,Enquiry,,,75.00", "03/12/2026,Enquiry,,,75.00") is None

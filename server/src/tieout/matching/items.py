@@ -114,9 +114,11 @@ def store_carried_items(session: Session, reconciliation: Reconciliation) -> Non
 
 
 def list_open_items(session: Session, reconciliation: Reconciliation) -> list[ItemSummary]:
-    return summarize_items(
-        [item for item in load_items(session, reconciliation) if not item.cleared_by], reconciliation
-    )
+    return summarize_open_items(load_items(session, reconciliation), reconciliation)
+
+
+def summarize_open_items(items: Iterable[Item], reconciliation: Reconciliation) -> list[ItemSummary]:
+    return summarize_items([item for item in items if not item.cleared_by], reconciliation)
 
 
 def summarize_items(items: Iterable[Item], reconciliation: Reconciliation) -> list[ItemSummary]:

@@ -5,7 +5,7 @@ from collections.abc import Iterable
 from dataclasses import replace
 
 from tieout.ledger.money import ZERO, format_money
-from tieout.matching.items import calculate_unexplained_amount, summarize_items
+from tieout.matching.items import calculate_unexplained_amount, summarize_items, summarize_open_items
 from tieout.matching.lines import Match, MatchLine, sum_amounts
 from tieout.matching.models import ClearedBy
 from tieout.matching.proposal import Proposal
@@ -27,7 +27,7 @@ def summarize_proposal(proposal: Proposal, reconciliation: Reconciliation) -> St
     closing_balance = proposal.period.closing_balance if can_apply else None
     ledger_balance = proposal.scope.closing_balance
     difference = None if ledger_balance is None else calculate_difference(ledger_balance, closing_balance)
-    open_items = summarize_items([item for item in proposal.items if not item.cleared_by], reconciliation)
+    open_items = summarize_open_items(proposal.items, reconciliation)
     cleared_items = [item for item in proposal.items if item.cleared_by is ClearedBy.STATEMENT]
     return StatementProposal(
         attachment_id=proposal.attachment.id,

@@ -24,6 +24,10 @@ _DATE_RANGE = re.compile(
     rf"(?: date)?\W{{0,4}}({DATE_PATTERN.pattern})",
     re.IGNORECASE,
 )
+_STATEMENT_TITLE = re.compile(
+    r"statement of (?:account|bills|transactions)|(?:account|bank|card|supplier|vendor) statement",
+    re.IGNORECASE,
+)
 _ACCOUNT_NUMBER = re.compile(
     r"\b(?:account|a/c|acct)\.? ?(?:no|number|num|#)?\W{0,5}((?:[0-9x*]{2,}-?){1,4}[0-9]{2})\b", re.IGNORECASE
 )
@@ -41,6 +45,8 @@ CLOSING_LABELS = (
     re.compile(r"(?:balance|total amount|(?<!minimum )amount|total) (?:due|outstanding)", re.IGNORECASE),
     re.compile(r"carried forward|\bc/(?:f|d|fwd)\b", re.IGNORECASE),
 )
+# A quick test that spares most cells the patterns above.
+_LABEL_WORD = re.compile(r"bal|forward|[bc]/[fd]|due|outstanding", re.IGNORECASE)
 _LABEL_FILLER = re.compile(
     r"\b(?:as|on|at|of|in|to|by|is|balance|inr|rs|usd)\b\.?|[:*]|\(\W*\)", re.IGNORECASE
 )
@@ -50,7 +56,7 @@ _MAX_LABEL_CELL_LENGTH = 200
 
 def is_balance_label(text: str) -> bool:
     """Whether `text` is only a label such as "Opening balance as on 01/12/2026"."""
-    if len(text) > _MAX_LABEL_CELL_LENGTH:
+    if len(text) > _MAX_LABEL_CELL_LENGTH or not _LABEL_WORD.search(text):
         return False
     text = " ".join(text.split())
     return any(
@@ -98,6 +104,10 @@ def _strip_filler(text: str) -> str:
 def list_date_ranges(text: str) -> list[tuple[str, str]]:
     """Return the first and last day of each printed range. The first day may lack its year."""
     return [(first, last) for first, last in _DATE_RANGE.findall(text) if is_date(last)]
+
+
+def has_statement_title(text: str) -> bool:
+    return bool(_STATEMENT_TITLE.search(text))
 
 
 def find_account_number(text: str) -> str | None:

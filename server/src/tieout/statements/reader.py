@@ -4,6 +4,7 @@ import re
 from contextlib import suppress
 from datetime import date
 from decimal import Decimal
+from itertools import accumulate
 
 from tieout.documents.pages import DocumentPage, Rows
 from tieout.ledger.money import ZERO
@@ -27,6 +28,7 @@ from tieout.tables.amounts import AmountParser, find_side
 from tieout.tables.cells import UnreadableValueError, quote_value
 
 _MAX_HEADING_LENGTH = 2000
+_TITLE_ROW_COUNT = 15
 _MAX_TEXT_LENGTH = 300
 _DECIMAL_AMOUNT = re.compile(r"[0-9]\.[0-9]{2}(?![0-9.])")
 _MAX_BALANCE = Decimal(10) ** 16
@@ -35,12 +37,17 @@ _MAX_BALANCE = Decimal(10) ** 16
 def read_statement(pages: list[DocumentPage]) -> Statement | None:
     """Return None for a document that is not a statement. Raises InvalidStatementError."""
     table = split_table(pages)
-    if not table.has_header:
-        return None
     try:
-        return _read_table(table)
+        statement = _read_table(table) if table.has_header else None
     except UnreadableValueError as error:
         raise InvalidStatementError(error.message) from error
+    if statement is None and printed_facts.has_statement_title(
+        _join_rows(table.other_rows[:_TITLE_ROW_COUNT])
+    ):
+        raise InvalidStatementError(
+            "No table of dates, amounts and balances was found, so the file cannot be checked as a statement."
+        )
+    return statement
 
 
 def _read_table(table: StatementTable) -> Statement | None:
@@ -55,7 +62,7 @@ def _read_table(table: StatementTable) -> Statement | None:
     )
     opening_cells = printed_facts.find_labelled_amounts(table.other_rows, printed_facts.OPENING_LABELS)
     closing_cells = printed_facts.find_labelled_amounts(table.other_rows, printed_facts.CLOSING_LABELS)
-    # A dormant account's statement has no lines.
+    # A dormant account's statement has no lines, and only its printed range dates it.
     if not rows and not (opening_cells and closing_cells and last_day):
         return None
     if not closing_cells:
@@ -72,12 +79,16 @@ def _read_table(table: StatementTable) -> Statement | None:
     else:
         lines = balance_by_printed_balances([], printed)
         is_credit_positive = True if find_side(closing_cells[0]) else None
-    if max(abs(lines.opening_balance), abs(lines.closing_balance)) >= _MAX_BALANCE:
-        raise InvalidStatementError("The statement’s balance has more than 16 digits.")
+    statement_lines = _build_lines(lines)
+    if not statement_lines and last_day is None:
+        return None
+    amounts = [line.amount for line in statement_lines]
+    if max(map(abs, [*amounts, *accumulate(amounts, initial=lines.opening_balance)])) >= _MAX_BALANCE:
+        raise InvalidStatementError("An amount or balance of the statement has more than 16 digits.")
     return Statement(
         opening_balance=lines.opening_balance + ZERO,
         closing_balance=lines.closing_balance,
-        lines=_build_lines(lines),
+        lines=statement_lines,
         is_credit_positive=is_credit_positive,
         first_day=first_day,
         last_day=last_day,

@@ -13,7 +13,13 @@ from tieout.ledger.comparisons import ComparisonMode
 from tieout.ledger.context import LedgerContext
 from tieout.ledger.money import ZERO
 from tieout.ledger.periods import format_month
-from tieout.matching.items import Item, calculate_unexplained_amount, load_items_by_group, summarize_items
+from tieout.matching.items import (
+    Item,
+    calculate_unexplained_amount,
+    load_items_by_group,
+    summarize_items,
+    summarize_open_items,
+)
 from tieout.matching.models import ClearedBy
 from tieout.matching.presentation import ITEM_KIND_LABELS
 from tieout.reconciliations.models import Reconciliation, ReconciliationEvent, ReconciliationNote
@@ -86,9 +92,7 @@ def _add_balances(
     def iterate_rows() -> _Rows:
         for reconciliation in reconciliations:
             group_items = items[reconciliation.gl_group_id]
-            open_items = summarize_items(
-                [item for item in group_items if not item.cleared_by], reconciliation
-            )
+            open_items = summarize_open_items(group_items, reconciliation)
             yield [
                 *_list_group_cells(reconciliation),
                 _format_label(reconciliation.gl_group.category),

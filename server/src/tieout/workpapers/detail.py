@@ -17,7 +17,12 @@ from tieout.insights.schemas import InsightSummary
 from tieout.ledger.periods import FiscalCalendar
 from tieout.ledger.schemas import GlGroupSummary
 from tieout.matching.applied import list_applied_statements
-from tieout.matching.items import calculate_unexplained_amount, load_items, summarize_items
+from tieout.matching.items import (
+    calculate_unexplained_amount,
+    load_items,
+    summarize_items,
+    summarize_open_items,
+)
 from tieout.matching.schemas import AppliedStatementSummary, ItemSummary
 from tieout.reconciliations.models import Reconciliation
 from tieout.reconciliations.queries import list_events, list_notes
@@ -46,7 +51,7 @@ def build_detail(session: Session, user: User, reconciliation: Reconciliation) -
     is_contributor = user.id in reconciliation.contributor_ids
     allowed_actions = list_allowed_actions(user.role, reconciliation.status, is_contributor)
     items = load_items(session, reconciliation)
-    open_items = summarize_items([item for item in items if not item.cleared_by], reconciliation)
+    open_items = summarize_open_items(items, reconciliation)
     return ReconciliationDetail(
         id=reconciliation.id,
         company_id=reconciliation.company_id,
