@@ -4,6 +4,7 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
+from functools import lru_cache
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Date, Integer, Select, and_, cast, exists, extract, func, select, tuple_
@@ -64,23 +65,29 @@ def build_closing_voucher_condition(company: Company) -> ColumnElement[bool]:
 
     Trial balances are imported before closing, so every total of entries must leave them out.
     """
+    return _build_closing_voucher_condition(company.id, company.fiscal_year_start_month)
+
+
+# The expression holds no ledger data, and building it takes longer than most queries that use it.
+@lru_cache(maxsize=256)
+def _build_closing_voucher_condition(company_id: UUID, start_month: int) -> ColumnElement[bool]:
     voucher_account_ids = LedgerEntry.voucher_account_ids
     return and_(
-        extract("month", LedgerEntry.entry_date + 1) == company.fiscal_year_start_month,
+        extract("month", LedgerEntry.entry_date + 1) == start_month,
         extract("day", LedgerEntry.entry_date + 1) == 1,
-        voucher_account_ids.overlap(_select_account_id_array(company, [GroupType.EQUITY])),
-        voucher_account_ids.overlap(_select_account_id_array(company, _PROFIT_AND_LOSS_TYPES)),
+        voucher_account_ids.overlap(_select_account_id_array(company_id, [GroupType.EQUITY])),
+        voucher_account_ids.overlap(_select_account_id_array(company_id, _PROFIT_AND_LOSS_TYPES)),
         voucher_account_ids.contained_by(
-            _select_account_id_array(company, [GroupType.EQUITY, *_PROFIT_AND_LOSS_TYPES])
+            _select_account_id_array(company_id, [GroupType.EQUITY, *_PROFIT_AND_LOSS_TYPES])
         ),
     )
 
 
-def _select_account_id_array(company: Company, group_types: list[GroupType]) -> ColumnElement[list[int]]:
+def _select_account_id_array(company_id: UUID, group_types: list[GroupType]) -> ColumnElement[list[int]]:
     query = (
         select(LedgerAccount.id)
         .join(GlGroup)
-        .where(GlGroup.company_id == company.id, GlGroup.type.in_(group_types))
+        .where(GlGroup.company_id == company_id, GlGroup.type.in_(group_types))
         .correlate(None)
     )
     return func.array(query.scalar_subquery(), type_=ARRAY(Integer))

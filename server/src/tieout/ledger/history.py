@@ -4,13 +4,16 @@ from collections.abc import Mapping, Set
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
+from functools import lru_cache
 from uuid import UUID
 
 from tieout.ledger.money import ZERO
 from tieout.ledger.periods import FiscalCalendar, MonthRange, add_months
 
 
-def list_activity_terms(calendar: FiscalCalendar, months: MonthRange) -> list[tuple[int, date]]:
+# A list of variances asks for the same terms once per GL group.
+@lru_cache(maxsize=1024)
+def list_activity_terms(calendar: FiscalCalendar, months: MonthRange) -> tuple[tuple[int, date], ...]:
     """Return the (sign, month) year-to-date balances whose signed sum is the activity in `months`."""
     terms = [
         (1, month)
@@ -19,7 +22,7 @@ def list_activity_terms(calendar: FiscalCalendar, months: MonthRange) -> list[tu
     ]
     if calendar.get_period(months.first) != 1:
         terms.append((-1, add_months(months.first, -1)))
-    return terms
+    return tuple(terms)
 
 
 @dataclass(frozen=True, slots=True)
