@@ -88,3 +88,13 @@ def test_extraction_does_not_raise_the_version(maker, bank, evidence_path, run_j
     run_jobs()
 
     assert bank.get_detail(maker)["version"] == version
+
+
+def test_finished_extraction_sends_a_live_update(client, maker, bank, evidence_path, run_jobs):
+    with client.websocket_connect("/updates") as socket:
+        socket.send_json({"type": "authenticate", "accessToken": maker.access_token})
+        assert socket.receive_json() == {"type": "ready"}
+
+        run_jobs()
+
+        assert socket.receive_json()["reconciliationId"] == str(bank.id)

@@ -76,6 +76,14 @@ def test_file_name_loses_directories_and_invisible_characters(maker, company):
     assert upload_file(maker, company, file_name="../../a\u202eb.csv").json()["fileName"] == "ab.csv"
 
 
+def test_file_name_field_replaces_the_encoded_name_of_the_part(maker, company):
+    fields = {"companyId": str(company.id), "ownerType": "message", "fileName": "Dec 5% TDS.csv"}
+
+    response = maker.post("/attachments", data=fields, files={"file": ("Dec%205%25%20TDS.csv", CSV_CONTENT)})
+
+    assert response.json()["fileName"] == "Dec 5% TDS.csv"
+
+
 @pytest.mark.parametrize(("size", "expected_status"), [(20 * MEGABYTE, 200), (20 * MEGABYTE + 1, 413)])
 def test_size_limit_is_20_megabytes(maker, company, store, size, expected_status):
     assert upload_file(maker, company, b"a" * size).status_code == expected_status

@@ -158,6 +158,15 @@ def test_statement_whose_lines_do_not_match_is_flagged(bank, attach_statement, g
     assert "other_account" in list_flag_codes(get_proposal(bank, attachment_id))
 
 
+def test_statement_with_many_lines_and_no_matches_cannot_be_applied(maker, bank, attach_statement):
+    attachment_id = attach_statement(bank, "77.00", [CHARGES] * 10)
+
+    assert (
+        bank.post_action(maker, "apply-statement", attachmentId=attachment_id).json()["code"]
+        == "other_account"
+    )
+
+
 def test_changed_account_number_is_flagged(maker, bank, attach_statement, open_reconciliation, get_proposal):
     november = open_reconciliation("Bank", "2026-11")
     november_id = attach_statement(

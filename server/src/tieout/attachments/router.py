@@ -70,11 +70,15 @@ def upload_attachment(
     company_id: Annotated[UUID, Form(alias="companyId")],
     owner_type: Annotated[OwnerType, Form(alias="ownerType")],
     owner_id: Annotated[UUID | None, Form(alias="ownerId", description="The reconciliation's id.")] = None,
+    file_name: Annotated[
+        str | None,
+        Form(alias="fileName", description="Replaces the part's name, which React Native percent-encodes."),
+    ] = None,
 ) -> AttachmentSummary:
     """Adding evidence is an edit, so it raises the reconciliation's version."""
     company = get_accessible_company(user, company_id)
     store = FileStore(settings.storage_directory)
-    attachment = service.inspect_upload(user, company.id, file.filename or "", file.file)
+    attachment = service.inspect_upload(user, company.id, file_name or file.filename or "", file.file)
     if owner_type is OwnerType.MESSAGE:
         attachment = service.save_attachment(session, store, attachment, file.file)
     elif owner_id is None:

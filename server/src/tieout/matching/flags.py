@@ -14,6 +14,7 @@ from tieout.statements.statement import Statement
 
 _LONG_WEEKEND = timedelta(days=3)
 _MIN_MATCHED_SHARE = 0.3
+_CONCLUSIVE_LINE_COUNT = 10
 _NUMBER_IN_NAME = re.compile(r"(?<![0-9])(?!20[0-9]{2}\b)[0-9]{4,}")
 
 
@@ -96,10 +97,16 @@ def iterate_result_flags(
 ) -> Iterator[ProposalFlag]:
     if matched_line_count < line_count * _MIN_MATCHED_SHARE and opening_gap != 0:
         message = (
-            f"Only {matched_line_count} of {line_count} lines match {scope.name}. "
+            f"{matched_line_count} of {line_count} lines match {scope.name}. "
             "This statement may be for another account."
         )
-        yield ProposalFlag(code=FlagCode.OTHER_ACCOUNT, message=message)
+        # A few lines can all be unbooked. Many unmatched lines and another opening balance cannot.
+        is_certain = (
+            opening_gap is not None
+            and line_count >= _CONCLUSIVE_LINE_COUNT
+            and matched_line_count * 10 < line_count
+        )
+        yield ProposalFlag(code=FlagCode.OTHER_ACCOUNT, message=message, is_blocking=is_certain)
     if opening_gap is None:
         message = (
             f"The opening balance of {scope.name} is not in the imported books, so only this month’s lines "

@@ -27,8 +27,9 @@ def summarize_proposal(proposal: Proposal, reconciliation: Reconciliation) -> St
     closing_balance = proposal.period.closing_balance if can_apply else None
     ledger_balance = proposal.scope.closing_balance
     difference = None if ledger_balance is None else calculate_difference(ledger_balance, closing_balance)
-    open_items = summarize_open_items(proposal.items, reconciliation)
-    cleared_items = [item for item in proposal.items if item.cleared_by is ClearedBy.STATEMENT]
+    items = proposal.items if can_apply else []
+    open_items = summarize_open_items(items, reconciliation)
+    cleared_items = [item for item in items if item.cleared_by is ClearedBy.STATEMENT]
     return StatementProposal(
         attachment_id=proposal.attachment.id,
         file_name=proposal.attachment.file_name,

@@ -93,7 +93,7 @@ class StatementProposal(ApiModel):
     can_apply: bool = Field(description="False when a flag is blocking. The role and status are not checked.")
     flags: list[ProposalFlag]
     opening_balance: Decimal
-    closing_balance: Decimal | None = Field(description="Null when the statement misses the period's end.")
+    closing_balance: Decimal | None = Field(description="Null when it cannot be applied.")
     ledger_balance: Decimal | None = Field(description="Of the scope. Null when a party's is unknown.")
     difference: Decimal | None
     opening_gap: Decimal | None

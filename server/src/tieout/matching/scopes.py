@@ -96,15 +96,16 @@ def select_scope(group: Scope, parts: list[Scope], heading: str, period: PeriodS
     mentioned_names = NameIndex(part.name for part in parts).find_names(heading)
 
     def rank_part(part: Scope) -> tuple[int, int]:
+        """Return the number of indications that the statement is this part's, and a tiebreaker."""
         found_count = count_found_entries(part)
-        signs = (part.name in mentioned_names, has_equal_balance(part), found_count * 2 > len(amounts))
-        return sum(signs), found_count
+        indications = (part.name in mentioned_names, has_equal_balance(part), found_count * 2 > len(amounts))
+        return sum(indications), found_count
 
     best, *others = sorted(parts, key=rank_part, reverse=True)
     other_found_count = count_found_entries(group) - count_found_entries(best)
     if other_found_count > 0 and other_found_count * 2 > len(group.entries) - len(best.entries):
         return group
-    if any(rank_part(best)) and not (others and rank_part(others[0]) == rank_part(best)):
+    if rank_part(best)[0] > 0 and not (others and rank_part(others[0]) == rank_part(best)):
         return best
     return group if has_equal_balance(group) else None
 

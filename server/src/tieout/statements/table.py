@@ -57,7 +57,7 @@ def split_table(pages: list[DocumentPage]) -> StatementTable:
             if header_columns := _find_header(cells, next_cells):
                 columns, table.has_header, is_after_transaction = header_columns, True, False
                 continue
-            row = columns and _read_row(page.label, cells, columns)
+            row = _read_row(page.label, cells, columns) if columns else None
             if row and _is_transaction(row, cells, previous):
                 row.date = row.date or (previous.date if previous else "")
                 table.transactions.append(row)
