@@ -47,6 +47,45 @@ export interface StorageService {
   setItem(key: string, value: string): Promise<void>;
 }
 
+export type FileSource = 'camera' | 'photos' | 'files';
+
+export interface PickedFile {
+  uri: string;
+  name: string;
+  sizeBytes: number;
+}
+
+export type PickerResult =
+  | { files: PickedFile[] }
+  | { failure: 'camera_unavailable' | 'permission_denied' | 'unreadable' };
+
+export interface PickerService {
+  /**
+   * Shows the system picker. `files` is empty when the user cancels, and can be longer than
+   * `maxCount`, because the document pickers have no limit other than one.
+   */
+  pickFiles(source: FileSource, maxCount: number): Promise<PickerResult>;
+}
+
+export interface DownloadedFile {
+  uri: string;
+  name: string;
+  mime: string;
+}
+
+export interface FileService {
+  /** Returns a multipart form whose `file` field holds the content of `file`. */
+  createUploadForm(file: PickedFile): Promise<FormData>;
+  /** Returns an adapter that stores the response body as `fileName`. The response's data is its URI. */
+  createDownloadAdapter(fileName: string): AxiosAdapter;
+  /** Opens the device's viewer. Resolves to false when no app can open the file's type. */
+  viewFile(file: DownloadedFile): Promise<boolean>;
+  /** Asks the user where to save a copy. Resolves to false when the user cancels. */
+  exportFile(file: DownloadedFile): Promise<boolean>;
+  /** Deletes the app's copies of all picked and downloaded files. */
+  deleteLocalFiles(): Promise<void>;
+}
+
 /** Everything that the app needs from the device. The entry point passes an implementation to App. */
 export interface DeviceServices {
   keychain: KeychainService;
@@ -54,4 +93,6 @@ export interface DeviceServices {
   appState: AppStateService;
   network: NetworkService;
   storage: StorageService;
+  picker: PickerService;
+  files: FileService;
 }

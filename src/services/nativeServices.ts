@@ -14,6 +14,8 @@ import type {
   KeychainService,
 } from './deviceServices';
 import { nativeBiometrics } from './nativeBiometrics';
+import { nativeFiles } from './nativeFiles';
+import { nativePicker } from './nativePicker';
 import { transport } from './transport';
 
 const KEYCHAIN_SERVICE = 'tieout.session';
@@ -62,5 +64,7 @@ export function createNativeServices(): DeviceServices {
         ),
     },
     storage: createAsyncStorage('tieout'),
+    picker: nativePicker,
+    files: nativeFiles,
   };
 }

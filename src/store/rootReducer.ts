@@ -9,6 +9,7 @@ import { cacheSlice } from './queries/cacheSlice';
 import { queriesSlice } from './queries/slice';
 import { sessionEnded, sessionSlice } from './session/slice';
 import { settingsSlice } from './settings/slice';
+import { uploadsSlice } from './uploads/slice';
 
 const combinedReducer = combineSlices(
   cacheSlice,
@@ -20,6 +21,7 @@ const combinedReducer = combineSlices(
   queriesSlice,
   sessionSlice,
   settingsSlice,
+  uploadsSlice,
 );
 
 export type RootState = ReturnType<typeof combinedReducer>;

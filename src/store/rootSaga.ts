@@ -14,6 +14,7 @@ import {
   serverReachabilityChanged,
 } from './connectivity/slice';
 import { watchCompanies } from './context/sagas';
+import { deleteLocalFiles } from './downloads/sagas';
 import { selectState, type Saga } from './effects';
 import { watchAppState } from './lifecycle/sagas';
 import { appForegrounded } from './lifecycle/slice';
@@ -24,12 +25,14 @@ import { clearTokens } from './session/sagas';
 import { selectUser } from './session/selectors';
 import { sessionEnded, sessionStarted } from './session/slice';
 import { watchTasks } from './tasks/sagas';
+import { watchUploads } from './uploads/sagas';
 
 /** The watchers that run while a user is signed in. */
 function* runSession(): Saga {
   yield fork(watchQueries);
   yield fork(watchCompanies);
   yield fork(watchLiveUpdates);
+  yield fork(watchUploads);
   yield fork(checkBiometricsAvailability);
   yield takeEvery(appForegrounded.type, function* () {
     yield put(reloadRequested());
@@ -45,6 +48,7 @@ export function* rootSaga(): Saga {
   yield fork(watchDeviceConnection);
   yield takeLeading(serverReachabilityChanged.type, probeServer);
   yield takeEvery(sessionEnded.type, clearTokens);
+  yield takeEvery(sessionEnded.type, deleteLocalFiles);
 
   while (true) {
     if ((yield* selectState(selectUser)) === null) {

@@ -1,4 +1,5 @@
 import { ApiStandIn } from './apiStandIn';
+import { registerAttachmentRoutes } from './attachments';
 import { registerAuthRoutes } from './auth';
 import { registerCompanyRoutes } from './companies';
 import { registerReconciliationRoutes } from './reconciliations';
@@ -11,6 +12,7 @@ export function createApiStandIn() {
   registerAuthRoutes(api);
   const reconciliations = registerReconciliationRoutes(api);
   return Object.assign(api, {
+    attachments: registerAttachmentRoutes(api, reconciliations),
     companies: registerCompanyRoutes(api),
     reconciliations,
     variances: registerVarianceRoutes(api, reconciliations),

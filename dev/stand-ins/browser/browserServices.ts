@@ -1,6 +1,7 @@
 import type { DeviceServices } from '../../../src/services/deviceServices';
 import { transport } from '../../../src/services/transport';
 import { createBrowserBiometrics } from './browserBiometrics';
+import { createBrowserFiles } from './browserFiles';
 import { mountControlPanel } from './controlPanel';
 import { DeviceControls } from './deviceControls';
 
@@ -34,5 +35,6 @@ export function createBrowserServices(): DeviceServices {
       getItem: async key => localStorage.getItem(key),
       setItem: async (key, value) => localStorage.setItem(key, value),
     },
+    ...createBrowserFiles(),
   };
 }

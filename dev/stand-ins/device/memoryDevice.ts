@@ -4,6 +4,7 @@ import type {
 } from '../../../src/services/deviceServices';
 import type { ApiStandIn } from '../api/apiStandIn';
 import { Emitter } from './emitter';
+import { MemoryFiles } from './memoryFiles';
 
 /** A phone in memory. Pass the same instance to a second App to simulate a relaunch. */
 export class MemoryDevice {
@@ -15,6 +16,7 @@ export class MemoryDevice {
     message: string;
     answer: (isMatch: boolean) => void;
   } | null = null;
+  readonly files: MemoryFiles;
   readonly services: DeviceServices;
 
   private isConnected = true;
@@ -22,7 +24,10 @@ export class MemoryDevice {
   private readonly appStateChanges = new Emitter<boolean>();
 
   constructor(private readonly api: ApiStandIn) {
+    this.files = new MemoryFiles(api);
     this.services = {
+      picker: this.files,
+      files: this.files,
       keychain: {
         getRefreshToken: async () => this.refreshToken,
         setRefreshToken: async refreshToken => {

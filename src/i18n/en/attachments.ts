@@ -1,0 +1,27 @@
+export const attachments = {
+  sources: {
+    camera: { title: 'Take a photo', subtitle: 'Of a paper document' },
+    photos: { title: 'Choose a photo', subtitle: 'From your photo library' },
+    files: { title: 'Choose a file', subtitle: 'PDF, Excel, CSV or an image' },
+  },
+  sizeLimit: 'Up to {{limit}} MB each.',
+  tooLarge: 'A file can be up to {{limit}} MB.',
+  tooMany_one: 'Only the first file was added.',
+  tooMany_other: 'Only the first {{count}} files were added.',
+  pickerFailures: {
+    camera_unavailable: 'This device has no camera. Choose a photo or a file.',
+    permission_denied: 'Allow Tieout to use the camera in your Settings app.',
+    unreadable: 'Couldn’t read that file from your device. Try again.',
+  },
+  photoName: 'Photo {{time}}',
+  unnamedFile: 'Attachment',
+  kilobytes: '{{size}} KB',
+  megabytes: '{{size}} MB',
+  uploading: 'Uploading {{percent}}%',
+  uploadingLabel: 'Uploading {{name}}',
+  cancelLabel: 'Cancel uploading {{name}}',
+  retryLabel: 'Retry uploading {{name}}',
+  removeLabel: 'Remove {{name}}',
+  openOffline: 'You’re offline. Reconnect to open this file.',
+  noViewer: 'No app on this device can open this type of file.',
+} as const;

@@ -1,0 +1,13 @@
+import { t } from 'i18next';
+
+const KILOBYTE = 1024;
+const MEGABYTE = 1024 * KILOBYTE;
+
+/** Returns "184 KB" or "2.4 MB". It rounds up, so a file over a limit never reads as within it. */
+export function formatFileSize(sizeBytes: number): string {
+  return sizeBytes < MEGABYTE
+    ? t('attachments.kilobytes', { size: Math.ceil(sizeBytes / KILOBYTE) })
+    : t('attachments.megabytes', {
+        size: Math.ceil((sizeBytes / MEGABYTE) * 10) / 10,
+      });
+}
