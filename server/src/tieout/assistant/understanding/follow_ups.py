@@ -1,0 +1,140 @@
+"""Decides whether a question continues the previous one, and what it inherits."""
+
+from dataclasses import replace
+
+from tieout.assistant.understanding.frames import Frame, Segment, inherit_terms
+from tieout.assistant.understanding.ranges import TimeReference
+from tieout.assistant.understanding.terms import (
+    SUBJECT_KINDS,
+    TAX_KINDS,
+    Kind,
+    Term,
+    has_term,
+    is_measure_term,
+    is_subject_term,
+    select_terms,
+)
+from tieout.assistant.understanding.time_phrases import TimeUnit
+
+_SENTENCE_WORDS = frozenset({"what", "how", "which", "who", "why", "show", "give", "tell", "list", "compare"})
+_COMPARISON_OPERATIONS = ("compare", "change", "increase", "decrease", "difference", "explain")
+_RANKING_OPERATIONS = ("top", "bottom", "breakdown")
+_NEUTRAL_OPERATIONS = ("sum", "greeting", "list", "separate")
+_STANDALONE_OPERATIONS = ("help", "summary", "balance_sheet", "ratios")
+
+
+def is_follow_up(terms: list[Term]) -> bool:
+    """A full question that names its own subject and points to nothing earlier starts afresh."""
+    content = [term for term in terms if term.kind is not Kind.WORD]
+    if not content:
+        return False
+    opens_with_link = content[0].matches(Kind.CONNECTIVE, "and", "correction", "negation", "excluding", "including")
+    has_pointer = any(term.matches(Kind.REFERENCE) and term.text not in ("that", "it") for term in content)
+    if opens_with_link or has_pointer or any(term.words[0] in ("that", "same") for term in select_terms(terms, Kind.TIME)):
+        return True
+    is_sentence = not _SENTENCE_WORDS.isdisjoint(word for term in terms for word in term.words)
+    has_actor = has_term(terms, Kind.PARTY) or has_term(terms, Kind.ROLE)
+    is_complete = any(map(is_subject_term, terms)) or (has_actor and has_term(terms, Kind.ACTION))
+    is_complete = is_complete or has_term(terms, Kind.CLOSE) or has_term(terms, Kind.OPERATION, *_STANDALONE_OPERATIONS)
+    is_complete = is_complete or has_term(terms, Kind.ROLE) or has_term(terms, Kind.DIMENSION, "ledger")
+    return not (is_sentence and is_complete) or has_term(terms, Kind.REFERENCE, "subject")
+
+
+def inherit_frame(frame: Frame, terms: list[Term], previous: Frame) -> Frame:
+    """Return `frame`, which was built from `terms`, with what it leaves out taken from `previous`."""
+    has_measure = any(map(is_measure_term, terms))
+    is_standalone = has_term(terms, Kind.CLOSE) or has_term(terms, Kind.OPERATION, *_STANDALONE_OPERATIONS)
+    has_own_subject = any(map(is_subject_term, terms))
+    return Frame(
+        segments=frame.segments if is_standalone else _inherit_segments(frame, terms, previous),
+        controls=frame.controls if is_standalone else _inherit_controls(frame, terms, previous),
+        times=_inherit_times(frame, previous, has_measure),
+        included=frame.included or (() if has_own_subject or frame.excluded else previous.included),
+        excluded=frame.excluded or (() if has_own_subject or frame.included else previous.excluded),
+    )
+
+
+def _inherit_segments(frame: Frame, terms: list[Term], previous: Frame) -> tuple[Segment, ...]:
+    segments = tuple(segment for segment in frame.segments if any(map(is_measure_term, segment)))
+    if not segments or not previous.segments:
+        if previous.segments and _is_widening(terms):
+            qualifiers = (Kind.PARTY, Kind.SECTION, Kind.COMPONENT)
+            return (tuple(term for term in previous.segments[0] if term.kind not in qualifiers),)
+        return segments or previous.segments
+    inherited = tuple(
+        inherit_terms(segment, previous.segments[-1], should_keep_party=_should_keep_party(segment, terms))
+        for segment in segments
+    )
+    # "Compare that with Orion" and "as a percentage of revenue" add a second measure.
+    first_measure = next(filter(is_measure_term, terms))
+    is_second_measure = any(
+        term.matches(Kind.CONNECTIVE, "versus", "divided") or (term.text == "with" and has_term(terms, Kind.OPERATION, "compare"))
+        for term in terms
+        if term.start < first_measure.start
+    )
+    return (previous.segments[0], *inherited) if is_second_measure and len(inherited) == 1 else inherited
+
+
+def _is_widening(terms: list[Term]) -> bool:
+    """Whether the question is only "and overall?"."""
+    return any(term.text in ("overall", "all", "everyone") for term in terms) and not has_term(terms, Kind.TIME)
+
+
+def _should_keep_party(segment: Segment, terms: list[Term]) -> bool:
+    if has_term(terms, Kind.REFERENCE, "party"):
+        return True
+    is_overall = any(term.text in ("overall", "all", "total", "company", "our") for term in terms)
+    is_about_party = not select_terms(segment, *SUBJECT_KINDS) or bool(select_terms(segment, *TAX_KINDS))
+    return is_about_party and not is_overall
+
+
+def _inherit_controls(frame: Frame, terms: list[Term], previous: Frame) -> tuple[Term, ...]:
+    own_controls = [term for term in frame.controls if not term.matches(Kind.OPERATION, *_NEUTRAL_OPERATIONS)]
+    if own_controls and all(term.kind is Kind.NUMBER for term in own_controls):
+        return (*frame.controls, *(term for term in previous.controls if term.kind is not Kind.NUMBER))
+    if own_controls and all(term.matches(Kind.OPERATION, "percent", "explain") for term in own_controls):
+        comparisons = [term for term in previous.controls if _is_comparison(term)]
+        return (*frame.controls, *comparisons)
+    if own_controls:
+        return frame.controls
+    controls = previous.controls
+    is_narrowed = has_term(terms, Kind.PARTY) or any(term.kind is Kind.TOPIC and is_measure_term(term) for term in terms)
+    is_single_value = any(map(is_subject_term, terms)) and not has_term(terms, Kind.REFERENCE, "continuation")
+    if has_term(controls, Kind.OPERATION, *_RANKING_OPERATIONS) and (is_narrowed or is_single_value):
+        return frame.controls
+    if has_term(controls, Kind.CLOSE) or has_term(controls, Kind.OPERATION, *_STANDALONE_OPERATIONS):
+        return frame.controls if any(map(is_measure_term, terms)) else controls
+    if len(previous.segments) > 1 and frame.segments:
+        return frame.controls
+    if len(previous.times) > 1 and frame.times:
+        return frame.controls
+    return (*frame.controls, *(term for term in controls if not _is_subject_modifier(term, terms)))
+
+
+def _is_comparison(term: Term) -> bool:
+    is_operation = term.matches(Kind.OPERATION, *_COMPARISON_OPERATIONS)
+    return is_operation or term.kind is Kind.MODE or term.matches(Kind.CONNECTIVE, "versus")
+
+
+def _is_subject_modifier(control: Term, terms: list[Term]) -> bool:
+    """The "percent" of "GP percent" belongs to its subject, and goes when that is replaced."""
+    return control.matches(Kind.OPERATION, "percent", "opening") and any(map(is_subject_term, terms))
+
+
+def _inherit_times(frame: Frame, previous: Frame, has_measure: bool) -> tuple[TimeReference, ...]:
+    times = [time for time in frame.times if time.unit is not TimeUnit.SAME or time.step_month_count]
+    if not times:
+        return previous.times
+    base = next((time for time in reversed(previous.times) if time.unit is not TimeUnit.NOW), None)
+    if len(times) > 1 or base is None:
+        return tuple(times)
+    (time,) = times
+    if any(map(_is_comparison, frame.controls)) and time.is_base and not has_measure:
+        return (replace(base, is_base=False), time)
+    is_same_unit = time.unit in (base.unit, TimeUnit.SAME) or time.step_month_count == 12 > time.months.month_count
+    if time.step_month_count and is_same_unit and time.unit is not TimeUnit.YEAR:
+        # "And the month before?" counts back from the month that was asked about.
+        return (replace(base, months=base.months.shift(-time.step_month_count), endpoints=None, step_month_count=0),)
+    if time.step_month_count and time.unit is base.unit:
+        return (replace(time, months=base.months.shift(-12)) if base.months.month_count == 12 else time,)
+    return (time,)

@@ -1,0 +1,147 @@
+"""Chooses the ledgers that the words of a question name."""
+
+from collections.abc import Sequence
+
+from tieout.assistant.understanding.names import LedgerName, NameIndex, list_significant_stems
+from tieout.assistant.understanding.terms import OPTIONAL_NAME_WORD, Kind, Term, select_terms
+from tieout.assistant.understanding.vocabulary import MEANINGS, TOPICS
+from tieout.ledger.group_types import TYPES_BY_CATEGORY, Category, GroupType
+from tieout.ledger.metrics.totals import TYPE_TOTALS
+
+_EXPENSE_TYPES = TYPES_BY_CATEGORY[Category.EXPENSE]
+_INCOME_TYPES = TYPES_BY_CATEGORY[Category.INCOME]
+_ASSET_TYPES = TYPES_BY_CATEGORY[Category.ASSET]
+_LIABILITY_TYPES = TYPES_BY_CATEGORY[Category.LIABILITY]
+_DEBT_TYPES = (GroupType.SHORT_TERM_DEBT, GroupType.LONG_TERM_DEBT)
+
+# The types of ledger that each term points to.
+_TYPES_BY_MEANING: dict[tuple[Kind, str], Sequence[GroupType]] = {
+    **{(Kind.TOTAL, total.value): definition.group_types for total, definition in TYPE_TOTALS.items()},
+    (Kind.TOTAL, "revenue"): _INCOME_TYPES,
+    (Kind.TOTAL, "net_worth"): (GroupType.EQUITY,),
+    (Kind.GENERIC, "bank"): (GroupType.CASH_AND_BANK, *_DEBT_TYPES),
+    (Kind.GENERIC, "cash"): (GroupType.CASH_AND_BANK,),
+    (Kind.GENERIC, "gross_block"): (GroupType.FIXED_ASSET,),
+    (Kind.GENERIC, "net_block"): (GroupType.FIXED_ASSET,),
+    (Kind.ACTION, "spend"): _EXPENSE_TYPES,
+    (Kind.ACTION, "purchase"): (GroupType.COST_OF_SALES,),
+    (Kind.ACTION, "paid"): _EXPENSE_TYPES,
+    (Kind.ACTION, "paid_out"): _EXPENSE_TYPES,
+    (Kind.ACTION, "received"): _INCOME_TYPES,
+    (Kind.ACTION, "earned"): _INCOME_TYPES,
+    (Kind.ACTION, "invoiced"): _INCOME_TYPES,
+    (Kind.ACTION, "payable"): _LIABILITY_TYPES,
+    (Kind.ACTION, "receivable"): _ASSET_TYPES,
+    (Kind.ACTION, "outstanding"): (*_LIABILITY_TYPES, *_ASSET_TYPES),
+    (Kind.ACTION, "repaid"): _DEBT_TYPES,
+    (Kind.ACTION, "additions"): (GroupType.FIXED_ASSET,),
+    (Kind.ROLE, "creditor"): (GroupType.PAYABLES,),
+    (Kind.ROLE, "debtor"): (GroupType.RECEIVABLES,),
+}
+# A ledger that disagrees with one of these is not the one that was asked for.
+_BINDING_KINDS = (Kind.TOTAL, Kind.RATIO, Kind.TAX)
+_BINDING_ACTIONS = ("payable", "receivable", "outstanding")
+
+# Words that make "Rent Deposit" and "Prepaid Rent" other things than rent.
+_NATURE_STEMS = frozenset(
+    {"payable", "receivable", "prepaid", "accrued", "advance", "provision", "deposit", "interest", "outstanding"}
+    | {"accumulated", "depreciation", "return", "discount", "deferred", "unbilled", "tds", "gst", "loan", "stock"}
+    | {"inventory", "recovered", "recovery"}
+)
+# Words that add nothing to a name, so that "travel" is all of "Travel Expenses".
+_GENERIC_STEMS = frozenset(
+    {"expense", "cost", "charge", "fee", "income", "revenue", "sale", "bill", "paid", "received", "earned"}
+    | {"bank", "current", "ltd", "premium"}
+)
+
+
+def match_ledgers(terms: Sequence[Term], names: NameIndex) -> list[LedgerName]:
+    """Return the ledgers that fit the TOPIC terms best. More than one means that the words are ambiguous."""
+    topics = select_terms(terms, Kind.TOPIC)
+    required_topics = [term for term in topics if term.value != OPTIONAL_NAME_WORD]
+    optional_topics = [term for term in topics if term.value == OPTIONAL_NAME_WORD]
+    other_terms = [term for term in terms if term.kind is not Kind.TOPIC]
+    if required_topics:
+        candidates = list_candidates(required_topics, names)
+    else:
+        candidates = [
+            ledger
+            for term in optional_topics
+            for ledger in list_candidates([term], names)
+            if term.stems[0] not in _GENERIC_STEMS
+            and (MEANINGS.get(term.stems) == (Kind.WORD, "context") or not _list_unmatched_stems(ledger, terms))
+        ]
+    candidates = [ledger for ledger in candidates if not any(_conflicts(ledger, term) for term in other_terms)]
+    scores = [_score_ledger(ledger, terms) for ledger in candidates]
+    best = {ledger.account_ids: ledger for ledger, score in zip(candidates, scores, strict=True) if score == max(scores)}
+    return list(best.values())
+
+
+def list_candidates(topics: Sequence[Term], names: NameIndex) -> list[LedgerName]:
+    """Return the ledgers whose names contain each of `topics`, literally or as a synonym."""
+    first = topics[0]
+    pool = [ledger for stem in first.stems for ledger in names.ledgers_by_stem.get(stem, ())]
+    pool += [ledger for topic in sorted(TOPICS.get(first.stems, ())) for ledger in names.ledgers_by_topic.get(topic, ())]
+    ledgers = {id(ledger): ledger for ledger in pool}.values()
+    return [ledger for ledger in ledgers if all(_is_in_name(ledger, term) for term in topics)]
+
+
+def _is_literal(ledger: LedgerName, term: Term) -> bool:
+    stems = list_significant_stems(term.stems)
+    return bool(stems) and (stems <= ledger.stems or term.text == ledger.code)
+
+
+def _is_in_name(ledger: LedgerName, term: Term) -> bool:
+    if _is_literal(ledger, term) or not TOPICS.get(term.stems, set()).isdisjoint(ledger.topics):
+        return True
+    return term.kind is not Kind.TOPIC and bool(_list_synonymous_stems(ledger, term))
+
+
+def _list_synonymous_stems(ledger: LedgerName, term: Term) -> set[str]:
+    """Return the words of the name that mean what `term` does, as "suppliers" does for "vendor"."""
+    return {stem for stem in ledger.stems if MEANINGS.get((stem,)) == (term.kind, term.value)}
+
+
+def _agrees(ledger: LedgerName, term: Term) -> bool:
+    is_cost_of_asset = term.text == "cost" and ledger.type is GroupType.FIXED_ASSET
+    group_types = _TYPES_BY_MEANING.get((term.kind, term.value), ())
+    return ledger.type in group_types or _is_in_name(ledger, term) or is_cost_of_asset
+
+
+def _conflicts(ledger: LedgerName, term: Term) -> bool:
+    is_binding = term.kind in _BINDING_KINDS or term.matches(Kind.ACTION, *_BINDING_ACTIONS)
+    if term.matches(Kind.ROLE, "vendor", "customer") and ledger.topics.keys() & {"advance", "deposit", "loan"}:
+        is_binding = True
+    return is_binding and not _agrees(ledger, term)
+
+
+def _list_unmatched_stems(ledger: LedgerName, terms: Sequence[Term]) -> set[str]:
+    stems = set(ledger.stems - _GENERIC_STEMS)
+    for term in terms:
+        stems -= {*term.stems, *_list_synonymous_stems(ledger, term)}
+        for topic in TOPICS.get(term.stems, ()):
+            stems -= ledger.topics.get(topic, set())
+    return stems
+
+
+def _score_ledger(ledger: LedgerName, terms: Sequence[Term]) -> tuple[int, ...]:
+    """Compare by each criterion in turn."""
+    unmatched_stems = _list_unmatched_stems(ledger, terms)
+    is_plain = not unmatched_stems & _NATURE_STEMS
+    is_debt = ledger.type in _DEBT_TYPES
+    # "Salary paid" is the expense, but "loan paid" is not the interest on it.
+    binding_terms = [term for term in terms if term.kind is not Kind.ACTION or term.value in _BINDING_ACTIONS]
+    topics = [term for term in select_terms(terms, Kind.TOPIC) if term.value != OPTIONAL_NAME_WORD]
+    return (
+        sum(_agrees(ledger, term) for term in binding_terms),
+        is_plain or (is_debt and unmatched_stems & _NATURE_STEMS == {"loan"}),
+        sum(_agrees(ledger, term) for term in terms),
+        ledger.type not in (GroupType.INVENTORY, GroupType.OTHER_CURRENT_LIABILITY) or is_plain,
+        all(_is_literal(ledger, term) for term in topics) and not _is_family_name(topics),
+        not unmatched_stems,
+    )
+
+
+def _is_family_name(topics: Sequence[Term]) -> bool:
+    """Whether the words name a whole family, so that a literal match is no better than a synonym."""
+    return any(term.stems in (("loan",), ("utility",)) for term in topics)
