@@ -55,7 +55,8 @@ class Operation(StrEnum):
     # The GL groups that changed most.
     MOVERS = "movers"
     ENTRIES = "entries"
-    COUNT = "count"
+    COUNT_ENTRIES = "count_entries"
+    COUNT_PARTIES = "count_parties"
     CLOSE_STATUS = "close_status"
     SUMMARY = "summary"
 

@@ -7,6 +7,7 @@ from uuid import UUID
 from pydantic import Field
 
 from tieout.assistant.models import MessageRole, MessageStatus
+from tieout.ledger.metrics.results import FigureUnit
 from tieout.ledger.schemas import FiscalPeriod, FiscalYearInput, PeriodInput
 from tieout.schemas import ApiModel, TextInput
 
@@ -19,14 +20,6 @@ class Outcome(StrEnum):
     NO_DATA = "no_data"
     NEEDS_CLARIFICATION = "needs_clarification"
     UNSUPPORTED = "unsupported"
-
-
-class FigureUnit(StrEnum):
-    CURRENCY = "currency"
-    PERCENT = "percent"
-    RATIO = "ratio"
-    DAYS = "days"
-    COUNT = "count"
 
 
 class Figure(ApiModel):

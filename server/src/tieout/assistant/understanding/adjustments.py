@@ -15,7 +15,11 @@ from tieout.ledger.metrics.results import join_words
 from tieout.ledger.metrics.totals import DERIVED_TOTALS, TYPE_TOTALS, Total
 from tieout.ledger.metrics.vouchers import Flow
 
-_WITH_GST = {Flow.SPEND: Metric.SPEND_WITH_GST, Flow.SALES: Metric.SALES_WITH_GST, Total.REVENUE: Metric.SALES_WITH_GST}
+_WITH_GST = {
+    Flow.SPEND: Metric.SPEND_WITH_GST,
+    Flow.SALES: Metric.SALES_WITH_GST,
+    Total.REVENUE: Metric.SALES_WITH_GST,
+}
 _GST_INCLUSIVE_METRICS = (Flow.PAID, Flow.RECEIVED, Metric.OWED_TO_VENDOR, Metric.OWED_BY_CUSTOMER)
 
 

@@ -19,7 +19,18 @@ _REQUEST_WORDS = frozenset(
 )
 _AUXILIARY_WORDS = frozenset({"is", "are", "was", "were", "has", "have", "had", "did", "do", "does"})
 _STATEMENT_WORDS = _AUXILIARY_WORDS | {"i", "we", "he", "she", "they", "am", "will", "says", "said", "called"}
-_STATEMENT_WORDS |= {"asked", "asking", "calling", "looks", "looked", "seems", "thinks", "keeps", "just", "got"}
+_STATEMENT_WORDS |= {
+    "asked",
+    "asking",
+    "calling",
+    "looks",
+    "looked",
+    "seems",
+    "thinks",
+    "keeps",
+    "just",
+    "got",
+}
 _SCOPE_END_WORDS = _REQUEST_WORDS | {"but", "only", "just", "i", "so", "is", "was", "did", "do", "does"}
 _SETTLING_ACTIONS = {
     "paid": "outstanding",
@@ -28,7 +39,14 @@ _SETTLING_ACTIONS = {
     "repaid": "payable",
     "received": "receivable",
 }
-_BACKGROUND_KINDS = (Kind.UNSUPPORTED, Kind.OPERATION, Kind.CLOSE, Kind.DIMENSION, Kind.NUMBER, Kind.CONNECTIVE)
+_BACKGROUND_KINDS = (
+    Kind.UNSUPPORTED,
+    Kind.OPERATION,
+    Kind.CLOSE,
+    Kind.DIMENSION,
+    Kind.NUMBER,
+    Kind.CONNECTIVE,
+)
 
 
 @dataclass(frozen=True, slots=True)
@@ -56,7 +74,9 @@ def separate_asides(terms: list[Term]) -> Focus:
             focus.terms.append(unsettled)
             index = terms.index(next(other for other in scope if other.start == unsettled.start)) + 1
             continue
-        {"negation": negated, "excluding": focus.excluded, "including": focus.included}[term.value].extend(scope)
+        {"negation": negated, "excluding": focus.excluded, "including": focus.included}[term.value].extend(
+            scope
+        )
         index += len(scope) + 1
     return replace(focus, terms=[_remove_candidates(term, negated) for term in focus.terms])
 
@@ -80,7 +100,9 @@ def _is_request(clause: list[Term]) -> bool:
 def _is_statement(clause: list[Term]) -> bool:
     words = [word for term in clause for word in term.words]
     is_activity = words[0].endswith("ing") and clause[0].kind in (Kind.WORD, Kind.UNKNOWN)
-    return len(words) > 1 and not _is_request(clause) and (is_activity or not _STATEMENT_WORDS.isdisjoint(words))
+    return (
+        len(words) > 1 and not _is_request(clause) and (is_activity or not _STATEMENT_WORDS.isdisjoint(words))
+    )
 
 
 def _remove_background(terms: list[Term]) -> list[Term]:
@@ -124,8 +146,14 @@ def _read_scope(terms: list[Term], marker_index: int) -> list[Term]:
         is_list_item = marker.value != "negation" and is_subject_term(term)
         is_new_clause = term.clause_index != (scope or [marker])[-1].clause_index and not is_list_item
         ends_scope = term.words[0] in _SCOPE_END_WORDS or term.kind in (Kind.TIME, Kind.MODE, Kind.ACTION)
-        ends_scope = ends_scope or term.matches(Kind.CONNECTIVE, "negation", "excluding", "including", "versus")
+        ends_scope = ends_scope or term.matches(
+            Kind.CONNECTIVE, "negation", "excluding", "including", "versus"
+        )
         ends_scope = ends_scope or (term.kind is Kind.PARTY and not has_term(scope, Kind.PARTY))
+        # In "not principal for last quarter", a harmless word is all that is negated.
+        has_content = has_content or (
+            term.kind is Kind.TIME and any(other.value != "stop" for other in scope)
+        )
         if is_new_clause or (has_content and ends_scope):
             break
         scope.append(term)
@@ -139,8 +167,12 @@ def _read_unsettled_action(terms: list[Term], marker_index: int, scope: list[Ter
     action = next((term for term in scope if term.kind is not Kind.WORD), None)
     if action is None or not action.matches(Kind.ACTION, *_SETTLING_ACTIONS):
         return None
-    nearby_words = {word for term in terms[max(marker_index - 3, 0) : marker_index + 3] for word in term.words}
-    is_only_action = len(select_terms(terms, Kind.ACTION)) == 1 and not any(term.text == "what" for term in scope)
+    nearby_words = {
+        word for term in terms[max(marker_index - 3, 0) : marker_index + 3] for word in term.words
+    }
+    is_only_action = len(select_terms(terms, Kind.ACTION)) == 1 and not any(
+        term.text == "what" for term in scope
+    )
     if is_only_action or not nearby_words.isdisjoint(("yet", "still", "but")):
         return replace(action, value=_SETTLING_ACTIONS[action.value])
     return None

@@ -18,7 +18,10 @@ def build_clarification(tokens: list[Token], gap: Sequence[Term], choices: Seque
     """`gap` can hold terms of an earlier turn, which are not in `tokens`."""
     words = [token.text for token in tokens]
     token_indexes = {
-        index for term in gap if tuple(words[term.start : term.end]) == term.words for index in range(term.start, term.end)
+        index
+        for term in gap
+        if tuple(words[term.start : term.end]) == term.words
+        for index in range(term.start, term.end)
     }
     punctuated: list[str] = []
     gap_indexes = []
@@ -73,6 +76,7 @@ def _is_described(choice: str, terms: list[Term]) -> bool:
     topics = find_topics(stems)
     described_terms = [term for term in terms if not STOP_STEMS.issuperset(term.stems)]
     return bool(described_terms) and all(
-        (set(term.stems) - LEGAL_FORM_STEMS).issubset(stems) or not TOPICS.get(term.stems, set()).isdisjoint(topics)
+        (set(term.stems) - LEGAL_FORM_STEMS).issubset(stems)
+        or not TOPICS.get(term.stems, set()).isdisjoint(topics)
         for term in described_terms
     )

@@ -22,11 +22,44 @@ MIN_CONFIDENCE = 0.5
 _DETACHED_WORD_FACTOR = 0.7
 _INFLECTED_WORD_FACTOR = 0.85
 
-_PREPOSITIONS = frozenset({"for", "from", "to", "on", "in", "of", "with", "under", "at", "by", "towards", "about"})
+_PREPOSITIONS = frozenset(
+    {"for", "from", "to", "on", "in", "of", "with", "under", "at", "by", "towards", "about"}
+)
 _DETERMINERS = frozenset({"the", "our", "a", "an", "my", "this", "that", "mr", "all", "new"})
 _POLITE_WORDS = frozenset(
-    {"please", "pls", "plz", "kindly", "can", "could", "would", "will", "you", "ok", "okay", "now", "just", "go"}
-    | {"ahead", "and", "then", "also", "hi", "hey", "hello", "i", "want", "to", "help", "me", "let", "us", "lets"}
+    {
+        "please",
+        "pls",
+        "plz",
+        "kindly",
+        "can",
+        "could",
+        "would",
+        "will",
+        "you",
+        "ok",
+        "okay",
+        "now",
+        "just",
+        "go",
+    }
+    | {
+        "ahead",
+        "and",
+        "then",
+        "also",
+        "hi",
+        "hey",
+        "hello",
+        "i",
+        "want",
+        "to",
+        "help",
+        "me",
+        "let",
+        "us",
+        "lets",
+    }
 )
 _UNSUPPORTED_MESSAGES = {
     "forecast": "I report what is in the books, and I do not forecast.",
@@ -49,8 +82,12 @@ def validate_support(terms: list[Term]) -> None:
     for term in terms:
         if term.kind is Kind.UNSUPPORTED:
             raise UnanswerableError(Outcome.UNSUPPORTED, _UNSUPPORTED_MESSAGES[term.value])
-        is_verb = term.text in COMMAND_WORDS and term.value != OPTIONAL_NAME_WORD and term.kind is not Kind.TOPIC
-        clause = [other for other in terms if other.clause_index == term.clause_index and other.start < term.start]
+        is_verb = (
+            term.text in COMMAND_WORDS and term.value != OPTIONAL_NAME_WORD and term.kind is not Kind.TOPIC
+        )
+        clause = [
+            other for other in terms if other.clause_index == term.clause_index and other.start < term.start
+        ]
         if is_verb and all(_POLITE_WORDS.issuperset(other.words) for other in clause):
             raise UnanswerableError(Outcome.UNSUPPORTED, _COMMAND_MESSAGE)
 
@@ -119,7 +156,9 @@ def _get_preposition(terms: list[Term], index: int) -> str | None:
 
 def _is_qualifying_total(terms: list[Term], index: int) -> bool:
     """Whether a person or occasion narrows the measure, as in "office expenses" and "paid to staff"."""
-    if has_term(terms, Kind.PARTY) or any(term.kind is Kind.TOPIC and is_measure_term(term) for term in terms):
+    if has_term(terms, Kind.PARTY) or any(
+        term.kind is Kind.TOPIC and is_measure_term(term) for term in terms
+    ):
         return False
     following = terms[index + 1 : index + 2]
     is_followed_by_total = bool(following) and following[0].clause_index == terms[index].clause_index

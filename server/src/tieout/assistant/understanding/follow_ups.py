@@ -28,14 +28,22 @@ def is_follow_up(terms: list[Term]) -> bool:
     content = [term for term in terms if term.kind is not Kind.WORD]
     if not content:
         return False
-    opens_with_link = content[0].matches(Kind.CONNECTIVE, "and", "correction", "negation", "excluding", "including")
+    opens_with_link = content[0].matches(
+        Kind.CONNECTIVE, "and", "correction", "negation", "excluding", "including"
+    )
     has_pointer = any(term.matches(Kind.REFERENCE) and term.text not in ("that", "it") for term in content)
-    if opens_with_link or has_pointer or any(term.words[0] in ("that", "same") for term in select_terms(terms, Kind.TIME)):
+    if (
+        opens_with_link
+        or has_pointer
+        or any(term.words[0] in ("that", "same") for term in select_terms(terms, Kind.TIME))
+    ):
         return True
     is_sentence = not _SENTENCE_WORDS.isdisjoint(word for term in terms for word in term.words)
     has_actor = has_term(terms, Kind.PARTY) or has_term(terms, Kind.ROLE)
     is_complete = any(map(is_subject_term, terms)) or (has_actor and has_term(terms, Kind.ACTION))
-    is_complete = is_complete or has_term(terms, Kind.CLOSE) or has_term(terms, Kind.OPERATION, *_STANDALONE_OPERATIONS)
+    is_complete = (
+        is_complete or has_term(terms, Kind.CLOSE) or has_term(terms, Kind.OPERATION, *_STANDALONE_OPERATIONS)
+    )
     is_complete = is_complete or has_term(terms, Kind.ROLE) or has_term(terms, Kind.DIMENSION, "ledger")
     return not (is_sentence and is_complete) or has_term(terms, Kind.REFERENCE, "subject")
 
@@ -68,7 +76,8 @@ def _inherit_segments(frame: Frame, terms: list[Term], previous: Frame) -> tuple
     # "Compare that with Orion" and "as a percentage of revenue" add a second measure.
     first_measure = next(filter(is_measure_term, terms))
     is_second_measure = any(
-        term.matches(Kind.CONNECTIVE, "versus", "divided") or (term.text == "with" and has_term(terms, Kind.OPERATION, "compare"))
+        term.matches(Kind.CONNECTIVE, "versus", "divided")
+        or (term.text == "with" and has_term(terms, Kind.OPERATION, "compare"))
         for term in terms
         if term.start < first_measure.start
     )
@@ -77,7 +86,9 @@ def _inherit_segments(frame: Frame, terms: list[Term], previous: Frame) -> tuple
 
 def _is_widening(terms: list[Term]) -> bool:
     """Whether the question is only "and overall?"."""
-    return any(term.text in ("overall", "all", "everyone") for term in terms) and not has_term(terms, Kind.TIME)
+    return any(term.text in ("overall", "all", "everyone") for term in terms) and not has_term(
+        terms, Kind.TIME
+    )
 
 
 def _should_keep_party(segment: Segment, terms: list[Term]) -> bool:
@@ -98,7 +109,9 @@ def _inherit_controls(frame: Frame, terms: list[Term], previous: Frame) -> tuple
     if own_controls:
         return frame.controls
     controls = previous.controls
-    is_narrowed = has_term(terms, Kind.PARTY) or any(term.kind is Kind.TOPIC and is_measure_term(term) for term in terms)
+    is_narrowed = has_term(terms, Kind.PARTY) or any(
+        term.kind is Kind.TOPIC and is_measure_term(term) for term in terms
+    )
     is_single_value = any(map(is_subject_term, terms)) and not has_term(terms, Kind.REFERENCE, "continuation")
     if has_term(controls, Kind.OPERATION, *_RANKING_OPERATIONS) and (is_narrowed or is_single_value):
         return frame.controls
@@ -131,10 +144,16 @@ def _inherit_times(frame: Frame, previous: Frame, has_measure: bool) -> tuple[Ti
     (time,) = times
     if any(map(_is_comparison, frame.controls)) and time.is_base and not has_measure:
         return (replace(base, is_base=False), time)
-    is_same_unit = time.unit in (base.unit, TimeUnit.SAME) or time.step_month_count == 12 > time.months.month_count
+    is_same_unit = (
+        time.unit in (base.unit, TimeUnit.SAME) or time.step_month_count == 12 > time.months.month_count
+    )
     if time.step_month_count and is_same_unit and time.unit is not TimeUnit.YEAR:
         # "And the month before?" counts back from the month that was asked about.
-        return (replace(base, months=base.months.shift(-time.step_month_count), endpoints=None, step_month_count=0),)
+        return (
+            replace(
+                base, months=base.months.shift(-time.step_month_count), endpoints=None, step_month_count=0
+            ),
+        )
     if time.step_month_count and time.unit is base.unit:
         return (replace(time, months=base.months.shift(-12)) if base.months.month_count == 12 else time,)
     return (time,)

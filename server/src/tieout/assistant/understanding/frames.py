@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
+from itertools import pairwise
 
 from tieout.assistant.understanding.asides import Focus
 from tieout.assistant.understanding.ledger_names import list_candidates, match_ledgers
@@ -43,7 +44,7 @@ class Frame:
 
 
 def build_frame(focus: Focus, times: Sequence[TimeReference], names: NameIndex) -> Frame:
-    terms = _mark_ratio_connective(_infer_tax_from_purpose(focus.terms))
+    terms = _mark_split(_mark_ratio_connective(_infer_tax_from_purpose(focus.terms)))
     segments, connectives = _split_segments(terms, names)
     first_measure = next(filter(is_measure_term, terms), None)
     division = next((term for term in terms if term.matches(Kind.CONNECTIVE, "divided")), None)
@@ -75,9 +76,13 @@ def inherit_terms(segment: Segment, source: Segment, *, should_keep_party: bool)
     is_source_tax = bool(select_terms(source, *TAX_KINDS)) or has_term(source, Kind.ACTION, "deducted")
     # After "TDS on Sharma", "what do we owe them?" is no longer about tax.
     is_new_action = bool(actions) and not set(actions) <= set(_TAX_ACTIONS) and not is_tax
-    leaves_subject = is_new_action and (has_party or (actions[0] in _TOTAL_ACTIONS and not _takes_action(source, actions[0])))
+    leaves_subject = is_new_action and (
+        has_party or (actions[0] in _TOTAL_ACTIONS and not _takes_action(source, actions[0]))
+    )
     leaves_subject = leaves_subject or (is_tax and not is_source_tax) or _names_balance_of_role(segment)
-    inherited_kinds = {Kind.PARTY, Kind.PROVIDER} - kinds if should_keep_party and Kind.PARTY not in kinds else set()
+    inherited_kinds = (
+        {Kind.PARTY, Kind.PROVIDER} - kinds if should_keep_party and Kind.PARTY not in kinds else set()
+    )
     if not has_subject and not leaves_subject:
         inherited_kinds |= {*SUBJECT_KINDS, *TAX_KINDS, Kind.ACTION, Kind.ROLE} - kinds
         if Kind.SECTION in kinds:
@@ -114,6 +119,16 @@ def _infer_tax_from_purpose(terms: list[Term]) -> list[Term]:
     ]
 
 
+def _mark_split(terms: list[Term]) -> list[Term]:
+    """Read the "by" of "by vendor" as a breakdown, unlike that of "by vendors"."""
+    marked = list(terms)
+    for index, (term, following) in enumerate(pairwise(terms)):
+        is_singular_part = following.kind in (Kind.ROLE, Kind.DIMENSION) and not following.text.endswith("s")
+        if term.text in ("by", "per", "every") and is_singular_part and not has_term(terms, Kind.PARTY):
+            marked[index] = replace(term, kind=Kind.OPERATION, value="breakdown")
+    return marked
+
+
 def _mark_ratio_connective(terms: list[Term]) -> list[Term]:
     """Read the "to" of "rent to sales ratio" as a division."""
     if not has_term(terms, Kind.OPERATION, "percent") or has_term(terms, Kind.CONNECTIVE, "divided"):
@@ -123,7 +138,11 @@ def _mark_ratio_connective(terms: list[Term]) -> list[Term]:
         if term.text in ("to", "in", "on", "over", "by") and is_between_subjects:
             following = next(other for other in terms[index + 1 :] if other.kind is not Kind.WORD)
             if following.kind is Kind.TOTAL or following.matches(Kind.OPERATION, "sum"):
-                return [*terms[:index], replace(term, kind=Kind.CONNECTIVE, value="divided"), *terms[index + 1 :]]
+                return [
+                    *terms[:index],
+                    replace(term, kind=Kind.CONNECTIVE, value="divided"),
+                    *terms[index + 1 :],
+                ]
     return terms
 
 
@@ -168,7 +187,8 @@ def _is_other_measure(segment: Segment, chunk: list[Term], connective: Term | No
     if any(_differ(segment, chunk, kind) for kind in _QUALIFIER_KINDS):
         return True
     first_topics, second_topics = (
-        [term for term in select_terms(terms, Kind.TOPIC) if is_measure_term(term)] for terms in (segment, chunk)
+        [term for term in select_terms(terms, Kind.TOPIC) if is_measure_term(term)]
+        for terms in (segment, chunk)
     )
     if first_topics and second_topics:
         is_tax = bool(select_terms(segment, *TAX_KINDS)) and not select_terms(chunk, *TAX_KINDS)
@@ -182,7 +202,8 @@ def _is_other_measure(segment: Segment, chunk: list[Term], connective: Term | No
 
 def _differ(first: Sequence[Term], second: Sequence[Term], kind: Kind) -> bool:
     first_values, second_values = (
-        {term.candidates or term.value for term in select_terms(terms, kind)} - {"any"} for terms in (first, second)
+        {term.candidates or term.value for term in select_terms(terms, kind)} - {"any"}
+        for terms in (first, second)
     )
     return bool(first_values and second_values) and first_values != second_values
 
@@ -192,7 +213,9 @@ def _differ_in_meaning(first: Sequence[Term], second: Sequence[Term]) -> bool:
 
 
 def _can_stand_alone(terms: Sequence[Term]) -> bool:
-    is_total = has_term(terms, Kind.ACTION, *_TOTAL_ACTIONS, "received") or _names_balance_of_role(tuple(terms))
+    is_total = has_term(terms, Kind.ACTION, *_TOTAL_ACTIONS, "received") or _names_balance_of_role(
+        tuple(terms)
+    )
     return is_total or any(map(is_subject_term, terms)) or has_term(terms, Kind.DIRECTION, "input", "output")
 
 

@@ -53,7 +53,7 @@ def select_ledgers(segment: Sequence[Term], scope: Scope) -> list[LedgerName]:
 def build_account_measure(
     label: str, account_ids: frozenset[int], group_type: GroupType, segment: Sequence[Term]
 ) -> Measure:
-    """Measure the balance or activity of accounts, or their debits or credits when an action asks for those."""
+    """Measure the accounts' balance or activity, or their debits or credits when an action asks for those."""
     actions = set(list_values(segment, Kind.ACTION))
     movement = None if actions & _OWING_ACTIONS else _find_movement(group_type, actions)
     if movement is None:
@@ -88,7 +88,9 @@ def _deduct_depreciation(label: str, account_ids: frozenset[int], scope: Scope) 
 
 
 def _report_missing_ledger(segment: Sequence[Term], topics: list[Term], scope: Scope) -> UnanswerableError:
-    gap = [term for term in segment if term.kind in SUBJECT_KINDS or term.value in _OWING_ACTIONS - {"balance"}]
+    gap = [
+        term for term in segment if term.kind in SUBJECT_KINDS or term.value in _OWING_ACTIONS - {"balance"}
+    ]
     text = " ".join(term.text for term in gap)
     related_names = [ledger.name for term in topics for ledger in list_candidates([term], scope.names)]
     choices = list(dict.fromkeys(related_names)) or list_similar_names(text, scope.names)

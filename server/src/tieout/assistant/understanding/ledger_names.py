@@ -44,8 +44,28 @@ _BINDING_ACTIONS = ("payable", "receivable", "outstanding")
 
 # Words that make "Rent Deposit" and "Prepaid Rent" other things than rent.
 _NATURE_STEMS = frozenset(
-    {"payable", "receivable", "prepaid", "accrued", "advance", "provision", "deposit", "interest", "outstanding"}
-    | {"accumulated", "depreciation", "return", "discount", "deferred", "unbilled", "tds", "gst", "loan", "stock"}
+    {
+        "payable",
+        "receivable",
+        "prepaid",
+        "accrued",
+        "advance",
+        "provision",
+        "deposit",
+        "interest",
+        "outstanding",
+    }
+    | {
+        "accumulated",
+        "depreciation",
+        "return",
+        "discount",
+        "deferred",
+        "unbilled",
+        "tds",
+        "gst",
+        "stock",
+    }
     | {"inventory", "recovered", "recovery"}
 )
 # Words that add nothing to a name, so that "travel" is all of "Travel Expenses".
@@ -57,31 +77,51 @@ _GENERIC_STEMS = frozenset(
 
 def match_ledgers(terms: Sequence[Term], names: NameIndex) -> list[LedgerName]:
     """Return the ledgers that fit the TOPIC terms best. More than one means that the words are ambiguous."""
-    topics = select_terms(terms, Kind.TOPIC)
-    required_topics = [term for term in topics if term.value != OPTIONAL_NAME_WORD]
-    optional_topics = [term for term in topics if term.value == OPTIONAL_NAME_WORD]
     other_terms = [term for term in terms if term.kind is not Kind.TOPIC]
-    if required_topics:
-        candidates = list_candidates(required_topics, names)
-    else:
-        candidates = [
-            ledger
-            for term in optional_topics
-            for ledger in list_candidates([term], names)
-            if term.stems[0] not in _GENERIC_STEMS
-            and (MEANINGS.get(term.stems) == (Kind.WORD, "context") or not _list_unmatched_stems(ledger, terms))
-        ]
-    candidates = [ledger for ledger in candidates if not any(_conflicts(ledger, term) for term in other_terms)]
+    candidates = [
+        ledger
+        for ledger in _list_named_ledgers(terms, names)
+        if not any(_conflicts(ledger, term) for term in other_terms)
+    ]
     scores = [_score_ledger(ledger, terms) for ledger in candidates]
-    best = {ledger.account_ids: ledger for ledger, score in zip(candidates, scores, strict=True) if score == max(scores)}
-    return list(best.values())
+    best_score = max(scores, default=None)
+    best_ledgers = [ledger for ledger, score in zip(candidates, scores, strict=True) if score == best_score]
+    # A group and its only account are one choice.
+    return list({ledger.account_ids: ledger for ledger in _prefer_whole_names(best_ledgers, terms)}.values())
+
+
+def _list_named_ledgers(terms: Sequence[Term], names: NameIndex) -> list[LedgerName]:
+    topics = select_terms(terms, Kind.TOPIC)
+    if required_topics := [term for term in topics if term.value != OPTIONAL_NAME_WORD]:
+        return list_candidates(required_topics, names)
+    return [
+        ledger
+        for term in topics
+        for ledger in list_candidates([term], names)
+        if term.stems[0] not in _GENERIC_STEMS
+        and (MEANINGS.get(term.stems) == (Kind.WORD, "context") or not _list_unmatched_stems(ledger, terms))
+    ]
+
+
+def _prefer_whole_names(ledgers: list[LedgerName], terms: Sequence[Term]) -> list[LedgerName]:
+    """Prefer "Rent" to "Factory Rent", but not "Interest Income" to "Interest on Term Loan"."""
+    stems = {stem for term in terms for stem in term.stems}
+    if exact_ledgers := [ledger for ledger in ledgers if ledger.stems <= stems]:
+        return exact_ledgers
+    if {Category.INCOME, Category.EXPENSE} <= {ledger.type.category for ledger in ledgers}:
+        return ledgers
+    return [ledger for ledger in ledgers if not _list_unmatched_stems(ledger, terms)] or ledgers
 
 
 def list_candidates(topics: Sequence[Term], names: NameIndex) -> list[LedgerName]:
     """Return the ledgers whose names contain each of `topics`, literally or as a synonym."""
     first = topics[0]
     pool = [ledger for stem in first.stems for ledger in names.ledgers_by_stem.get(stem, ())]
-    pool += [ledger for topic in sorted(TOPICS.get(first.stems, ())) for ledger in names.ledgers_by_topic.get(topic, ())]
+    pool += [
+        ledger
+        for topic in sorted(TOPICS.get(first.stems, ()))
+        for ledger in names.ledgers_by_topic.get(topic, ())
+    ]
     ledgers = {id(ledger): ledger for ledger in pool}.values()
     return [ledger for ledger in ledgers if all(_is_in_name(ledger, term) for term in topics)]
 
@@ -110,7 +150,11 @@ def _agrees(ledger: LedgerName, term: Term) -> bool:
 
 def _conflicts(ledger: LedgerName, term: Term) -> bool:
     is_binding = term.kind in _BINDING_KINDS or term.matches(Kind.ACTION, *_BINDING_ACTIONS)
-    if term.matches(Kind.ROLE, "vendor", "customer") and ledger.topics.keys() & {"advance", "deposit", "loan"}:
+    if term.matches(Kind.ROLE, "vendor", "customer") and ledger.topics.keys() & {
+        "advance",
+        "deposit",
+        "loan",
+    }:
         is_binding = True
     return is_binding and not _agrees(ledger, term)
 
@@ -125,20 +169,15 @@ def _list_unmatched_stems(ledger: LedgerName, terms: Sequence[Term]) -> set[str]
 
 
 def _score_ledger(ledger: LedgerName, terms: Sequence[Term]) -> tuple[int, ...]:
-    """Compare by each criterion in turn."""
-    unmatched_stems = _list_unmatched_stems(ledger, terms)
-    is_plain = not unmatched_stems & _NATURE_STEMS
-    is_debt = ledger.type in _DEBT_TYPES
-    # "Salary paid" is the expense, but "loan paid" is not the interest on it.
-    binding_terms = [term for term in terms if term.kind is not Kind.ACTION or term.value in _BINDING_ACTIONS]
+    """Scores compare by each criterion in turn."""
+    # "Salary paid" prefers the expense, but "loan paid" must not prefer the interest on the loan.
+    firm_terms = [term for term in terms if term.kind is not Kind.ACTION or term.value in _BINDING_ACTIONS]
     topics = [term for term in select_terms(terms, Kind.TOPIC) if term.value != OPTIONAL_NAME_WORD]
     return (
-        sum(_agrees(ledger, term) for term in binding_terms),
-        is_plain or (is_debt and unmatched_stems & _NATURE_STEMS == {"loan"}),
+        sum(_agrees(ledger, term) for term in firm_terms),
+        _list_unmatched_stems(ledger, terms).isdisjoint(_NATURE_STEMS),
         sum(_agrees(ledger, term) for term in terms),
-        ledger.type not in (GroupType.INVENTORY, GroupType.OTHER_CURRENT_LIABILITY) or is_plain,
         all(_is_literal(ledger, term) for term in topics) and not _is_family_name(topics),
-        not unmatched_stems,
     )
 
 

@@ -1,6 +1,7 @@
 """Decides what to do with a question's measures, and builds the query."""
 
 from dataclasses import replace
+from itertools import pairwise
 
 from tieout.assistant.query import Dimension, Measure, Metric, Operation, Order, Query
 from tieout.assistant.refusals import UnanswerableError
@@ -41,7 +42,11 @@ def build_query(scope: Scope, clock: Clock) -> Query:
     query = Query(Operation.VALUE, tuple(measures), tuple(ranges), frame)
     if len(measures) > 1:
         return _combine_measures(query, scope)
-    return _build_series(query, scope, clock) or _build_comparison(query, scope, clock) or _combine_ranges(query, scope)
+    return (
+        _build_series(query, scope, clock)
+        or _build_comparison(query, scope, clock)
+        or _combine_ranges(query, scope)
+    )
 
 
 def _is_change(scope: Scope) -> bool:
@@ -66,7 +71,9 @@ def _apply_percent(measures: list[Measure], scope: Scope) -> list[Measure]:
             build_ratio_measure(MARGINS[Total(measure.metric)]) if measure.metric in MARGINS else measure
             for measure in measures
         ]
-    is_comparison = scope.has_operation("compare") or has_term(scope.frame.controls, Kind.CONNECTIVE, "versus")
+    is_comparison = scope.has_operation("compare") or has_term(
+        scope.frame.controls, Kind.CONNECTIVE, "versus"
+    )
     if len(measures) > 1 or is_comparison:
         return measures
     (measure,) = measures
@@ -75,7 +82,10 @@ def _apply_percent(measures: list[Measure], scope: Scope) -> list[Measure]:
     bases = {Metric.OWED_TO_VENDOR: Total.PAYABLES, Metric.OWED_BY_CUSTOMER: Total.RECEIVABLES}
     if measure.metric not in bases and (measure.is_balance or measure.metric is Total.REVENUE):
         raise UnanswerableError(Outcome.NEEDS_CLARIFICATION, f"{measure.label} as a percentage of what?")
-    return [measure, build_total_measure(next((bases[key] for key in bases if key is measure.metric), Total.REVENUE))]
+    return [
+        measure,
+        build_total_measure(next((bases[key] for key in bases if key is measure.metric), Total.REVENUE)),
+    ]
 
 
 def _is_percent_after_subject(scope: Scope) -> bool:
@@ -96,11 +106,21 @@ def _combine_measures(query: Query, scope: Scope) -> Query:
     if ("minus" in connectives or scope.has_operation("difference")) and is_pair:
         return replace(query, operation=Operation.DIFFERENCE)
     is_series = scope.has_operation(*_PERIOD_DIMENSIONS, "top", "bottom", "breakdown", "average", "count")
-    if is_series or (_is_change(scope) and "versus" not in connectives) or {"minus", "divided"} & set(connectives):
+    if (
+        is_series
+        or (_is_change(scope) and "versus" not in connectives)
+        or {"minus", "divided"} & set(connectives)
+    ):
         labels = [measure.label for measure in measures]
-        raise UnanswerableError(Outcome.NEEDS_CLARIFICATION, "I can do that for one figure at a time. Which first?", labels)
+        raise UnanswerableError(
+            Outcome.NEEDS_CLARIFICATION, "I can do that for one figure at a time. Which first?", labels
+        )
     is_separate = scope.has_operation("compare", "separate") or "versus" in connectives
-    is_sum = "plus" in connectives or scope.has_operation("sum") or all(m.metric is Metric.ACCOUNTS for m in measures)
+    is_sum = (
+        "plus" in connectives
+        or scope.has_operation("sum")
+        or all(m.metric is Metric.ACCOUNTS for m in measures)
+    )
     if is_sum and not is_separate and len(query.ranges) <= 1 and _can_add(measures, scope):
         return replace(query, operation=Operation.SUM)
     return query
@@ -108,8 +128,13 @@ def _combine_measures(query: Query, scope: Scope) -> Query:
 
 def _can_add(measures: tuple[Measure, ...], scope: Scope) -> bool:
     """Only like figures that do not overlap have a sum."""
-    if all(isinstance(measure.metric, Flow | Metric) and measure.metric is not Metric.ACCOUNTS for measure in measures):
-        qualifiers = {(not m.party_name, not m.tds_section, not m.gst_component, not m.account_ids) for m in measures}
+    if all(
+        isinstance(measure.metric, Flow | Metric) and measure.metric is not Metric.ACCOUNTS
+        for measure in measures
+    ):
+        qualifiers = {
+            (not m.party_name, not m.tds_section, not m.gst_component, not m.account_ids) for m in measures
+        }
         return len({measure.metric for measure in measures}) == 1 and len(qualifiers) == 1
     if not all(measure.metric is Metric.ACCOUNTS or measure.metric in TYPE_TOTALS for measure in measures):
         return False
@@ -124,7 +149,11 @@ def _build_series(query: Query, scope: Scope, clock: Clock) -> Query | None:
     dimension = _find_dimension(query.measures[0], scope)
     query = replace(query, order=get_order(scope), limit=get_limit(scope))
     if scope.has_operation("count"):
-        return replace(query, operation=Operation.COUNT, dimension=dimension)
+        if dimension is Dimension.PARTY:
+            return replace(query, operation=Operation.COUNT_PARTIES, dimension=dimension)
+        if not scope.has_operation("entries") and not _names_document(scope):
+            raise UnanswerableError(Outcome.UNSUPPORTED, "I can count vouchers, vendors and customers only.")
+        return replace(query, operation=Operation.COUNT_ENTRIES)
     if _is_about_entries(scope):
         return replace(query, operation=Operation.ENTRIES, order=query.order if is_ranking else Order.LATEST)
     if scope.has_operation("average"):
@@ -134,12 +163,18 @@ def _build_series(query: Query, scope: Scope, clock: Clock) -> Query | None:
         if is_single_month and dimension is Dimension.MONTH and not is_ranking:
             return None
         is_ranking = is_ranking or has_term(scope.frame.controls, Kind.DIMENSION, "month", "quarter")
-        return replace(query, operation=Operation.RANK if is_ranking else Operation.TREND, dimension=dimension)
+        return replace(
+            query, operation=Operation.RANK if is_ranking else Operation.TREND, dimension=dimension
+        )
     if dimension is None:
         return None
     if _is_change(scope) and not scope.has_operation("explain"):
         return _build_movers(query, dimension, scope, clock)
-    return None if scope.has_operation("explain") else replace(query, operation=Operation.RANK, dimension=dimension)
+    return (
+        None
+        if scope.has_operation("explain")
+        else replace(query, operation=Operation.RANK, dimension=dimension)
+    )
 
 
 def _build_movers(query: Query, dimension: Dimension, scope: Scope, clock: Clock) -> Query:
@@ -150,14 +185,21 @@ def _build_movers(query: Query, dimension: Dimension, scope: Scope, clock: Clock
     return replace(query, operation=Operation.MOVERS, ranges=_get_comparison_ranges(measure, scope, clock))
 
 
+def _names_document(scope: Scope) -> bool:
+    return any(stem in _DOCUMENT_STEMS for term in scope.frame.segments[0] for stem in term.stems)
+
+
 def _is_about_entries(scope: Scope) -> bool:
     terms = [term for segment in scope.frame.segments for term in segment]
-    is_document = any(stem in _DOCUMENT_STEMS for term in terms for stem in term.stems)
     is_listing = scope.has_operation("top", "bottom", "list") and not has_term(terms, Kind.ROLE)
     is_listing = is_listing and not has_term(scope.frame.controls, Kind.DIMENSION)
     is_owed = has_term(terms, Kind.ACTION, "outstanding", "payable", "receivable")
     names_entries = scope.has_operation("entries") and not scope.has_operation("sum")
-    return names_entries or scope.has_operation("latest") or (is_document and is_listing and not is_owed)
+    return (
+        names_entries
+        or scope.has_operation("latest")
+        or (_names_document(scope) and is_listing and not is_owed)
+    )
 
 
 def _find_dimension(measure: Measure, scope: Scope) -> Dimension | None:
@@ -172,7 +214,7 @@ def _find_dimension(measure: Measure, scope: Scope) -> Dimension | None:
     if get_mode(scope) is ComparisonMode.MOM and is_many_months:
         return Dimension.MONTH
     terms = scope.frame.segments[0]
-    is_split = scope.has_operation("top", "bottom", "breakdown", "separate") or _has_split_word(scope)
+    is_split = scope.has_operation("top", "bottom", "breakdown") or _has_split_word(scope)
     is_listing = scope.has_operation("list", "count") or has_term(terms, Kind.ROLE, "any")
     if has_term(terms, Kind.ROLE) and not measure.party_name and (is_split or is_listing):
         return Dimension.PARTY
@@ -183,17 +225,27 @@ def _find_dimension(measure: Measure, scope: Scope) -> Dimension | None:
     if "gst" in measure.metric:
         return Dimension.COMPONENT
     is_by_party = measure.metric in (Total.PAYABLES, Total.RECEIVABLES, Flow.SPEND, Flow.PAID, Flow.RECEIVED)
-    return Dimension.PARTY if is_by_party and not measure.party_name and "ledger" not in named else Dimension.LEDGER
+    return (
+        Dimension.PARTY
+        if is_by_party and not measure.party_name and "ledger" not in named
+        else Dimension.LEDGER
+    )
 
 
 def _has_split_word(scope: Scope) -> bool:
-    """Whether the question says "by vendor", "per section" or "sectionwise"."""
-    return any(term.text.endswith("wise") for term in scope.frame.controls)
+    """Whether the question says "sectionwise" or "each vendor"."""
+    controls = scope.frame.controls
+    has_parts = has_term(controls, Kind.DIMENSION) or has_term(scope.frame.segments[0], Kind.ROLE)
+    return any(term.text.endswith("wise") for term in controls) or (
+        has_parts and scope.has_operation("separate")
+    )
 
 
 def _get_comparison_ranges(measure: Measure, scope: Scope, clock: Clock) -> tuple[MonthRange, MonthRange]:
     history = scope.ledger.snapshot.history
-    return select_comparison_ranges(scope.frame.times, get_mode(scope), clock, history, is_balance=measure.is_balance)
+    return select_comparison_ranges(
+        scope.frame.times, get_mode(scope), clock, history, is_balance=measure.is_balance
+    )
 
 
 def _build_comparison(query: Query, scope: Scope, clock: Clock) -> Query | None:
@@ -215,7 +267,13 @@ def _build_comparison(query: Query, scope: Scope, clock: Clock) -> Query | None:
 def _combine_ranges(query: Query, scope: Scope) -> Query:
     measure, ranges = query.measures[0], sorted(query.ranges, key=lambda months: months.first)
     is_additive = not measure.is_balance and not isinstance(measure.metric, Ratio)
-    is_disjoint = all(add_months(a.last, 1) <= b.first for a, b in zip(ranges, ranges[1:], strict=False))
-    if len(ranges) > 1 and is_additive and is_disjoint and scope.has_operation("sum") and not scope.has_operation("separate"):
+    is_disjoint = all(add_months(a.last, 1) <= b.first for a, b in pairwise(ranges))
+    if (
+        len(ranges) > 1
+        and is_additive
+        and is_disjoint
+        and scope.has_operation("sum")
+        and not scope.has_operation("separate")
+    ):
         return replace(query, operation=Operation.SUM)
     return query

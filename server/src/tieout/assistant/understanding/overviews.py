@@ -18,12 +18,18 @@ from tieout.ledger.metrics.ratios import Ratio
 from tieout.ledger.metrics.totals import Total
 
 HELP_MESSAGE = (
-    "Ask me about a ledger or its entries, a vendor or customer, GST, TDS, profit or a ratio, for any month, "
-    "quarter or year. I can compare periods, rank, show a trend, explain a change, say where the close stands "
-    "and read a file that you attach. Every figure is computed from this company's books and shows its sources."
+    "Ask me about a ledger or its entries, a vendor or customer, GST, TDS, profit or a ratio, for any "
+    "month, quarter or year. I can compare periods, rank, show a trend, explain a change, say where the "
+    "close stands and read a file that you attach. Every figure is computed and shows its sources."
 )
 _BALANCE_SHEET_TOTALS = (Total.ASSETS, Total.LIABILITIES, Total.NET_WORTH, Total.WORKING_CAPITAL)
-_KEY_RATIOS = (Ratio.GROSS_MARGIN, Ratio.NET_MARGIN, Ratio.CURRENT_RATIO, Ratio.QUICK_RATIO, Ratio.DEBT_TO_EQUITY)
+_KEY_RATIOS = (
+    Ratio.GROSS_MARGIN,
+    Ratio.NET_MARGIN,
+    Ratio.CURRENT_RATIO,
+    Ratio.QUICK_RATIO,
+    Ratio.DEBT_TO_EQUITY,
+)
 _CLOSE_WORDS = ("pending", "left", "remaining")
 
 
@@ -36,7 +42,11 @@ def get_limit(scope: Scope) -> int | None:
 
 
 def get_order(scope: Scope) -> Order:
-    for operation, order in (("increase", Order.INCREASE), ("decrease", Order.DECREASE), ("bottom", Order.SMALLEST)):
+    for operation, order in (
+        ("increase", Order.INCREASE),
+        ("decrease", Order.DECREASE),
+        ("bottom", Order.SMALLEST),
+    ):
         if scope.has_operation(operation):
             return order
     return Order.LARGEST
@@ -50,10 +60,16 @@ def build_overview_query(scope: Scope, clock: Clock) -> Query | None:
     if close_filter := _find_close_filter(terms, scope):
         measures = _list_close_measures(terms, scope)
         if measures is not None:
-            return replace(query, operation=Operation.CLOSE_STATUS, measures=measures, close_filter=close_filter)
+            return replace(
+                query, operation=Operation.CLOSE_STATUS, measures=measures, close_filter=close_filter
+            )
     if any(term.value != "any" or term.kind is not Kind.ROLE for term in terms):
         return None
-    if frame.segments and not frame.controls and (measure := resolve_ledger_measure(frame.segments[0], scope)):
+    if (
+        frame.segments
+        and not frame.controls
+        and (measure := resolve_ledger_measure(frame.segments[0], scope))
+    ):
         return replace(query, operation=Operation.VALUE, measures=(measure,))
     return _build_general_query(query, scope, clock)
 
@@ -67,17 +83,29 @@ def _find_close_filter(terms: list[Term], scope: Scope) -> CloseFilter | None:
     if is_pending and (filters or (is_bare and len(terms) == 1)):
         filters.add(CloseFilter.OPEN)
     # A status is more specific than "open", and anything is more specific than the whole close.
-    order = [CloseFilter.WAITING, CloseFilter.DIFFERENCES, *list(CloseFilter)[4:], CloseFilter.OPEN, CloseFilter.STATUS]
+    order = [
+        CloseFilter.WAITING,
+        CloseFilter.DIFFERENCES,
+        *list(CloseFilter)[4:],
+        CloseFilter.OPEN,
+        CloseFilter.STATUS,
+    ]
     return next((close_filter for close_filter in order if close_filter in filters), None)
 
 
 def _list_close_measures(terms: list[Term], scope: Scope) -> tuple[Measure, ...] | None:
     """Return the ledgers whose reconciliations are asked about, or None when the close is only mentioned."""
-    subjects = tuple(term for term in terms if term.kind is not Kind.ACTION or term.value in ("payable", "receivable"))
+    subjects = tuple(
+        term for term in terms if term.kind is not Kind.ACTION or term.value in ("payable", "receivable")
+    )
     subjects = tuple(term for term in subjects if not term.matches(Kind.ROLE, "any"))
     if not subjects:
         return ()
-    if has_term(subjects, Kind.PARTY) or has_term(subjects, Kind.RATIO) or has_term(terms, Kind.ACTION, "deducted"):
+    if (
+        has_term(subjects, Kind.PARTY)
+        or has_term(subjects, Kind.RATIO)
+        or has_term(terms, Kind.ACTION, "deducted")
+    ):
         return None
     if has_term(subjects, Kind.TAX):
         subjects = (*subjects, Term(Kind.ACTION, "balance", ("balance",)))
@@ -87,12 +115,20 @@ def _list_close_measures(terms: list[Term], scope: Scope) -> tuple[Measure, ...]
 def _build_general_query(query: Query, scope: Scope, clock: Clock) -> Query:
     if scope.has_operation("change", "increase", "decrease") or get_mode(scope):
         history = scope.ledger.snapshot.history
-        ranges = select_comparison_ranges(scope.frame.times, get_mode(scope), clock, history, is_balance=False)
-        return replace(query, operation=Operation.MOVERS, ranges=ranges, order=get_order(scope), limit=get_limit(scope))
+        ranges = select_comparison_ranges(
+            scope.frame.times, get_mode(scope), clock, history, is_balance=False
+        )
+        return replace(
+            query, operation=Operation.MOVERS, ranges=ranges, order=get_order(scope), limit=get_limit(scope)
+        )
     if scope.has_operation("balance_sheet"):
-        return replace(query, operation=Operation.VALUE, measures=tuple(map(build_total_measure, _BALANCE_SHEET_TOTALS)))
+        return replace(
+            query, operation=Operation.VALUE, measures=tuple(map(build_total_measure, _BALANCE_SHEET_TOTALS))
+        )
     if scope.has_operation("ratios") or any(term.text == "ratios" for term in scope.frame.controls):
-        return replace(query, operation=Operation.VALUE, measures=tuple(map(build_ratio_measure, _KEY_RATIOS)))
+        return replace(
+            query, operation=Operation.VALUE, measures=tuple(map(build_ratio_measure, _KEY_RATIOS))
+        )
     if scope.has_operation("summary") and len(query.ranges) <= 1:
         return query
     if scope.has_operation("help"):

@@ -11,7 +11,11 @@ from tieout.assistant.refusals import Clarification, UnanswerableError
 from tieout.assistant.schemas import Outcome
 from tieout.assistant.understanding.asides import separate_asides
 from tieout.assistant.understanding.clarifications import build_clarification, complete_question
-from tieout.assistant.understanding.confidence import validate_confidence, validate_exclusions, validate_support
+from tieout.assistant.understanding.confidence import (
+    validate_confidence,
+    validate_exclusions,
+    validate_support,
+)
 from tieout.assistant.understanding.follow_ups import inherit_frame, is_follow_up
 from tieout.assistant.understanding.frames import Frame, build_frame
 from tieout.assistant.understanding.names import get_name_index

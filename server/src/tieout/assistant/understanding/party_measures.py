@@ -10,7 +10,14 @@ from tieout.assistant.understanding.ledger_measures import select_ledgers
 from tieout.assistant.understanding.names import NameIndex
 from tieout.assistant.understanding.party_names import GUESSED
 from tieout.assistant.understanding.scope import Scope
-from tieout.assistant.understanding.terms import Kind, Term, has_term, is_measure_term, list_values, select_terms
+from tieout.assistant.understanding.terms import (
+    Kind,
+    Term,
+    has_term,
+    is_measure_term,
+    list_values,
+    select_terms,
+)
 from tieout.assistant.understanding.vocabulary import TOPICS, find_topics
 from tieout.ledger.metrics.parties import PartyRole, list_party_roles
 from tieout.ledger.metrics.vouchers import Flow
@@ -53,9 +60,13 @@ def select_party(segment: Segment, names: NameIndex) -> tuple[str | None, Segmen
     mentions = select_terms(segment, Kind.PARTY)
     if not mentions:
         return None, segment
-    candidates = [name for name in mentions[0].candidates if all(name in term.candidates for term in mentions)]
+    candidates = [
+        name for name in mentions[0].candidates if all(name in term.candidates for term in mentions)
+    ]
     if not candidates:
-        raise ask_to_choose(mentions, list(dict.fromkeys(name for term in mentions for name in term.candidates)))
+        raise ask_to_choose(
+            mentions, list(dict.fromkeys(name for term in mentions for name in term.candidates))
+        )
     descriptions = select_terms(segment, Kind.PROVIDER, Kind.TOPIC)
     described = [name for name in candidates if any(_describes(term, name, names) for term in descriptions)]
     candidates = described or candidates
@@ -142,8 +153,10 @@ def _find_request(segment: Segment, party_name: str, scope: Scope) -> tuple[str,
 
 
 def _validate_harmless_topics(topics: list[Term], party_name: str, scope: Scope) -> None:
-    """A payment or a balance covers the whole party, so "rent paid to" is fine but "advance paid to" is not."""
+    """Payments and balances cover the whole party: "rent paid to" is fine, but "advance paid to" is not."""
     for term in topics:
-        if not TOPICS.get(term.stems, set()).isdisjoint(("advance", "deposit", "loan", "interest", "discount")):
+        if not TOPICS.get(term.stems, set()).isdisjoint(
+            ("advance", "deposit", "loan", "interest", "discount")
+        ):
             message = f"The books do not show “{term.text}” separately for {party_name}."
             raise UnanswerableError(Outcome.NO_DATA, message, list_party_questions(party_name, scope))

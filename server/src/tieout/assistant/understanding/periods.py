@@ -51,9 +51,13 @@ def select_comparison_ranges(
         return time.endpoints
     if time is not None and (time.is_base or time.unit is TimeUnit.SAME or _has_present_base(times)):
         return _compare_with_present(time, mode, clock, is_balance)
-    if time is None or (time.months.month_count == 1 and time.unit not in _UNIT_LENGTHS and not time.is_cumulative):
+    if time is None or (
+        time.months.month_count == 1 and time.unit not in _UNIT_LENGTHS and not time.is_cumulative
+    ):
         month = time.months.last if time else clock.month
-        comparison = select_comparison(history, month, mode or ComparisonMode.MOM, is_profit_and_loss=not is_balance)
+        comparison = select_comparison(
+            history, month, mode or ComparisonMode.MOM, is_profit_and_loss=not is_balance
+        )
         return comparison.current, comparison.prior
     return _compare_with_previous(time, mode, clock, is_balance)
 

@@ -1,7 +1,7 @@
 """Combines time phrases into the ranges that a question names: "Q2 last year", "from April to June"."""
 
 import re
-from collections.abc import Callable, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from datetime import date
 
@@ -37,20 +37,37 @@ class TimeReference:
 _YEAR_UNITS = (TimeUnit.YEAR, TimeUnit.YEAR_TO_DATE)
 _ATTACHING_GAP = re.compile(r"((month|end|quarter) ?)?((of|in|for) ?)?(the)?")
 _SPAN_GAP = re.compile(r"((month )?end |onwards )?(to|till|until|through|up to|up till|se)( the)?( end of)?")
-_ENDED_PREFIX = re.compile(r"(?:(?P<count>\d\d?) months?|(?P<unit>quarter|half year|year|fy)) end(?:ed|ing)( on| in)?$")
+_ENDED_PREFIX = re.compile(
+    r"(?:(?P<count>\d\d?) months?|(?P<unit>quarter|half year|year|fy)) end(?:ed|ing)( on| in)?$"
+)
 _OPENING_PREFIX = re.compile(r"(start|beginning) of( the)?$")
-_SINCE_PREFIX = re.compile(r"(since|starting|starting from|beginning)( the)?( (start|beginning|end) of( the)?)?$")
+_SINCE_PREFIX = re.compile(
+    r"(since|starting|starting from|beginning)( the)?( (start|beginning|end) of( the)?)?$"
+)
 _UNTIL_PREFIX = re.compile(r"\b(till|until|up to|through|up till)( the)?( end of( the)?)?$")
 _AS_ON_PREFIX = re.compile(r"\b(as (on|of|at)|by)( the)?( (end|close) of( the)?)?$")
-_BASE_PREFIX = re.compile(r"\b(vs|versus|against|than|from|over|with|(compared|relative) to)( the)?( end of)?$")
-_COMPARISON_WORDS = {"vs", "versus", "against", "than", "compare", "compared", "comparison", "and", "with", "from"}
+_BASE_PREFIX = re.compile(
+    r"\b(vs|versus|against|than|from|over|with|(compared|relative) to)( the)?( end of)?$"
+)
+_COMPARISON_WORDS = {
+    "vs",
+    "versus",
+    "against",
+    "than",
+    "compare",
+    "compared",
+    "comparison",
+    "and",
+    "with",
+    "from",
+}
 _END_WORDS = {"end", "ended", "closing", "close"}
 _ENDED_LENGTHS = {"quarter": 3, "half year": 6, "year": 12, "fy": 12}
 
 
 def find_time_references(words: Sequence[str], clock: Clock) -> list[TimeReference]:
     phrases = [_extend_to_unit(phrase, words) for phrase in find_time_phrases(words, clock)]
-    phrases = _merge_neighbours(phrases, words, lambda *pair: _attach_year(*pair, clock))
+    phrases = _attach_years(phrases, words, clock)
     phrases = _share_year(phrases, words, clock)
     references: list[TimeReference] = []
     index = 0
@@ -85,16 +102,12 @@ def _extend_to_unit(phrase: TimePhrase, words: Sequence[str]) -> TimePhrase:
     return phrase
 
 
-def _merge_neighbours(
-    phrases: list[TimePhrase],
-    words: Sequence[str],
-    merge: Callable[[TimePhrase, TimePhrase, str], TimePhrase | None],
-) -> list[TimePhrase]:
+def _attach_years(phrases: list[TimePhrase], words: Sequence[str], clock: Clock) -> list[TimePhrase]:
     merged: list[TimePhrase] = []
     for phrase in phrases:
-        previous = merged[-1] if merged else None
-        if previous and (result := merge(previous, phrase, _join_words(words, previous.end, phrase.start))):
-            merged[-1] = replace(result, start=previous.start, end=phrase.end)
+        gap = _join_words(words, merged[-1].end, phrase.start) if merged else ""
+        if merged and (result := _attach_year(merged[-1], phrase, gap, clock)):
+            merged[-1] = replace(result, start=merged[-1].start, end=phrase.end)
         else:
             merged.append(phrase)
     return merged
@@ -105,7 +118,9 @@ def _attach_year(first: TimePhrase, second: TimePhrase, gap: str, clock: Clock) 
     is_until = bool(_UNTIL_PREFIX.fullmatch(gap) or _AS_ON_PREFIX.fullmatch(gap))
     if first.unit in _YEAR_UNITS and second.unit is TimeUnit.MONTH and is_until:
         last = second if second.has_year else _move_into_year(second, first, clock)
-        return TimePhrase(TimeUnit.SPAN, MonthRange(first.months.first, max(last.months.last, first.months.first)))
+        return TimePhrase(
+            TimeUnit.SPAN, MonthRange(first.months.first, max(last.months.last, first.months.first))
+        )
     if not _ATTACHING_GAP.fullmatch(gap):
         return None
     if TimeUnit.YEAR_TO_DATE in units and len(units) == 2:
@@ -147,10 +162,19 @@ def _share_year(phrases: list[TimePhrase], words: Sequence[str], clock: Clock) -
         start, end = sorted((years[0].start, others[0].start))
         if _COMPARISON_WORDS.isdisjoint(words[start:end]):
             return [_move_into_year(phrase, years[0], clock) for phrase in others]
-    if len(phrases) == 2 and phrases[0].unit is phrases[1].unit and not _is_span(*phrases, words=words):
+    if (
+        len(phrases) == 2
+        and phrases[0].unit is phrases[1].unit
+        and not _is_span(phrases[0], phrases[1], words)
+    ):
         first, second = phrases
         is_other_part = first.months.first.month != second.months.first.month
-        if not first.has_year and second.has_year and is_other_part and words[second.start - 1] in ("and", "vs"):
+        if (
+            not first.has_year
+            and second.has_year
+            and is_other_part
+            and words[second.start - 1] in ("and", "vs")
+        ):
             is_named = not second.step_month_count and words[second.start] not in ("last", "this", "current")
             if is_named:
                 year_start = clock.calendar.get_year_start(second.months.first)
@@ -179,7 +203,9 @@ def _build_span(first: TimePhrase, second: TimePhrase, clock: Clock) -> TimeRefe
     elif second.unit is TimeUnit.MONTH and not second.has_year:
         month = find_latest_month(second_months.first.month, add_months(first_months.first, 11))
         second_months = MonthRange(month, month)
-    months = MonthRange(min(first_months.first, second_months.first), max(first_months.last, second_months.last))
+    months = MonthRange(
+        min(first_months.first, second_months.first), max(first_months.last, second_months.last)
+    )
     is_unit_to_date = second.unit is TimeUnit.NOW and first_months.last == clock.month
     return TimeReference(
         first.unit if is_unit_to_date else TimeUnit.SPAN,
@@ -201,7 +227,9 @@ def _build_reference(phrase: TimePhrase, words: Sequence[str], clock: Clock) -> 
     since = _SINCE_PREFIX.search(before)
     if since or is_onwards or (is_opening and "from" in before.split()):
         _validate_day(phrase, is_start=True)
-        now = clock.get_unit_range(1 if is_opening or months.month_count not in (3, 6, 12) else months.month_count)
+        now = clock.get_unit_range(
+            1 if is_opening or months.month_count not in (3, 6, 12) else months.month_count
+        )
         span = MonthRange(months.first, max(months.last, clock.month))
         return replace(
             reference,

@@ -23,4 +23,6 @@ class Scope:
         return frozenset(account.id for account in self.ledger.snapshot.list_accounts(group_types))
 
     def get_topic_account_ids(self, topic: str) -> frozenset[int]:
-        return frozenset(key for name in self.names.ledgers_by_topic.get(topic, ()) for key in name.account_ids)
+        return frozenset(
+            key for name in self.names.ledgers_by_topic.get(topic, ()) for key in name.account_ids
+        )

@@ -133,7 +133,9 @@ def _split_joined_words(word: str, names: NameIndex) -> list[str] | None:
     for index in range(2, len(word) - 1):
         first, second = word[:index], word[index:]
         stems = (get_stem(first), get_stem(second))
-        is_party = any(stems[1] in names.party_phrases[name] for name in names.parties_by_stem.get(stems[0], ()))
+        is_party = any(
+            stems[1] in names.party_phrases[name] for name in names.parties_by_stem.get(stems[0], ())
+        )
         is_ledger = any(stems[1] in ledger.stems for ledger in names.ledgers_by_stem.get(stems[0], ()))
         is_time = first in ("this", "last", "how") and second in ("month", "quarter", "year", "much")
         if stems in MEANINGS or is_party or is_ledger or is_time:

@@ -7,7 +7,16 @@ from dataclasses import replace
 from tieout.assistant.understanding.names import NameIndex, list_significant_stems
 from tieout.assistant.understanding.party_names import match_party_name, match_party_word
 from tieout.assistant.understanding.ranges import TimeReference, find_time_references
-from tieout.assistant.understanding.terms import NAME_WORD, OPTIONAL_NAME_WORD, SUBJECT_KINDS, Kind, Term, Token, has_term, select_terms
+from tieout.assistant.understanding.terms import (
+    NAME_WORD,
+    OPTIONAL_NAME_WORD,
+    SUBJECT_KINDS,
+    Kind,
+    Term,
+    Token,
+    has_term,
+    select_terms,
+)
 from tieout.assistant.understanding.time_phrases import TIME_WORDS, Clock
 from tieout.assistant.understanding.vocabulary import (
     MEANINGS,
@@ -31,7 +40,9 @@ _Matcher = Callable[[list[Token], int, NameIndex], Term | None]
 
 def tag_tokens(tokens: list[Token], names: NameIndex, clock: Clock) -> tuple[list[Term], list[TimeReference]]:
     """Whole names are found first, because they can contain a month or a word of the vocabulary."""
-    terms = _scan_tokens(tokens, names, [], (match_party_name, _match_company_name, _match_ledger_name, _match_code))
+    terms = _scan_tokens(
+        tokens, names, [], (match_party_name, _match_company_name, _match_ledger_name, _match_code)
+    )
     taken_indexes = {index for term in terms for index in range(term.start, term.end)}
     words = ["_" if index in taken_indexes else token.text for index, token in enumerate(tokens)]
     _mask_phrases_with_time_words(words, tokens)
@@ -137,7 +148,9 @@ def _split_ledger_name(term: Term) -> list[Term]:
     while index < len(stems):
         end = next((end for end in range(len(stems), index, -1) if stems[index:end] in TOPICS), index + 1)
         if stems[index] in significant_stems:
-            parts.append(replace(term, value=NAME_WORD, words=term.words[index:end], start=term.start + index))
+            parts.append(
+                replace(term, value=NAME_WORD, words=term.words[index:end], start=term.start + index)
+            )
         index = end
     return parts
 
@@ -148,7 +161,9 @@ def _match_code(tokens: list[Token], start: int, names: NameIndex) -> Term | Non
         return None
     words = [token.text for token in tokens]
     previous = words[start - 1] if start else ""
-    is_year = re.fullmatch(r"20[2-3]\d", word) and any(other in TIME_WORDS or other == "fy" for other in words)
+    is_year = re.fullmatch(r"20[2-3]\d", word) and any(
+        other in TIME_WORDS or other == "fy" for other in words
+    )
     is_section = find_tds_section(word) and not {"tds", "section", "sec", "deducted"}.isdisjoint(words)
     if is_section or (is_year and previous not in _CODE_INTRODUCERS):
         return None
@@ -204,8 +219,6 @@ def _promote_name_words(terms: list[Term], names: NameIndex) -> list[Term]:
         and (not has_subject or any(anchors[max(index - 1, 0) : index + 2]))
     }
     return [
-        replace(term, kind=Kind.TOPIC, value=OPTIONAL_NAME_WORD)
-        if term.start in promoted_starts
-        else term
+        replace(term, kind=Kind.TOPIC, value=OPTIONAL_NAME_WORD) if term.start in promoted_starts else term
         for term in terms
     ]

@@ -40,7 +40,7 @@ _SECTIONS_BY_TOPIC = {
 _TAX_TYPES = (GroupType.GST_INPUT, GroupType.GST_OUTPUT, GroupType.TDS_PAYABLE)
 _OWING_ACTIONS = {"payable", "outstanding", "balance"}
 _PAYING_ACTIONS = {"deposited", "paid", "paid_out"}
-_GST_FLOWS = {
+_GST_FLOWS: dict[str, tuple[Flow | Metric, str]] = {
     "output": (Flow.GST_OUTPUT, "Output {}"),
     "input": (Flow.GST_INPUT, "Input {}"),
     "reverse_charge": (Flow.GST_REVERSE_CHARGE, "Reverse-charge {}"),
@@ -64,7 +64,11 @@ def resolve_tax_measure(segment: Segment, party_name: str | None, scope: Scope) 
     is_tds = "tds" in taxes or has_term(segment, Kind.SECTION) or has_term(segment, Kind.ACTION, "deducted")
     if is_tds and "gst" not in taxes:
         return _resolve_tds(segment, party_name, scope)
-    if taxes == ["any"] and not select_terms(segment, Kind.DIRECTION, Kind.COMPONENT) and not _find_side(segment):
+    if (
+        taxes == ["any"]
+        and not select_terms(segment, Kind.DIRECTION, Kind.COMPONENT)
+        and not _find_side(segment)
+    ):
         raise ask_to_choose(select_terms(segment, Kind.TAX), ["Net GST", "TDS", "Income tax"])
     return _resolve_gst(segment, party_name, scope)
 
@@ -103,10 +107,14 @@ def _resolve_tds(segment: Segment, party_name: str | None, scope: Scope) -> Meas
             raise UnanswerableError(Outcome.NO_DATA, message, [f"TDS deducted from {party_name}"])
         label = f"TDS deducted from {party_name}{suffix}"
         return Measure(Flow.TDS_DEDUCTED, label, party_name=party_name, tds_section=section)
-    own_ledgers = [ledger for ledger in _match_tax_ledgers(topics, "tds", scope) if not find_tds_section(ledger[0])]
+    own_ledgers = [
+        ledger for ledger in _match_tax_ledgers(topics, "tds", scope) if not find_tds_section(ledger[0])
+    ]
     if actions & _OWING_ACTIONS:
         return _resolve_tds_payable(section, topics, scope)
-    is_deposit = "deposited" in actions or (actions & _PAYING_ACTIONS and "deducted" not in actions and not topics)
+    is_deposit = "deposited" in actions or (
+        actions & _PAYING_ACTIONS and "deducted" not in actions and not topics
+    )
     flow, label = (Flow.TDS_DEPOSITED, "TDS deposited") if is_deposit else (Flow.TDS_DEDUCTED, "TDS deducted")
     if len(own_ledgers) == 1 and not has_term(segment, Kind.SECTION):
         return Measure(flow, f"{label} in {own_ledgers[0][0]}", account_ids=own_ledgers[0][1])
@@ -130,7 +138,9 @@ def _resolve_tds_payable(section: str | None, topics: list[Term], scope: Scope) 
     if topics and (not account_ids or section is None):
         label, account_ids = next(iter(_match_tax_ledgers(topics, "tds", scope)), (label, frozenset()))
     if not account_ids:
-        message = "The books do not keep TDS payable that way." if accounts else "The books have no TDS ledger."
+        message = (
+            "The books do not keep TDS payable that way." if accounts else "The books have no TDS ledger."
+        )
         suggestions = [f"TDS deducted under {section} this month"] if section else []
         raise UnanswerableError(Outcome.NO_DATA, message, [*suggestions, "TDS payable"] if accounts else [])
     return Measure(Metric.ACCOUNTS, label, True, account_ids)
@@ -140,7 +150,11 @@ def _find_side(segment: Segment) -> str | None:
     """Tell output from input tax by what the tax is on."""
     actions = set(list_values(segment, Kind.ACTION))
     role = get_named_role(segment)
-    if has_term(segment, Kind.TOTAL, "revenue") or actions & {"invoiced", "received"} or role is PartyRole.CUSTOMER:
+    if (
+        has_term(segment, Kind.TOTAL, "revenue")
+        or actions & {"invoiced", "received"}
+        or role is PartyRole.CUSTOMER
+    ):
         return "output"
     is_on_cost = has_term(segment, Kind.TOTAL, "expenses", "inventory", "fixed_assets")
     if is_on_cost or actions & {"purchase", "spend", "credits", "receivable"} or role is PartyRole.VENDOR:
@@ -160,13 +174,19 @@ def _find_gst_kind(segment: Segment, party_name: str | None, scope: Scope) -> st
         is_set_off = any(term.value == "net" and len(term.words) > 1 for term in segment)
         return "net" if is_set_off else sides.pop()
     if party_name is not None:
-        implied_role = {"output": PartyRole.CUSTOMER, "input": PartyRole.VENDOR}.get(_find_side(segment) or "")
+        implied_role = {"output": PartyRole.CUSTOMER, "input": PartyRole.VENDOR}.get(
+            _find_side(segment) or ""
+        )
         return "input" if select_role(party_name, implied_role, scope) is PartyRole.VENDOR else "output"
-    if side := _find_side(segment):
-        return side
+    return _find_side(segment) or _infer_gst_kind(segment, scope)
+
+
+def _infer_gst_kind(segment: Segment, scope: Scope) -> str:
+    """Decide when neither a direction, a party nor a side is named."""
+    actions = set(list_values(segment, Kind.ACTION))
     if "deposited" in actions:
         return "paid"
-    if directions or actions & _OWING_ACTIONS:
+    if has_term(segment, Kind.DIRECTION) or actions & _OWING_ACTIONS:
         return "net"
     if any(term.kind is Kind.TOPIC and is_measure_term(term) for term in segment):
         ledgers = select_ledgers(select_terms(segment, Kind.TOPIC), scope)
@@ -191,7 +211,9 @@ def _resolve_gst(segment: Segment, party_name: str | None, scope: Scope) -> Meas
         return _narrow_to_bills(Measure(metric, label, gst_component=component), segment, scope)
     if kind == "net":
         return Measure(Metric.NET_GST_BALANCE, f"{label} payable", True, gst_component=component)
-    accounts = scope.ledger.snapshot.list_accounts([GroupType.GST_INPUT if kind == "input" else GroupType.GST_OUTPUT])
+    accounts = scope.ledger.snapshot.list_accounts(
+        [GroupType.GST_INPUT if kind == "input" else GroupType.GST_OUTPUT]
+    )
     account_ids = frozenset(row.id for row in accounts if component in (None, find_gst_component(row.name)))
     if not account_ids:
         raise UnanswerableError(Outcome.NO_DATA, f"The books have no ledger for {label}.")
@@ -199,7 +221,7 @@ def _resolve_gst(segment: Segment, party_name: str | None, scope: Scope) -> Meas
 
 
 def _is_gst_balance(segment: Segment, kind: str, scope: Scope) -> bool:
-    """"GST payable for November" is November's tax, whereas "GST payable" and "as on" ask for the balance."""
+    """Read "GST payable for November" as that month's tax, but "GST payable" and "as on" as the balance."""
     actions = set(list_values(segment, Kind.ACTION))
     if kind in ("reverse_charge", "paid"):
         return False

@@ -53,8 +53,29 @@ _ORDINAL = rf"(?P<number>{'|'.join(_ORDINALS)})"
 _DAY = r"(?P<day>[0-3]?\d)(?:st|nd|rd|th)?"
 
 TIME_WORDS = frozenset(
-    {*_MONTH_NUMBERS, *_ORDINALS, "quarter", "month", "year", "half", "previous", "prior", "preceding", "past"}
-    | {"calendar", "trailing", "rolling", "today", "beginning", "inception", "corresponding", "onwards", "since"}
+    {
+        *_MONTH_NUMBERS,
+        *_ORDINALS,
+        "quarter",
+        "month",
+        "year",
+        "half",
+        "previous",
+        "prior",
+        "preceding",
+        "past",
+    }
+    | {
+        "calendar",
+        "trailing",
+        "rolling",
+        "today",
+        "beginning",
+        "inception",
+        "corresponding",
+        "onwards",
+        "since",
+    }
     | {"between", "current", "last", "ytd", "qtd", "mtd", "ttm", "ltm", "lifetime", "running", "ongoing"}
 )
 
@@ -166,7 +187,9 @@ def _read_trailing_units(match: _Match, clock: Clock) -> TimePhrase | None:
     if count == 0:
         return None
     # "The last 2 quarters" include the running one, whereas "the last 1 year" is twelve months.
-    first = clock.get_unit_range(length, 1 - count).first if count > 1 else add_months(clock.month, 1 - length)
+    first = (
+        clock.get_unit_range(length, 1 - count).first if count > 1 else add_months(clock.month, 1 - length)
+    )
     return TimePhrase(TimeUnit.SPAN, MonthRange(first, clock.month))
 
 
@@ -215,6 +238,7 @@ def _read_same(match: _Match, clock: Clock) -> TimePhrase:
     return TimePhrase(TimeUnit.SAME, MonthRange(clock.month, clock.month))
 
 
+_CURRENT = r"(?:this|current|present|running|ongoing|latest)"
 _EARLIER = r"(?:last|previous|prior|preceding|past|earlier)"
 _READERS: list[tuple[str, Callable[[_Match, Clock], TimePhrase | None]]] = [
     (r"(?:(?:fy|ay|year) )?(?P<first>(?:20)?\d\d)[-/](?P<second>(?:20)?\d\d)", _read_year_pair),
@@ -247,9 +271,10 @@ _READERS: list[tuple[str, Callable[[_Match, Clock], TimePhrase | None]]] = [
     (rf"{_EARLIER} (?:full |complete |completed |fy )?{_UNIT}s?", _read_earlier_unit),
     (rf"(?:a |one )?{_UNIT} (?:before|earlier|ago|prior)(?: that| it|$)", _read_earlier_unit),
     (r"[yqm]td|(?:year|fy|quarter|month) (?:to|till) date", _read_to_date),
-    (rf"(?:this|current|present|running|ongoing|latest) (?:whole |entire |full |fy )?{_UNIT}s?", _read_current_unit),
+    (rf"{_CURRENT} (?:whole |entire |full |fy )?{_UNIT}s?", _read_current_unit),
     (rf"(?:that|same|those|said) (?:same )?(?:{_UNIT}|time|date|range|duration)s?", _read_same),
-    (r"(?:till|to|up to|until|as of|as on|as at) (?:date|now|today|present)|(?:so|thus) far|right now", _read_now),
+    (r"(?:till|to|up to|until|as of|as on|as at) (?:date|now|today|present)", _read_now),
+    (r"(?:so|thus) far|right now|(?<!^)now|today", _read_now),
     (r"(?:year )?(?P<year>19[89]\d|20[0-4]\d)", _read_calendar_year),
 ]  # fmt: skip
 # Tried last and only when no other phrase was found, because "year end" in "last year end" adds nothing.
@@ -268,7 +293,9 @@ def find_time_phrases(words: Sequence[str], clock: Clock) -> list[TimePhrase]:
 
 
 def _apply_readers(
-    readers: list[tuple[str, Callable[[_Match, Clock], TimePhrase | None]]], words: Sequence[str], clock: Clock
+    readers: list[tuple[str, Callable[[_Match, Clock], TimePhrase | None]]],
+    words: Sequence[str],
+    clock: Clock,
 ) -> list[TimePhrase]:
     remaining_words = list(words)
     phrases = []

@@ -47,7 +47,9 @@ def resolve_total_measure(segment: Segment, scope: Scope) -> Measure:
     if "margin" in generics:
         if total in MARGINS:
             return build_ratio_measure(MARGINS[total])
-        raise ask_to_choose(select_terms(segment, Kind.GENERIC), ["Gross margin", "EBITDA margin", "Net margin"])
+        raise ask_to_choose(
+            select_terms(segment, Kind.GENERIC), ["Gross margin", "EBITDA margin", "Net margin"]
+        )
     if "gross_block" in generics or (total is Total.FIXED_ASSETS and _is_at_cost(segment, scope)):
         account_ids = scope.get_account_ids([GroupType.FIXED_ASSET])
         account_ids -= scope.get_topic_account_ids("accumulated_depreciation")
@@ -64,7 +66,9 @@ def resolve_total_measure(segment: Segment, scope: Scope) -> Measure:
 def _validate_qualifiers(segment: Segment) -> None:
     """A provider or a person that selects no ledger and no party would otherwise be ignored."""
     for term in segment:
-        is_person = term.value == OPTIONAL_NAME_WORD and MEANINGS.get(term.stems, (Kind.WORD,))[0] is Kind.PROVIDER
+        is_person = (
+            term.value == OPTIONAL_NAME_WORD and MEANINGS.get(term.stems, (Kind.WORD,))[0] is Kind.PROVIDER
+        )
         if term.kind is Kind.PROVIDER or is_person:
             raise ask_for_name(Outcome.NEEDS_CLARIFICATION, f"Which {term.text} do you mean?", [term], [])
 
@@ -74,7 +78,9 @@ def _select_total(segment: Segment) -> Total | None:
     totals = [Total(value) for value in list_values(segment, Kind.TOTAL)]
     specific_totals = [total for total in totals if not any(_is_implied(total, other) for other in totals)]
     if len(specific_totals) > 1:
-        raise ask_to_choose(select_terms(segment, Kind.TOTAL), [get_total_label(total) for total in specific_totals])
+        raise ask_to_choose(
+            select_terms(segment, Kind.TOTAL), [get_total_label(total) for total in specific_totals]
+        )
     return next(iter(specific_totals), None)
 
 
@@ -96,7 +102,9 @@ def _is_at_cost(segment: Segment, scope: Scope) -> bool:
     return is_bought or has_term(segment, Kind.TOTAL, "expenses") or is_before_depreciation
 
 
-def _build_accounts(label: str, account_ids: frozenset[int], group_type: GroupType, segment: Segment) -> Measure:
+def _build_accounts(
+    label: str, account_ids: frozenset[int], group_type: GroupType, segment: Segment
+) -> Measure:
     if not account_ids:
         raise UnanswerableError(Outcome.NO_DATA, f"The books have no ledger for {label.lower()}.")
     return build_account_measure(label, account_ids, group_type, segment)
@@ -111,7 +119,9 @@ def _apply_actions(total: Total, segment: Segment, scope: Scope) -> Measure:
         return _resolve_action(segment, scope) if actions else VENDOR_SPEND
     if not is_balance_total(total) and actions & {"payable", "receivable", "outstanding"}:
         gap = select_terms(segment, *SUBJECT_KINDS, Kind.ACTION)
-        raise ask_to_choose(gap, [get_total_label(total), "Receivables" if total is Total.REVENUE else "Payables"])
+        raise ask_to_choose(
+            gap, [get_total_label(total), "Receivables" if total is Total.REVENUE else "Payables"]
+        )
     if total not in TYPE_TOTALS:
         return build_total_measure(total)
     group_types = TYPE_TOTALS[total].group_types
@@ -176,12 +186,16 @@ def _find_party_balance(segment: Segment, actions: set[str], role: PartyRole | N
 def _resolve_purchases(scope: Scope) -> Measure:
     """Books that keep purchase ledgers mean those; otherwise purchases are the vendors' bills."""
     ledgers = [
-        ledger for ledger in scope.names.ledgers_by_stem.get("purchase", ()) if ledger.type is GroupType.COST_OF_SALES
+        ledger
+        for ledger in scope.names.ledgers_by_stem.get("purchase", ())
+        if ledger.type is GroupType.COST_OF_SALES
     ]
     if not ledgers:
         return VENDOR_SPEND
     account_ids = frozenset(key for ledger in ledgers for key in ledger.account_ids)
-    return Measure(Metric.ACCOUNTS, ledgers[0].name if len(ledgers) == 1 else "Purchases", account_ids=account_ids)
+    return Measure(
+        Metric.ACCOUNTS, ledgers[0].name if len(ledgers) == 1 else "Purchases", account_ids=account_ids
+    )
 
 
 def _list_choices(actions: set[str]) -> list[str]:

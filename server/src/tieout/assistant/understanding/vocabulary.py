@@ -71,7 +71,9 @@ def find_phrase(stems: Sequence[str], start: int, end: int) -> Phrase | None:
 
 def is_inflected_filler(word: str) -> bool:
     """Whether `word` is a form of a harmless word, as "checking" is of "check"."""
-    bases = [word.removesuffix(ending) + letters for ending, letters in _VERB_ENDINGS if word.endswith(ending)]
+    bases = [
+        word.removesuffix(ending) + letters for ending, letters in _VERB_ENDINGS if word.endswith(ending)
+    ]
     bases += [base[:-1] for base in bases if len(base) > 3 and base[-1] == base[-2]]
     meanings = [MEANINGS.get((base,)) for base in bases if len(base) > 1]
     return any(meaning and meaning[0] in (Kind.WORD, Kind.COMMAND) for meaning in meanings)

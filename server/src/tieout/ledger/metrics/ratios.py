@@ -4,7 +4,7 @@ from dataclasses import dataclass, replace
 from decimal import Decimal
 from enum import StrEnum
 
-from tieout.ledger.metrics.results import MetricUnavailableError, MetricValue, Unit
+from tieout.ledger.metrics.results import FigureUnit, MetricUnavailableError, MetricValue
 from tieout.ledger.metrics.snapshot import LedgerSnapshot
 from tieout.ledger.metrics.totals import Total, calculate_total, get_total_label, is_balance_total
 from tieout.ledger.money import ZERO
@@ -39,7 +39,7 @@ class RatioDefinition:
     label: str
     numerator: Total
     denominator: Total
-    unit: Unit = Unit.RATIO
+    unit: FigureUnit = FigureUnit.RATIO
 
     @property
     def is_balance(self) -> bool:
@@ -47,31 +47,41 @@ class RatioDefinition:
 
 
 RATIOS = {
-    Ratio.GROSS_MARGIN: RatioDefinition("Gross margin", Total.GROSS_PROFIT, Total.REVENUE, Unit.PERCENT),
-    Ratio.EBITDA_MARGIN: RatioDefinition("EBITDA margin", Total.EBITDA, Total.REVENUE, Unit.PERCENT),
-    Ratio.OPERATING_MARGIN: RatioDefinition("Operating margin", Total.EBIT, Total.REVENUE, Unit.PERCENT),
-    Ratio.PRETAX_MARGIN: RatioDefinition(
-        "Pre-tax margin", Total.PROFIT_BEFORE_TAX, Total.REVENUE, Unit.PERCENT
+    Ratio.GROSS_MARGIN: RatioDefinition(
+        "Gross margin", Total.GROSS_PROFIT, Total.REVENUE, FigureUnit.PERCENT
     ),
-    Ratio.NET_MARGIN: RatioDefinition("Net margin", Total.NET_PROFIT, Total.REVENUE, Unit.PERCENT),
+    Ratio.EBITDA_MARGIN: RatioDefinition("EBITDA margin", Total.EBITDA, Total.REVENUE, FigureUnit.PERCENT),
+    Ratio.OPERATING_MARGIN: RatioDefinition(
+        "Operating margin", Total.EBIT, Total.REVENUE, FigureUnit.PERCENT
+    ),
+    Ratio.PRETAX_MARGIN: RatioDefinition(
+        "Pre-tax margin", Total.PROFIT_BEFORE_TAX, Total.REVENUE, FigureUnit.PERCENT
+    ),
+    Ratio.NET_MARGIN: RatioDefinition("Net margin", Total.NET_PROFIT, Total.REVENUE, FigureUnit.PERCENT),
     Ratio.CURRENT_RATIO: RatioDefinition("Current ratio", Total.CURRENT_ASSETS, Total.CURRENT_LIABILITIES),
     Ratio.QUICK_RATIO: RatioDefinition("Quick ratio", Total.CURRENT_ASSETS, Total.CURRENT_LIABILITIES),
     Ratio.CASH_RATIO: RatioDefinition("Cash ratio", Total.CASH_AND_BANK, Total.CURRENT_LIABILITIES),
     Ratio.DEBT_TO_EQUITY: RatioDefinition("Debt to equity", Total.DEBT, Total.NET_WORTH),
     Ratio.RETURN_ON_EQUITY: RatioDefinition(
-        "Return on equity", Total.NET_PROFIT, Total.NET_WORTH, Unit.PERCENT
+        "Return on equity", Total.NET_PROFIT, Total.NET_WORTH, FigureUnit.PERCENT
     ),
     Ratio.RETURN_ON_CAPITAL: RatioDefinition(
-        "Return on capital employed", Total.EBIT, Total.CAPITAL_EMPLOYED, Unit.PERCENT
+        "Return on capital employed", Total.EBIT, Total.CAPITAL_EMPLOYED, FigureUnit.PERCENT
     ),
-    Ratio.RETURN_ON_ASSETS: RatioDefinition("Return on assets", Total.NET_PROFIT, Total.ASSETS, Unit.PERCENT),
+    Ratio.RETURN_ON_ASSETS: RatioDefinition(
+        "Return on assets", Total.NET_PROFIT, Total.ASSETS, FigureUnit.PERCENT
+    ),
     Ratio.ASSET_TURNOVER: RatioDefinition("Asset turnover", Total.REVENUE, Total.ASSETS),
     Ratio.INVENTORY_TURNOVER: RatioDefinition("Inventory turnover", Total.COST_OF_SALES, Total.INVENTORY),
     Ratio.RECEIVABLES_TURNOVER: RatioDefinition("Receivables turnover", Total.REVENUE, Total.RECEIVABLES),
     Ratio.PAYABLES_TURNOVER: RatioDefinition("Payables turnover", Total.COST_OF_SALES, Total.PAYABLES),
-    Ratio.INVENTORY_DAYS: RatioDefinition("Inventory days", Total.INVENTORY, Total.COST_OF_SALES, Unit.DAYS),
-    Ratio.RECEIVABLE_DAYS: RatioDefinition("Receivable days", Total.RECEIVABLES, Total.REVENUE, Unit.DAYS),
-    Ratio.PAYABLE_DAYS: RatioDefinition("Payable days", Total.PAYABLES, Total.COST_OF_SALES, Unit.DAYS),
+    Ratio.INVENTORY_DAYS: RatioDefinition(
+        "Inventory days", Total.INVENTORY, Total.COST_OF_SALES, FigureUnit.DAYS
+    ),
+    Ratio.RECEIVABLE_DAYS: RatioDefinition(
+        "Receivable days", Total.RECEIVABLES, Total.REVENUE, FigureUnit.DAYS
+    ),
+    Ratio.PAYABLE_DAYS: RatioDefinition("Payable days", Total.PAYABLES, Total.COST_OF_SALES, FigureUnit.DAYS),
     Ratio.INTEREST_COVER: RatioDefinition("Interest cover", Total.EBIT, Total.FINANCE_COST),
 }
 
@@ -99,13 +109,13 @@ def calculate_ratio(snapshot: LedgerSnapshot, ratio: Ratio, months: MonthRange) 
     quotient = divide_values(
         (numerator_label, numerator), (get_total_label(definition.denominator), denominator), definition.unit
     )
-    if definition.unit is Unit.DAYS:
+    if definition.unit is FigureUnit.DAYS:
         return replace(quotient, value=quotient.value * count_days(months))
     return quotient
 
 
 def divide_values(
-    numerator: tuple[str, MetricValue], denominator: tuple[str, MetricValue], unit: Unit
+    numerator: tuple[str, MetricValue], denominator: tuple[str, MetricValue], unit: FigureUnit
 ) -> MetricValue:
     """Divide two labelled values. A zero or negative base is refused as not meaningful."""
     numerator_label, dividend = numerator
@@ -115,7 +125,7 @@ def divide_values(
         raise MetricUnavailableError(
             f"The ratio is not meaningful: its base, {denominator_label}, is {state}."
         )
-    scale = Decimal(100 if unit is Unit.PERCENT else 1)
+    scale = Decimal(100 if unit is FigureUnit.PERCENT else 1)
     return MetricValue(
         value=scale * dividend.value / divisor.value,
         sources=tuple(dict.fromkeys((*dividend.sources, *divisor.sources))),

@@ -13,7 +13,7 @@ from tieout.ledger.money import ZERO
 from tieout.ledger.periods import MonthRange, format_month, format_month_range
 
 
-class Unit(StrEnum):
+class FigureUnit(StrEnum):
     CURRENCY = "currency"
     PERCENT = "percent"
     RATIO = "ratio"
@@ -35,7 +35,7 @@ class MetricValue:
     # Unrounded, so that a figure derived from it is rounded only once.
     value: Decimal
     sources: tuple[Source, ...]
-    unit: Unit = Unit.CURRENCY
+    unit: FigureUnit = FigureUnit.CURRENCY
     # The labelled amounts that the value was calculated from or divides into.
     parts: tuple[tuple[str, Decimal], ...] = ()
     # Sentences that qualify the value.

@@ -1,0 +1,1 @@
+"""Evaluates a query against the books and writes its answer."""
