@@ -98,7 +98,11 @@ def select_scope(group: Scope, parts: list[Scope], heading: str, period: PeriodS
     def rank_part(part: Scope) -> tuple[int, int]:
         """Return the number of indications that the statement is this part's, and a tiebreaker."""
         found_count = count_found_entries(part)
-        indications = (part.name in mentioned_names, has_equal_balance(part), found_count * 2 > len(amounts))
+        indications = (
+            part.name in mentioned_names,
+            has_equal_balance(part),
+            found_count * 2 >= max(len(amounts), 1),
+        )
         return sum(indications), found_count
 
     best, *others = sorted(parts, key=rank_part, reverse=True)
