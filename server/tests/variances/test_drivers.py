@@ -3,6 +3,7 @@ from decimal import Decimal
 from random import Random
 
 import pytest
+from sqlalchemy import event
 
 from tests.support.books import Books
 from tests.support.variances import get_variance, list_monthly_entries, post_history
@@ -68,6 +69,41 @@ def test_accounts_under_a_debtors_heading_are_the_parties(viewer, books):
     books.session.commit()
 
     assert list_drivers(get_variance(viewer, books, "Debtors")) == [("Apex Motors", "100.00")]
+
+
+@pytest.mark.parametrize(
+    ("narrations", "expected"),
+    [
+        (("Salary for Nov 2026", "Salary for Dec 2026"), "Salary"),
+        (("Being wages paid", "Being bonus accrued"), "Entries against Trade Control"),
+    ],
+)
+def test_entries_without_a_party_are_labelled_by_what_they_share(viewer, books, narrations, expected):
+    post_history(
+        books, "Payroll", "operating_expense", list_monthly_entries(None, [10, 15]), has_entries=False
+    )
+    for day, amount, narration in zip(("2026-11-30", "2026-12-31"), (10, 15), narrations, strict=True):
+        books.add_voucher(day, "JV", {"Payroll": amount, "Trade Control": -amount}, narration=narration)
+
+    assert list_drivers(get_variance(viewer, books, "Payroll")) == [(expected, "5.00")]
+
+
+def test_query_count_does_not_depend_on_the_number_of_entries(session, books):
+    post_history(books, "Sales", "revenue", list_monthly_entries("Apex", [10, 15]))
+
+    def count_queries():
+        statements = []
+        event.listen(
+            session.connection(), "before_cursor_execute", lambda *details: statements.append(details)
+        )
+        analyze_mode(session, books.company, books.groups["Sales"], date(2026, 12, 1), ComparisonMode.MOM)
+        return len(statements)
+
+    initial_count = count_queries()
+    for index in range(30):
+        books.add_voucher("2026-12-20", f"S-{index}", {"Sales": -1}, f"Party {index}")
+
+    assert count_queries() == initial_count
 
 
 def test_movement_without_entries_is_its_own_driver(viewer, books):

@@ -74,6 +74,7 @@ def find_new_source(analysis: VarianceAnalysis) -> Cause | None:
             f", because of a new {role}{name_source(source)} ({format_amount(facts, contribution.amount)})",
             f"Its first entry came in {name_month(facts, first_month)}, after none in the "
             f"{format_count(quiet_month_count)} months before{rest}.",
+            needs_trend=facts.variance.prior != 0,
         )
     return None
 
@@ -122,7 +123,7 @@ def describe_revenue_share(analysis: VarianceAnalysis) -> str | None:
         return None
     prior_name = name_range(analysis.facts, analysis.facts.comparison.prior)
     return (
-        f"It is {format_percent(variance.current * 100 / revenue.current)} of revenue, against "
+        f"The cost is {format_percent(variance.current * 100 / revenue.current)} of revenue, against "
         f"{format_percent(variance.prior * 100 / revenue.prior)} in {prior_name}."
     )
 
@@ -136,7 +137,7 @@ def describe_unchanged_activity(analysis: VarianceAnalysis) -> Cause:
             ", but only because movements offset each other",
             f"{_describe_side(facts, rises)}, while {_describe_side(facts, falls)}.",
         )
-    if len(analysis.contributions) == 1:
+    if len(analysis.contributions) == 1 and facts.variance.current:
         return Cause(f", all of it {name_origin(analysis.contributions[0].source)}")
     return Cause()
 

@@ -1,4 +1,4 @@
-"""Loads what explains one group's variance. The number of queries does not depend on the data."""
+"""Loads what explains one group's variance. The number of queries is bounded."""
 
 from collections import defaultdict
 from collections.abc import Sequence

@@ -112,15 +112,20 @@ def find_settlement_cycle(analysis: VarianceAnalysis) -> Cause | None:
     comparison, settlement_name = facts.comparison, name_source(facts.settlement_source)
     noun = _ACCRUAL_NOUNS.get(facts.gl_group.type)
     subject = f"{'more' if facts.change > 0 else 'less'}{f' {noun}' if noun else ''}"
-    clause = (
-        f", as {subject} was booked in {name_range(facts, comparison.current)} "
-        f"than in {name_range(facts, comparison.prior)}"
-    )
+    is_year_apart = comparison.prior.shift(12) == comparison.current
+    reference = "a year earlier" if is_year_apart else f"in {name_range(facts, comparison.prior)}"
+    clause = f", as {subject} was booked in {name_range(facts, comparison.current)} than {reference}"
+    opponents = [item for item in analysis.contributions if item.amount * facts.change < 0]
     leaders = [item for item in analysis.contributions if item.amount * facts.change > 0]
     if len(analysis.contributions) == 1:
         postings = f"the balance is one month’s {name_source(leaders[0].source)}"
     else:
         postings = f"the change is led by {list_movements(facts, leaders[:2])}"
+        if opponents and abs(opponents[0].amount) >= abs(facts.change):
+            postings = (
+                f"{list_movements(facts, leaders[:1])} was partly offset by "
+                f"{list_movements(facts, opponents[:1])}"
+            )
     return Cause(clause, f"Earlier amounts were cleared in full by {settlement_name}, and {postings}.")
 
 
@@ -128,7 +133,7 @@ def describe_flows(analysis: VarianceAnalysis) -> Cause:
     """Set the increases against the decreases, and name the sources that moved most."""
     facts = analysis.facts
     totals = facts.get_totals(facts.current_months)
-    if not totals.count:
+    if not totals.increases and not totals.decreases:
         # The company may have no entries imported, so the absence of postings is not asserted.
         return Cause()
     group_type = facts.gl_group.type

@@ -19,6 +19,7 @@ from tieout.variances.wording import (
     format_magnitude,
     format_movement,
     join_phrases,
+    name_month,
     name_range,
     name_side,
 )
@@ -164,7 +165,7 @@ def _name_reference(facts: VarianceFacts) -> str:
     if comparison.mode is ComparisonMode.MOM:
         return ""
     if facts.is_balance:
-        return f" since {name_range(facts, comparison.prior)}"
+        return f" since {name_month(facts, comparison.prior.last)}"
     if comparison.mode is None:
-        return f" from {name_range(facts, comparison.prior)}"
+        return f" compared with {name_range(facts, comparison.prior)},"
     return " quarter on quarter" if comparison.mode is ComparisonMode.QOQ else " year on year"

@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
 from enum import StrEnum
+from itertools import takewhile
 
 from sqlalchemy import ColumnElement, case, func, or_, select
 from sqlalchemy.orm import Session
@@ -16,7 +17,11 @@ from tieout.ledger.models import GlGroup, LedgerAccount, LedgerEntry, Party
 from tieout.ledger.money import ZERO
 from tieout.ledger.periods import MonthRange
 
-_MAX_NARRATION_LABEL_LENGTH = 40
+# Starts the label of entries whose narrations have nothing in common.
+GENERIC_LABEL_PREFIX = "Entries "
+
+_MAX_LABEL_WORD_COUNT = 6
+_FILLER_WORDS = frozenset({"being", "by", "for", "from", "month", "of", "on", "the", "to", "towards", "-"})
 
 
 class SourceKind(StrEnum):
@@ -141,17 +146,29 @@ def _choose_label(entry_filter: EntryFilter, buckets: list[_Bucket], account_nam
         return account_names[entry_filter.account_id]
     if buckets[0].party_name is not None:
         return buckets[0].party_name
-    narrations = {narration for bucket in buckets for narration in bucket.narrations}
-    if len(narrations) == 1 and 0 < len(narration := narrations.pop()) <= _MAX_NARRATION_LABEL_LENGTH:
-        return narration
+    if label := _find_common_opening({narration for bucket in buckets for narration in bucket.narrations}):
+        return label
     counterpart_names = [
         account_names[account_id]
         for account_id in entry_filter.voucher_account_ids
         if account_id != buckets[0].account_id
     ]
     if not counterpart_names:
-        return "Entries without a party"
-    return f"Entries against {counterpart_names[0]}{' and others' if len(counterpart_names) > 1 else ''}"
+        return f"{GENERIC_LABEL_PREFIX}without a party"
+    others = " and others" if len(counterpart_names) > 1 else ""
+    return f"{GENERIC_LABEL_PREFIX}against {counterpart_names[0]}{others}"
+
+
+def _find_common_opening(narrations: set[str]) -> str:
+    """Return the words that all narrations start with: "Salary" for "Salary for Nov" and "Salary for Dec"."""
+    columns = zip(*(narration.split() for narration in narrations), strict=False)
+    words = [column[0] for column in takewhile(lambda column: len(set(column)) == 1, columns)]
+    if len(narrations) == 1 and len(words) <= _MAX_LABEL_WORD_COUNT:
+        return " ".join(words)
+    words = words[:_MAX_LABEL_WORD_COUNT]
+    while words and words[-1].lower() in _FILLER_WORDS:
+        words.pop()
+    return " ".join(words)
 
 
 def _load_buckets(

@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from decimal import Decimal
 from statistics import median
 
+from tieout.ledger.money import ZERO
 from tieout.ledger.periods import MonthRange, add_months, format_month, format_month_range
 from tieout.variances.facts import VarianceFacts
 from tieout.variances.statistics import MINIMUM_SAMPLE_SIZE, find_usual_range
@@ -141,7 +142,7 @@ def _describe_activity_level(facts: VarianceFacts) -> Trend | None:
     if usual is None or current is None or prior is None:
         return None
     subject, period = name_range(facts, months), name_sample(months, len(sample))
-    if usual.typical == 0:
+    if sample.count(ZERO) * 2 > len(sample):
         return _describe_sparse_activity(facts, sample, current)
     typical = format_amount(facts, usual.typical)
     position = "above" if current > usual.typical else "below"
@@ -231,8 +232,11 @@ def _describe_monthly_path(facts: VarianceFacts) -> str | None:
         return f"The whole change came in {name_month(facts, moving_months[0])}."
     if all(movement * facts.change > 0 for movement in movements.values()):
         return f"It moved the same way in each of the {format_count(len(months))} months."
-    balances = [facts.get_amount(MonthRange(month, month)) or Decimal(0) for month in months]
-    return (
-        f"Month-end balances in between ranged from {format_amount(facts, min(balances[:-1]))} "
-        f"to {format_amount(facts, max(balances[:-1]))}."
-    )
+    balances = [facts.get_amount(MonthRange(month, month)) or ZERO for month in months]
+    *earlier_balances, closing_balance = balances
+    low, high = min(earlier_balances), max(earlier_balances)
+    bounds = f"{format_amount(facts, low)} to {format_amount(facts, high)}"
+    if low <= closing_balance <= high:
+        return f"The balance stays within its range over those months, {bounds}."
+    position = "above" if closing_balance > high else "below"
+    return f"It closes {position} every month-end in between, which ran from {bounds}."

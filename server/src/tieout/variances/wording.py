@@ -8,10 +8,10 @@ from decimal import Decimal
 from tieout.ledger.entries import Entry
 from tieout.ledger.group_types import Category, GroupType
 from tieout.ledger.money import format_money, format_short_money
-from tieout.ledger.periods import MonthRange, format_month_range
+from tieout.ledger.periods import MonthRange, add_months, format_month_range
 from tieout.variances.drivers import Contribution
 from tieout.variances.facts import VarianceFacts
-from tieout.variances.sources import Source, SourceKind
+from tieout.variances.sources import GENERIC_LABEL_PREFIX, Source, SourceKind
 
 _NUMBER_WORDS = ("no", "one", "two", "three", "four", "five", "six", "seven", "eight", "nine")
 
@@ -55,8 +55,9 @@ def format_movement(facts: VarianceFacts, amount: Decimal) -> str:
 
 
 def name_month(facts: VarianceFacts, month: date) -> str:
-    """Name a month without its year when it is the only one of that name in the last eleven."""
-    is_recent = MonthRange(month, facts.comparison.current.last).month_count <= 11
+    """Name a month without its year when it is in the current calendar year or just before it."""
+    current_month = facts.comparison.current.last
+    is_recent = month.year == current_month.year or add_months(month, 1) == current_month
     return f"{month:%B}" if is_recent else f"{month:%B %Y}"
 
 
@@ -70,6 +71,8 @@ def name_source(source: Source) -> str:
 
 
 def name_origin(source: Source) -> str:
+    if source.kind is SourceKind.VOUCHER_TYPE and source.label.startswith(GENERIC_LABEL_PREFIX):
+        return source.label.removeprefix(GENERIC_LABEL_PREFIX)
     prepositions = {SourceKind.PARTY: "with", SourceKind.ACCOUNT: "in", SourceKind.VOUCHER_TYPE: "for"}
     return f"{prepositions[source.kind]} {name_source(source)}"
 
