@@ -10,7 +10,7 @@ from sqlalchemy.dialects.postgresql import insert
 from tieout.imports import balance_checks
 from tieout.imports.balance_accounts import check_renames, resolve_accounts
 from tieout.imports.balance_checks import Balances, Timeline
-from tieout.imports.bulk import BulkWriter
+from tieout.imports.bulk import open_bulk_writer
 from tieout.imports.chart import Chart
 from tieout.imports.problems import describe_imbalance, format_count, join_names
 from tieout.imports.run import ImportRun
@@ -222,11 +222,11 @@ def _store_balances(run: ImportRun, balances_by_month: dict[date, Balances]) -> 
         )
     )
     lines = [
-        f"{account_id}\t{month}\t{amount}\n"
+        f"{account_id}\t{month}\t{amount}"
         for month, balances in balances_by_month.items()
         for account_id, amount in balances.items()
     ]
-    with BulkWriter(run.session) as writer:
+    with open_bulk_writer(run.session) as writer:
         writer.copy_lines("account_balances (account_id, month, amount)", lines)
     periods = [{"company_id": run.company.id, "month": month} for month in balances_by_month]
     run.session.execute(insert(ImportedPeriod).values(periods).on_conflict_do_nothing())

@@ -1,8 +1,8 @@
 """Writes many rows with PostgreSQL's COPY, in its text format."""
 
-from collections.abc import Iterator
-from concurrent.futures import Future, ThreadPoolExecutor
-from typing import Any, Self, cast
+from collections.abc import Iterable, Iterator
+from contextlib import ExitStack, contextmanager
+from typing import Any, cast
 
 import psycopg
 from psycopg import sql
@@ -20,51 +20,45 @@ def escape_copy_text(text: str) -> str:
 
 
 class BulkWriter:
-    """Runs one COPY at a time in a thread, so that PostgreSQL stores a batch while the next is parsed.
+    """Keeps a COPY open between batches, so that PostgreSQL stores one while the next is parsed."""
 
-    It uses the session's connection. Inside the `with` block, query only through `reserve_ids`.
-    """
-
-    def __init__(self, session: Session) -> None:
+    def __init__(self, session: Session, copy_scope: ExitStack) -> None:
         self._session = session
         self._connection = cast("psycopg.Connection[Any]", session.connection().connection.driver_connection)
-        self._executor = ThreadPoolExecutor(max_workers=1)
-        self._running_copy: Future[None] | None = None
+        self._copy_scope = copy_scope
+        self._open_copies: dict[str, psycopg.Copy] = {}
 
-    def __enter__(self) -> Self:
-        return self
-
-    def __exit__(self, *_: object) -> None:
-        with self._executor:
-            self._wait_for_copy()
-
-    def copy_lines(self, table_and_columns: str, lines: list[str]) -> None:
-        """Each of `lines` holds tab-separated, escaped values and ends with a line feed."""
-        content = "".join(lines).encode()
-        self._wait_for_copy()
-        self._running_copy = self._executor.submit(self._copy, table_and_columns, content)
+    def copy_lines(self, table_and_columns: str, lines: Iterable[str]) -> None:
+        """Each of `lines` holds tab-separated, escaped values."""
+        content = "\n".join([*lines, ""]).encode()
+        if table_and_columns not in self._open_copies:
+            self._end_copy()
+            cursor = self._copy_scope.enter_context(self._connection.cursor())
+            statement = sql.SQL(f"COPY {table_and_columns} FROM STDIN (ENCODING 'UTF8')")
+            self._open_copies[table_and_columns] = self._copy_scope.enter_context(cursor.copy(statement))
+        self._open_copies[table_and_columns].write(content)
 
     def reserve_ids(self, table_name: str) -> Iterator[int]:
         """Yield unused ids of a table, so that other rows can refer to a row before it is inserted."""
         next_id = func.nextval(func.pg_get_serial_sequence(table_name, "id"))
         block_size = _MIN_ID_BLOCK_SIZE
         while True:
-            self._wait_for_copy()
-            yield from self._session.scalars(
-                select(next_id).select_from(func.generate_series(1, block_size))
-            ).all()
+            self._end_copy()
+            query = select(next_id).select_from(func.generate_series(1, block_size))
+            yield from self._session.scalars(query).all()
             block_size *= 4
 
-    def _wait_for_copy(self) -> None:
-        running_copy, self._running_copy = self._running_copy, None
-        if running_copy is not None:
-            running_copy.result()
+    def _end_copy(self) -> None:
+        self._open_copies.clear()
+        self._copy_scope.close()
 
-    def _copy(self, table_and_columns: str, content: bytes) -> None:
-        statement = f"COPY {table_and_columns} FROM STDIN (ENCODING 'UTF8')"
-        try:
-            with self._connection.cursor() as cursor, cursor.copy(sql.SQL(statement)) as copy:
-                copy.write(content)
-        except psycopg.OperationalError as error:
-            # Callers handle a lost connection by SQLAlchemy's exception type.
-            raise OperationalError(statement, None, error) from error
+
+@contextmanager
+def open_bulk_writer(session: Session) -> Iterator[BulkWriter]:
+    """The writer occupies the session's connection, so do not use the session inside the block."""
+    try:
+        with ExitStack() as copy_scope:
+            yield BulkWriter(session, copy_scope)
+    except psycopg.OperationalError as error:
+        # Callers recognize a lost connection by SQLAlchemy's exception type.
+        raise OperationalError("COPY", None, error) from error

@@ -3,10 +3,11 @@
 from dataclasses import dataclass, field
 from datetime import date
 from decimal import Decimal
+from itertools import islice
 
 from sqlalchemy import ColumnElement, delete, func, select, text
 
-from tieout.imports.bulk import BulkWriter
+from tieout.imports.bulk import open_bulk_writer
 from tieout.imports.chart import Chart
 from tieout.imports.entry_accounts import create_unknown_accounts
 from tieout.imports.entry_writer import EntryWriter, UnknownAccount
@@ -20,6 +21,8 @@ from tieout.ledger.models import LedgerEntry, Party
 from tieout.ledger.money import ZERO, round_half_up
 from tieout.ledger.periods import MonthRange, format_month, get_month_of
 
+# A larger batch is slower, because its lines survive garbage collections.
+_BATCH_VOUCHER_COUNT = 25
 _ANALYZE_ENTRY_COUNT = 5_000
 _READING_PROGRESS_SHARE = 0.85
 
@@ -30,19 +33,17 @@ class _Summary:
     debits: Decimal = ZERO
     credits: Decimal = ZERO
     dates: set[date] = field(default_factory=set)
-    unbalanced_count: int = 0
-    first_unbalanced_row_number: int = 0
+    # The first row of each voucher that does not balance.
+    unbalanced_row_numbers: list[int] = field(default_factory=list)
 
-    def add_voucher(self, voucher: Voucher) -> None:
-        self.entry_count += len(voucher.lines)
-        self.debits += voucher.debits
-        self.credits += voucher.credits
-        self.dates.add(voucher.key[0])
-        if voucher.debits != voucher.credits and round_half_up(voucher.debits - voucher.credits):
-            self.unbalanced_count += 1
-            self.first_unbalanced_row_number = min(
-                self.first_unbalanced_row_number or voucher.first_row_number, voucher.first_row_number
-            )
+    def add_vouchers(self, vouchers: list[Voucher]) -> None:
+        for voucher in vouchers:
+            self.entry_count += len(voucher.lines)
+            self.debits += voucher.debits
+            self.credits += voucher.credits
+            self.dates.add(voucher.key[0])
+            if voucher.debits != voucher.credits and round_half_up(voucher.debits - voucher.credits):
+                self.unbalanced_row_numbers.append(voucher.first_row_number)
 
 
 def import_entries(run: ImportRun) -> None:
@@ -81,12 +82,13 @@ def _copy_entries(run: ImportRun, chart: Chart) -> tuple[_Summary, list[UnknownA
     parties = run.session.execute(select(Party.name, Party.id).where(Party.company_id == run.company.id))
     party_ids = {normalize_key(name): party_id for name, party_id in parties}
     summary = _Summary()
-    with BulkWriter(run.session) as bulk_writer:
+    with open_bulk_writer(run.session) as bulk_writer:
         entry_writer = EntryWriter(bulk_writer, run.company.id, chart, party_ids)
-        for voucher in reader.iterate_vouchers():
-            summary.add_voucher(voucher)
-            entry_writer.write_voucher(voucher)
-        entry_writer.finish()
+        vouchers = reader.iterate_vouchers()
+        while batch := list(islice(vouchers, _BATCH_VOUCHER_COUNT)):
+            summary.add_vouchers(batch)
+            entry_writer.write_vouchers(batch)
+        entry_writer.write_new_parties()
     run.preview.problems += reader.problems
     if not reader.problems and not summary.entry_count:
         run.add_problem("no_rows", "The file has a header, but no entries.")
@@ -104,14 +106,7 @@ def _report_summary(run: ImportRun, summary: _Summary) -> None:
         round_half_up(summary.debits),
         round_half_up(summary.credits),
     )
-    unbalanced_note = (
-        f"{format_count(summary.unbalanced_count, 'voucher does', 'vouchers do')} not balance, "
-        f"the first at row {summary.first_unbalanced_row_number}."
-        if summary.unbalanced_count
-        else ""
-    )
-    if summary.unbalanced_count > 0.9 * summary.entry_count:
-        unbalanced_note += " The file shows one line of each voucher; in Tally, export the detailed day book."
+    unbalanced_note = _describe_unbalanced_vouchers(summary)
     if preview.total_debits != preview.total_credits:
         preview.problems.append(
             describe_imbalance(
@@ -120,6 +115,17 @@ def _report_summary(run: ImportRun, summary: _Summary) -> None:
         )
     elif unbalanced_note:
         preview.warnings.append(unbalanced_note)
+
+
+def _describe_unbalanced_vouchers(summary: _Summary) -> str:
+    row_numbers = summary.unbalanced_row_numbers
+    if not row_numbers:
+        return ""
+    subject = format_count(len(row_numbers), "voucher does", "vouchers do")
+    note = f"{subject} not balance, the first at row {min(row_numbers)}."
+    if len(row_numbers) > max(1, 0.9 * summary.entry_count):
+        return f"{note} The file shows one line of each voucher; in Tally, export the detailed day book."
+    return note
 
 
 def _replace_stored_entries(run: ImportRun, chart: Chart, last_stored_id: int) -> None:

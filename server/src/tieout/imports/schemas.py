@@ -11,7 +11,7 @@ from tieout.ledger.group_types import GroupType
 from tieout.ledger.money import ZERO
 from tieout.schemas import ApiModel, TextInput
 
-# Receives the completed fraction, from 0 to 1.
+# Receives the completed fraction, from 0 to 1. It must not use the import's session.
 ProgressCallback = Callable[[float], None]
 
 
