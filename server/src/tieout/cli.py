@@ -1,4 +1,7 @@
-"""The `tieout` command."""
+"""The `tieout` command.
+
+The API, the worker and Alembic take about a second to load, so only their own commands import them.
+"""
 
 import json
 from typing import Annotated
@@ -6,14 +9,11 @@ from typing import Annotated
 import typer
 import uvicorn
 
-from tieout.app import create_app
 from tieout.auth.commands import create_user_command
 from tieout.companies.commands import create_company_command
 from tieout.config import Settings
 from tieout.console import load_settings, open_command_session
 from tieout.imports.commands import import_balances_command, import_entries_command
-from tieout.migrations import apply_migrations
-from tieout.worker import run_worker_command
 
 app = typer.Typer(help="Operate a Tieout server.", no_args_is_help=True, add_completion=False)
 
@@ -21,6 +21,8 @@ app = typer.Typer(help="Operate a Tieout server.", no_args_is_help=True, add_com
 @app.command("migrate")
 def migrate_database() -> None:
     """Bring the database schema up to date."""
+    from tieout.migrations import apply_migrations
+
     with open_command_session() as session:
         apply_migrations(session.connection())
     typer.echo("The database is up to date.")
@@ -38,10 +40,19 @@ def serve_api(
 @app.command("print-openapi")
 def print_openapi() -> None:
     """Print the API's OpenAPI document."""
+    from tieout.app import create_app
+
     typer.echo(json.dumps(create_app().openapi(), indent=2))
 
 
-app.command("run-worker")(run_worker_command)
+@app.command("run-worker")
+def run_worker() -> None:
+    """Run background jobs until interrupted."""
+    from tieout.worker import run_worker_command
+
+    run_worker_command()
+
+
 app.command("create-company")(create_company_command)
 app.command("create-user")(create_user_command)
 app.command("import-balances")(import_balances_command)
