@@ -92,7 +92,7 @@ export function LedgerEntriesScreen({
           onEndReached={nextPageError ? undefined : ledger.loadNextPage}
           ListHeaderComponent={
             <>
-              <EntryTotalsCard page={page} isFiltered={filter !== undefined} />
+              <EntryTotalsCard page={page} />
               {entries.length > 0 && (
                 <SectionHeader
                   title={t('ledger.listTitle')}

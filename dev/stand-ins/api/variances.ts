@@ -139,6 +139,7 @@ function buildEntryPage(
     movement,
     entryCount,
     entryTotal: Big(entryCount).times(ENTRY_AMOUNT).toFixed(2),
+    entryGap: null,
     entries: remainingEntries.slice(0, PAGE_SIZE),
     nextCursor:
       remainingEntries.length > PAGE_SIZE

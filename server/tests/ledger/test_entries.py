@@ -38,6 +38,10 @@ def test_page_carries_the_balance_and_movement_of_the_group(viewer, books):
     assert (page["closingBalance"], page["movement"], page["entryTotal"]) == ("370.00", "300.00", "300.00")
 
 
+def test_page_reports_the_movement_that_its_entries_do_not_cover(viewer, books):
+    assert get_page(viewer, books, "Bank").json()["entryGap"] == "5.00"
+
+
 def test_party_filter_narrows_the_entries(viewer, books):
     response = get_page(viewer, books, "Freight", firstMonth="2026-11", partyId=books.parties["Vega"].id)
 

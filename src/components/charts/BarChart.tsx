@@ -136,6 +136,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   selected: { backgroundColor: colors.primaryTint },
   pressed: { backgroundColor: colors.surfaceMuted },
   label: { flex: 4 },
-  plot: { flex: 5 },
+  plot: { flex: 5, pointerEvents: 'none' },
   value: { fontVariant: ['tabular-nums'] },
 }));

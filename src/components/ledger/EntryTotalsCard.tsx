@@ -14,17 +14,16 @@ import { Text } from '../common/Text';
 
 interface EntryTotalsCardProps {
   page: LedgerEntryPage;
-  /** A filtered total is only a part of the group's movement. */
-  isFiltered: boolean;
 }
 
 /** The total of the entries, beside what the trial balance shows for their GL group. */
-export function EntryTotalsCard({ page, isFiltered }: EntryTotalsCardProps) {
+export function EntryTotalsCard({ page }: EntryTotalsCardProps) {
   const { t } = useTranslation();
-  const { glGroup, currency, movement, entryCount, entryTotal } = page;
+  const { glGroup, currency, movement, entryCount, entryTotal, entryGap } =
+    page;
   const isActivity =
     glGroup.category === 'income' || glGroup.category === 'expense';
-  const gap = Big(movement ?? entryTotal).minus(entryTotal);
+  const gap = Big(entryGap ?? 0);
   return (
     <Card style={styles.card}>
       {entryCount > 0 && (
@@ -52,7 +51,7 @@ export function EntryTotalsCard({ page, isFiltered }: EntryTotalsCardProps) {
           />
         )}
       </View>
-      {!isFiltered && entryCount > 0 && !gap.eq(0) && (
+      {entryCount > 0 && !gap.eq(0) && (
         <Notice
           tone="neutral"
           message={t('ledger.gap', {

@@ -12,7 +12,7 @@ from tieout.ledger.balances import load_balance_history
 from tieout.ledger.entry_schemas import LedgerEntriesQuery, LedgerEntryPage, LedgerEntrySummary
 from tieout.ledger.periods import MonthRange, add_months, format_month_range
 from tieout.ledger.schemas import GlGroupSummary
-from tieout.ledger.ties import get_movement
+from tieout.ledger.ties import get_movement, load_group_profit_transfers
 
 PAGE_SIZE = 50
 
@@ -43,6 +43,11 @@ def list_ledger_entries(
     entry_count, entry_total = entries.sum_entries(session, gl_group, condition)
     balance_months = [add_months(months.first, -1), *months.list_months()]
     history = load_balance_history(session, company, balance_months, [gl_group.id])
+    movement = get_movement(history, gl_group, months)
+    entry_gap = None
+    if movement is not None and entry_filter == entries.EntryFilter():
+        transfers = load_group_profit_transfers(session, company, gl_group, months)
+        entry_gap = movement - entry_total - sum(transfers.values())
     return LedgerEntryPage(
         gl_group=GlGroupSummary.model_validate(gl_group),
         currency=company.currency,
@@ -52,9 +57,10 @@ def list_ledger_entries(
             if gl_group.type.is_profit_and_loss
             else history.get_closing_balance(gl_group.id, months.last)
         ),
-        movement=get_movement(history, gl_group, months),
+        movement=movement,
         entry_count=entry_count,
         entry_total=entry_total,
+        entry_gap=entry_gap,
         entries=[LedgerEntrySummary.model_validate(entry) for entry in page_entries[:PAGE_SIZE]],
         next_cursor=page_entries[PAGE_SIZE - 1].id if len(page_entries) > PAGE_SIZE else None,
     )

@@ -47,5 +47,8 @@ class LedgerEntryPage(ApiModel):
     movement: Decimal | None = Field(description="The group's activity or change of balance, unfiltered.")
     entry_count: int = Field(description="Of all matching entries, not of this page.")
     entry_total: Decimal
+    entry_gap: Decimal | None = Field(
+        description="The movement that the entries do not cover. Null with a filter or without a movement."
+    )
     entries: list[LedgerEntrySummary] = Field(description="Newest first, in the group's natural sign.")
     next_cursor: int | None

@@ -49,7 +49,7 @@ def list_ties(
     history = load_balance_history(session, company, balance_months, gl_group_ids)
     entry_totals = _load_entry_totals(session, company, months, gl_groups)
     has_equity = any(gl_group.type is GroupType.EQUITY for gl_group in gl_groups)
-    transfers = load_profit_transfers(session, company, months) if has_equity else {}
+    transfers = _load_profit_transfers(session, company, months) if has_equity else {}
     return [
         Tie(gl_group.id, month, movement, total, count, transfers.get((gl_group.id, month), ZERO))
         for month in months.list_months()
@@ -70,7 +70,17 @@ def get_movement(history: BalanceHistory, gl_group: GlGroup, months: MonthRange)
     return closing_balance - opening_balance
 
 
-def load_profit_transfers(
+def load_group_profit_transfers(
+    session: Session, company: Company, gl_group: GlGroup, months: MonthRange
+) -> dict[date, Decimal]:
+    """Return last year's profit that moved into `gl_group`, by month. Empty unless it is equity."""
+    if gl_group.type is not GroupType.EQUITY:
+        return {}
+    transfers = _load_profit_transfers(session, company, months)
+    return {month: amount for (gl_group_id, month), amount in transfers.items() if gl_group_id == gl_group.id}
+
+
+def _load_profit_transfers(
     session: Session, company: Company, months: MonthRange
 ) -> dict[tuple[UUID, date], Decimal]:
     """Find last year's profit in each period 1 of `months`, by equity group and month.

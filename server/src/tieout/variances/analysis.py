@@ -26,7 +26,7 @@ from tieout.ledger.history import BalanceHistory
 from tieout.ledger.models import AccountBalance, GlGroup, LedgerAccount, LedgerEntry
 from tieout.ledger.money import ZERO
 from tieout.ledger.periods import MonthRange, add_months
-from tieout.ledger.ties import load_profit_transfers
+from tieout.ledger.ties import load_group_profit_transfers
 from tieout.variances.drivers import (
     Contribution,
     Driver,
@@ -96,7 +96,7 @@ def _analyze(
         history,
         load_sources(session, company, gl_group, get_source_months(comparison), is_minor_party),
         minor_party_changes,
-        _load_group_profit_transfers(session, company, gl_group, comparison),
+        load_group_profit_transfers(session, company, gl_group, comparison.get_entry_ranges()[0]),
     )
     revenue = _load_revenue(session, company, facts) if gl_group.type is GroupType.COST_OF_SALES else None
     if facts.ranges_without_entries:
@@ -107,15 +107,6 @@ def _analyze(
     return VarianceAnalysis(
         facts, list_entry_drivers(facts, contributions), contributions, notable_entries, revenue
     )
-
-
-def _load_group_profit_transfers(
-    session: Session, company: Company, gl_group: GlGroup, comparison: Comparison
-) -> dict[date, Decimal]:
-    if gl_group.type is not GroupType.EQUITY:
-        return {}
-    transfers = load_profit_transfers(session, company, comparison.get_entry_ranges()[0])
-    return {month: amount for (gl_group_id, month), amount in transfers.items() if gl_group_id == gl_group.id}
 
 
 def _load_revenue(session: Session, company: Company, facts: VarianceFacts) -> Variance:
