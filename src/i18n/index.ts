@@ -4,6 +4,7 @@ import 'intl-pluralrules';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import { assistant } from './en/assistant';
 import { attachments } from './en/attachments';
 import { auth } from './en/auth';
 import { charts } from './en/charts';
@@ -22,6 +23,7 @@ import { tabs } from './en/tabs';
 import { variances } from './en/variances';
 
 const translation = {
+  assistant,
   attachments,
   auth,
   charts,

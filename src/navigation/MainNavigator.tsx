@@ -6,6 +6,10 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import {
+  AssistantScreen,
+  ConversationScreen,
+} from '../screens/AssistantScreen';
 import { HomeScreen } from '../screens/HomeScreen';
 import { LedgerEntriesScreen } from '../screens/LedgerEntriesScreen';
 import {
@@ -33,6 +37,7 @@ function TabNavigator() {
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Reconciliations" component={ReconciliationsScreen} />
       <Tab.Screen name="Variances" component={VariancesScreen} />
+      <Tab.Screen name="Assistant" component={AssistantScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
@@ -54,6 +59,7 @@ export function MainNavigator() {
         component={ReconciliationDetailScreen}
       />
       <Stack.Screen name="VarianceDetail" component={VarianceDetailScreen} />
+      <Stack.Screen name="Conversation" component={ConversationScreen} />
       <Stack.Screen name="LedgerEntries" component={LedgerEntriesScreen} />
     </Stack.Navigator>
   );

@@ -1,4 +1,8 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -22,13 +26,18 @@ const TAB_ICONS = {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const insetStyle = {
     paddingBottom: insets.bottom,
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
   return (
-    <View role="tablist" style={[styles.bar, insetStyle]}>
+    <View
+      role="tablist"
+      onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
+      style={[styles.bar, insetStyle]}
+    >
       {state.routes.map((route, index) => {
         const name = route.name as keyof typeof TAB_ICONS;
         const isFocused = index === state.index;

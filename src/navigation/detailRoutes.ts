@@ -11,6 +11,7 @@ interface DetailRoute {
 export const DETAIL_ROUTES = {
   Reconciliations: { screen: 'ReconciliationDetail', scope: 'period' },
   Variances: { screen: 'VarianceDetail', scope: 'period' },
+  Assistant: { screen: 'Conversation', scope: 'company' },
 } as const satisfies Partial<Record<keyof MainTabParamList, DetailRoute>>;
 
 export type ListTab = keyof typeof DETAIL_ROUTES;

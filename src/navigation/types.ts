@@ -23,6 +23,7 @@ export type MainTabParamList = {
   Reconciliations:
     { selection?: Selection; filter?: ReconciliationFilter } | undefined;
   Variances: { selection?: Selection; mode?: ComparisonMode } | undefined;
+  Assistant: { selection?: Selection } | undefined;
   Settings: undefined;
 };
 
@@ -30,6 +31,7 @@ export type MainStackParamList = {
   Tabs: NavigatorScreenParams<MainTabParamList> | undefined;
   ReconciliationDetail: Selection;
   VarianceDetail: Selection;
+  Conversation: Selection;
   LedgerEntries: {
     glGroupId: string;
     /** A month such as "2026-12". */

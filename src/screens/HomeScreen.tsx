@@ -1,3 +1,4 @@
+import { HomeAskCard } from '../components/assistant/AskShortcuts';
 import { LoadingState } from '../components/common/LoadingState';
 import { ScreenContent } from '../components/common/ScreenContent';
 import { SkeletonBlock, SkeletonRows } from '../components/common/Skeleton';
@@ -52,6 +53,7 @@ function HomeContent(scope: ActiveScope) {
           <CloseProgressCard {...scope} items={items} />
           <WaitingSection items={items} currency={scope.company.currency} />
           <TopVariancesSection {...scope} />
+          <HomeAskCard context={scope.context} />
         </>
       )}
     </ScreenContent>

@@ -13,6 +13,7 @@ const SLICE_VERSIONS = {
   cache: 1,
   context: 1,
   drafts: 1,
+  outbox: 1,
   session: 1,
   settings: 1,
 };

@@ -1,5 +1,7 @@
 import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 
+import { outboxSlice } from './assistant/outboxSlice';
+import { assistantSlice } from './assistant/slice';
 import { connectivitySlice } from './connectivity/slice';
 import { contextSlice } from './context/slice';
 import { draftsSlice } from './drafts/slice';
@@ -12,12 +14,14 @@ import { settingsSlice } from './settings/slice';
 import { uploadsSlice } from './uploads/slice';
 
 const combinedReducer = combineSlices(
+  assistantSlice,
   cacheSlice,
   connectivitySlice,
   contextSlice,
   draftsSlice,
   lifecycleSlice,
   lockSlice,
+  outboxSlice,
   queriesSlice,
   sessionSlice,
   settingsSlice,
@@ -32,10 +36,17 @@ export function rootReducer(
 ): RootState {
   if (state !== undefined && sessionEnded.match(action)) {
     // Every other slice is reset, so that the next user sees nothing of this one.
-    const { connectivity, context, drafts, lifecycle, session, settings } =
-      state;
+    const {
+      connectivity,
+      context,
+      drafts,
+      lifecycle,
+      outbox,
+      session,
+      settings,
+    } = state;
     return combinedReducer(
-      { connectivity, context, drafts, lifecycle, session, settings },
+      { connectivity, context, drafts, lifecycle, outbox, session, settings },
       action,
     );
   }

@@ -8,6 +8,7 @@ import {
   takeLeading,
 } from 'redux-saga/effects';
 
+import { watchQuestions } from './assistant/sagas';
 import { probeServer, watchDeviceConnection } from './connectivity/sagas';
 import {
   reloadRequested,
@@ -33,6 +34,7 @@ function* runSession(): Saga {
   yield fork(watchCompanies);
   yield fork(watchLiveUpdates);
   yield fork(watchUploads);
+  yield fork(watchQuestions);
   yield fork(checkBiometricsAvailability);
   yield takeEvery(appForegrounded.type, function* () {
     yield put(reloadRequested());

@@ -8,6 +8,7 @@ import type { components } from '../api/schema';
 export type FiscalPeriod = components['schemas']['FiscalPeriod'];
 
 const MONTH_PATTERNS = {
+  iso: 'yyyy-MM',
   short: 'MMM',
   long: 'MMMM',
   shortWithYear: 'MMM yyyy',

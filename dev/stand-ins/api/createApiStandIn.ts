@@ -2,6 +2,7 @@ import { ApiStandIn } from './apiStandIn';
 import { registerAttachmentRoutes } from './attachments';
 import { registerAuthRoutes } from './auth';
 import { registerCompanyRoutes } from './companies';
+import { registerConversationRoutes } from './conversations';
 import { registerReconciliationRoutes } from './reconciliations';
 import { registerVarianceRoutes } from './variances';
 
@@ -11,8 +12,10 @@ export function createApiStandIn() {
   api.addPublicRoute('GET', '/health', () => ({ status: 'ok' }));
   registerAuthRoutes(api);
   const reconciliations = registerReconciliationRoutes(api);
+  const attachments = registerAttachmentRoutes(api, reconciliations);
   return Object.assign(api, {
-    attachments: registerAttachmentRoutes(api, reconciliations),
+    attachments,
+    conversations: registerConversationRoutes(api, attachments),
     companies: registerCompanyRoutes(api),
     reconciliations,
     variances: registerVarianceRoutes(api, reconciliations),

@@ -5,6 +5,7 @@ import type { DetailProps } from '../../navigation/types';
 import { reconciliationQuery } from '../../store/reconciliations/queries';
 import { formatPeriod } from '../../utils/periods';
 import { joinDetails } from '../../utils/text';
+import { AskAboutGroupButton } from '../assistant/AskShortcuts';
 import { DetailHeader } from '../common/DetailHeader';
 import { LoadingState } from '../common/LoadingState';
 import { ScreenContent } from '../common/ScreenContent';
@@ -47,6 +48,7 @@ export function ReconciliationDetail({ id, company, onBack }: DetailProps) {
         title={glGroup.name}
         subtitle={joinDetails(glGroup.code, period)}
         onBack={onBack}
+        action={<AskAboutGroupButton name={glGroup.name} />}
       />
       <ScreenContent onRefresh={refresh} isRefreshing={isRefreshing}>
         <ReturnNotice reconciliation={reconciliation} />

@@ -4,6 +4,7 @@ import { useQuery } from '../../hooks/useQuery';
 import type { DetailProps } from '../../navigation/types';
 import { varianceQuery } from '../../store/variances/queries';
 import { joinDetails } from '../../utils/text';
+import { AskAboutGroupButton } from '../assistant/AskShortcuts';
 import { ChartCardSkeleton } from '../charts/ChartCard';
 import { DetailHeader } from '../common/DetailHeader';
 import { LoadingState } from '../common/LoadingState';
@@ -42,6 +43,7 @@ export function VarianceDetail({ id, company, onBack }: DetailProps) {
         title={glGroup.name}
         subtitle={joinDetails(glGroup.code, t(`variances.modeNames.${mode}`))}
         onBack={onBack}
+        action={<AskAboutGroupButton name={glGroup.name} mode={mode} />}
       />
       <ScreenContent onRefresh={refresh} isRefreshing={isRefreshing}>
         <ChangeCard {...sectionProps} />

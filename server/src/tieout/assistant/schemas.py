@@ -72,6 +72,7 @@ class Citation(ApiModel):
 class AttachmentCitation(ApiModel):
     attachment_id: UUID
     file_name: str
+    mime: str
     page: int | None = None
     sheet: str | None = None
     amount: Decimal | None = Field(description="Null for a quoted passage.")
