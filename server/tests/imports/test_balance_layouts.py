@@ -27,6 +27,11 @@ CASH_AND_SALES = {"Cash": "500.00", "Sales": "500.00"}
             ",Period,,Year to Date,\nAccount,Debit,Credit,Debit,Credit\nCash,9,,500,\nSales,,9,,500",
             id="captions",
         ),
+        pytest.param(
+            "Rao Tax Services\n,Rao Tax Services,\nParticulars,1-Apr-26 to 30-Apr-26,\n,Closing Balance,\n"
+            ",Debit,Credit\nCash,500,\nSales,,500",
+            id="header of four rows",
+        ),
         pytest.param("Account,Debit,,Credit,\nCash,,500,,\nSales,,,,500", id="amounts beside their headers"),
         pytest.param(
             "Account,Debit,Credit\nCash,500,\nAccount,Debit,Credit\nSales,,500", id="repeated header"

@@ -6,7 +6,7 @@ from decimal import Decimal
 from tieout.imports.layout import Layout
 from tieout.imports.problems import CellError
 from tieout.imports.schemas import ColumnRole
-from tieout.tables.amounts import AmountParser, is_amount
+from tieout.tables.amounts import MAX_AMOUNT, AmountParser, is_amount
 from tieout.tables.cells import UnreadableValueError, get_cell, quote_value
 
 # S and H are SAP's Soll and Haben.
@@ -56,8 +56,10 @@ class AmountColumns:
                 amount = self._parse(cell, should_negate)
             except UnreadableValueError as error:
                 raise CellError(role, error.message) from None
-            if amount is not None:
-                total = amount if total is None else total + amount
+            if total is None:
+                total = amount
+            elif amount and abs(total := total + amount) > MAX_AMOUNT:
+                raise CellError(role, "debit less credit has more than 16 digits.")
         if self._side_role and total:
             return _apply_side(total, get_cell(cells, self._side_index), self._side_role)
         return total

@@ -23,8 +23,7 @@ from tieout.ledger.group_types import convert_to_natural_sign
 from tieout.ledger.models import AccountBalance, ImportedPeriod, LedgerAccount
 from tieout.ledger.money import ZERO, round_half_up
 from tieout.ledger.periods import FiscalCalendar, MonthRange, format_month, get_last_day, get_month_of
-
-_MAX_BALANCE = Decimal(10) ** 16 - 1
+from tieout.tables.amounts import MAX_AMOUNT
 
 
 def import_balances(run: ImportRun) -> None:
@@ -111,7 +110,7 @@ def _check_totals(run: ImportRun, month: date | None, rows: list[BalanceRow]) ->
 
 def _check_magnitude(run: ImportRun, rows: list[BalanceRow]) -> bool:
     """A GL group's balance must fit its column, whichever accounts it comes to hold."""
-    is_storable = max(run.preview.total_debits, run.preview.total_credits) <= _MAX_BALANCE
+    is_storable = max(run.preview.total_debits, run.preview.total_credits) <= MAX_AMOUNT
     if not is_storable:
         row = max(rows, key=lambda row: abs(row.amount))
         run.add_problem(

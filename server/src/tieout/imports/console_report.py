@@ -41,7 +41,9 @@ def print_preview(preview: ImportPreview, currency: str) -> None:
         typer.echo(f"{change.gl_group_name} changes in {format_month(change.month)} from {amounts}{suffix}")
     if preview.entry_count or preview.account_count:
         typer.echo(_format_totals(preview, currency))
-    for warning in [*(problem.message for problem in preview.confirmed_problems), *preview.warnings]:
+    for problem in preview.confirmed_problems:
+        typer.echo(f"Confirmed: {problem.message}")
+    for warning in preview.warnings:
         typer.echo(f"Warning: {warning}")
     for problem in preview.problems:
         typer.echo(f"Problem: {format_problem(problem)}")

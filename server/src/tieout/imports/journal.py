@@ -10,7 +10,14 @@ from operator import itemgetter
 
 from tieout.imports.amount_columns import AmountColumns, detect_amount_parser
 from tieout.imports.layout import Layout
-from tieout.imports.names import MAX_NAME_LENGTH, AccountLabel, clean_code, clean_text, normalize_words
+from tieout.imports.names import (
+    MAX_NAME_LENGTH,
+    AccountLabel,
+    clean_code,
+    clean_text,
+    normalize_words,
+    split_account_label,
+)
 from tieout.imports.outline import is_total_label
 from tieout.imports.problems import MAX_ROW_PROBLEM_COUNT, CellError, describe_cell_error
 from tieout.imports.schemas import ColumnRole, Problem, ProgressCallback
@@ -134,11 +141,9 @@ class JournalReader:
         words = normalize_words(str(label))
         if not words or is_total_label(words) or _SUMMARY_LABEL.fullmatch(words):
             return None
-        if len(str(label)) > MAX_NAME_LENGTH and code_cell:
-            raise CellError(
-                self._account_role, f"{quote_value(str(label))} has more than {MAX_NAME_LENGTH} characters."
-            )
-        return label
+        if not label.code and " · " in label.name:
+            label = split_account_label(label.name)
+        return AccountLabel(label.code[:MAX_NAME_LENGTH], label.name[:MAX_NAME_LENGTH])
 
     def _read_row_without_account(self, row_number: int, cells: list[str]) -> None:
         """Skip a total or a footer, and refuse a line that lost its account."""

@@ -123,9 +123,8 @@ def _is_header_continuation(cells: list[str]) -> bool:
     """Whether `cells` is a lower row of a header, such as "Debit | Credit" or "Balance | Balance"."""
     texts = [cell for cell in cells if cell.strip()]
     matching_count = sum(has_amount_words(text) and len(text.split()) <= 3 for text in texts)
-    return _is_header_like(cells) and (
-        matching_count >= 2 or (matching_count == len(texts) and len(texts[0].split()) == 1)
-    )
+    has_only_amount_words = all(has_amount_words(word) for text in texts for word in text.split())
+    return _is_header_like(cells) and (matching_count >= 2 or has_only_amount_words)
 
 
 def _build_layout(

@@ -8,7 +8,7 @@ from typing import Self
 
 from tieout.tables.cells import SpreadsheetCell, UnreadableValueError, quote_value
 
-_AMOUNT_LIMIT = Decimal(10) ** 16 - 1
+MAX_AMOUNT = Decimal(10) ** 16 - 1
 _MAX_TEXT_LENGTH = 60
 _BLANK = re.compile(r"[-\s]*")
 _CURRENCY = re.compile(
@@ -132,7 +132,7 @@ class AmountParser:
             amount = self._parse_text(cell)
         if amount is None:
             return None
-        if abs(amount) > _AMOUNT_LIMIT:
+        if abs(amount) > MAX_AMOUNT:
             raise UnreadableValueError(f"{quote_value(cell)} has more than 16 digits.")
         side = find_side(cell)
         if side is None:
