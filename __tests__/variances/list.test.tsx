@@ -50,6 +50,17 @@ test('a row shows the prior amount, the current amount, the change and its perce
   expect(row.getByLabelText('Down 12.5%')).toBeOnTheScreen();
 });
 
+test('a row shortens amounts that would not fit', async () => {
+  const environment = createEnvironment();
+  environment.api.variances.bank.current = '99999999999.99';
+
+  await openVariances(environment);
+
+  expect(
+    getRow('HDFC Bank').getByText('₹1.00 L to ₹10,000.00 Cr'),
+  ).toBeOnTheScreen();
+});
+
 test('an unchanged group says so', async () => {
   await openVariances();
 

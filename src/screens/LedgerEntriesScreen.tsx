@@ -47,8 +47,8 @@ export function LedgerEntriesScreen({
         subtitle={
           page &&
           joinDetails(
-            title ? page.glGroup.name : page.glGroup.code,
             page.rangeLabel,
+            title ? page.glGroup.name : page.glGroup.code,
           )
         }
         onBack={navigation.goBack}

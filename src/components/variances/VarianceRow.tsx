@@ -1,3 +1,4 @@
+import Big from 'big.js';
 import { memo } from 'react';
 
 import type { VarianceSummary } from '../../api/services/variances';
@@ -7,6 +8,9 @@ import { Amount } from '../common/Amount';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
 import { ChangePercent } from './ChangePercent';
+
+// From this size, whole amounts would be clipped in a row on a 320 dp screen.
+const MIN_LONG_AMOUNT = '1e9';
 
 interface VarianceRowProps {
   item: VarianceSummary;
@@ -24,7 +28,12 @@ export const VarianceRow = memo(function Row({
   isSelected,
   onPress,
 }: VarianceRowProps) {
-  const precision = isCompact ? 'compact' : 'whole';
+  const hasLongAmount = [item.current, item.prior].some(amount =>
+    Big(amount ?? 0)
+      .abs()
+      .gte(MIN_LONG_AMOUNT),
+  );
+  const precision = isCompact || hasLongAmount ? 'compact' : 'whole';
   return (
     <ListRow
       title={item.glGroup.name}
