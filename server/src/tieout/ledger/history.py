@@ -11,10 +11,14 @@ from tieout.ledger.money import ZERO
 from tieout.ledger.periods import FiscalCalendar, MonthRange, add_months
 
 
+def list_activity_terms(calendar: FiscalCalendar, months: MonthRange) -> list[tuple[int, date]]:
+    """Return the (sign, month) year-to-date balances whose signed sum is the activity in `months`."""
+    return list(_calculate_activity_terms(calendar, months))
+
+
 # A list of variances asks for the same terms once per GL group.
 @lru_cache(maxsize=1024)
-def list_activity_terms(calendar: FiscalCalendar, months: MonthRange) -> tuple[tuple[int, date], ...]:
-    """Return the (sign, month) year-to-date balances whose signed sum is the activity in `months`."""
+def _calculate_activity_terms(calendar: FiscalCalendar, months: MonthRange) -> tuple[tuple[int, date], ...]:
     terms = [
         (1, month)
         for month in months.list_months()
