@@ -98,6 +98,39 @@ def test_accounts_under_a_creditors_heading_roll_up(balances):
     assert balances.get_balances("2026-04") == {"Sundry Creditors": "500.00", "Rent": "500.00"}
 
 
+def test_ledger_after_a_subgroup_is_not_one_of_its_parties(balances):
+    content = """
+        Particulars,Debit,Credit
+        Current Assets,500,
+          Sundry Debtors,300,
+              Apex Motors,300,
+            Prepaid Rent,200,
+        Sales,,500
+    """
+    balances.apply(content, "2026-04")
+    assert balances.get_balances("2026-04") == {
+        "Sundry Debtors": "300.00",
+        "Prepaid Rent": "200.00",
+        "Sales": "500.00",
+    }
+
+
+def test_collapsed_subgroup_is_an_account(balances):
+    content = """
+        Particulars,Debit,Credit
+        Current Assets,500,
+          Sundry Debtors,300,
+            Prepaid Rent,200,
+        Sales,,500
+    """
+    balances.apply(content, "2026-04")
+    assert balances.get_balances("2026-04") == {
+        "Sundry Debtors": "300.00",
+        "Prepaid Rent": "200.00",
+        "Sales": "500.00",
+    }
+
+
 def test_equal_names_under_different_headings_stay_separate(balances):
     balances.apply(
         "Account,Group,Debit,Credit\nFreight,Direct Expenses,5,\nFreight,Direct Incomes,,5", "2026-04"

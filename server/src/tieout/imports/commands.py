@@ -229,5 +229,7 @@ def _ask_for_types(preview: ImportPreview, options: ImportOptions) -> bool:
         typer.echo(f"Types: {', '.join(GroupType)}")
     for account in accounts:
         question = f"Type of {f'{account.code} {account.name}'.strip()}"
-        options.account_types[account.key] = typer.prompt(question, default=account.type, type=GroupType)
+        while (answer := typer.prompt(question, default=account.type).lower()) not in list(GroupType):
+            typer.echo(f'"{answer}" is not one of the types above.')
+        options.account_types[account.key] = GroupType(answer)
     return bool(accounts)

@@ -57,8 +57,9 @@ def list_account_rows(rows: list[OutlineRow]) -> list[OutlineRow]:
     roots = _nest_by_indent(rows) if is_indented else _nest_by_sums(rows)
     # Rows without amounts are accounts only if they have a code or are indented under a heading.
     listed_rows = {child for row in rows for child in row.children}
-    _assign_headings(_nest_sections(roots, section_ends))
+    roots = _nest_sections(roots, section_ends)
     subtotal_rows = _list_subtotal_rows(rows, section_ends)
+    _assign_headings(roots, subtotal_rows | section_ends.keys())
     return [
         row
         for row in rows
@@ -114,11 +115,21 @@ def _nest_by_indent(rows: list[OutlineRow]) -> list[OutlineRow]:
     roots: list[OutlineRow] = []
     ancestors: list[OutlineRow] = []
     for row in rows:
-        while ancestors and ancestors[-1].indent >= row.indent:
+        while ancestors and (ancestors[-1].indent >= row.indent or _is_closed_by(ancestors[-1], row)):
             ancestors.pop()
         (ancestors[-1].children if ancestors else roots).append(row)
         ancestors.append(row)
     return roots
+
+
+def _is_closed_by(parent: OutlineRow, row: OutlineRow) -> bool:
+    """Tally can indent a ledger more than a subgroup beside it, but less than that subgroup's ledgers."""
+    is_outdented = bool(parent.children) and row.indent < parent.children[-1].indent
+    return is_outdented and bool(row.amount) and parent.amount == _sum_children(parent)
+
+
+def _sum_children(row: OutlineRow) -> Decimal:
+    return sum((child.amount or ZERO for child in row.children), ZERO)
 
 
 def _nest_by_sums(rows: list[OutlineRow]) -> list[OutlineRow]:
@@ -182,18 +193,20 @@ def _nest_sections(rows: list[OutlineRow], section_ends: dict[OutlineRow, int]) 
     return roots
 
 
-def _assign_headings(roots: list[OutlineRow]) -> None:
+def _assign_headings(roots: list[OutlineRow], totalled_rows: set[OutlineRow]) -> None:
+    """A row with a balance of its own and no total is not a heading, whatever is indented below it."""
     pending: list[tuple[OutlineRow, list[str]]] = [(row, []) for row in roots]
     while pending:
-        row, row_headings = pending.pop()
-        row.headings = row_headings
-        pending.extend((child, [*row.headings, row.text]) for child in row.children)
+        row, headings = pending.pop()
+        row.headings = headings
+        child_headings = [*headings, row.text] if row.amount is None or row in totalled_rows else headings
+        pending.extend((child, child_headings) for child in row.children)
 
 
 def _list_subtotal_rows(rows: list[OutlineRow], section_ends: dict[OutlineRow, int]) -> set[OutlineRow]:
     """A parent's amount is a subtotal, or its own balance when the section's total follows."""
     parents = [row for row in rows if row.children and row.amount is not None and row not in section_ends]
-    proven = {row for row in parents if row.amount == sum(child.amount or ZERO for child in row.children)}
+    proven = {row for row in parents if row.amount == _sum_children(row)}
     unproven = [row for row in parents if row not in proven]
     subtotals = proven | {row for row in unproven if proven or (row.is_bold and not row.code)}
     doubtful_rows = unproven + [row for row in rows if not row.code and _PROFIT.fullmatch(row.words)]
