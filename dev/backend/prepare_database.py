@@ -17,7 +17,7 @@ from tieout.migrations import apply_migrations
 def prepare_database(output_directory: Path) -> None:
     """One transaction covers the migrations and the seed, so an interrupted run leaves no partial data."""
     create_database_if_missing(load_settings(DatabaseSettings).database_url)
-    with open_command_session() as session:
+    with open_command_session(allow_outdated_schema=True) as session:
         apply_migrations(session.connection())
         if not session.scalar(select(exists(User.id) | exists(Company.id))):
             typer.echo("Loading the demo companies...")

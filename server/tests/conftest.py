@@ -8,6 +8,8 @@ from fastapi.testclient import TestClient
 from hypothesis import settings as hypothesis_settings
 from typer.testing import CliRunner
 
+from tests.support.accounts import PASSWORD
+from tests.support.admin_site import ADMINISTRATOR_EMAIL, SiteBrowser
 from tests.support.api import UserClient
 from tests.support.books import Books
 from tests.support.database import create_migrated_database, delete_all_rows
@@ -142,3 +144,21 @@ def checker(create_user_client):
 @pytest.fixture
 def viewer(create_user_client):
     return create_user_client("Meera", "viewer")
+
+
+@pytest.fixture
+def administrator(session, fast_password_hashing):
+    user = create_user(session, ADMINISTRATOR_EMAIL, "Devika Iyer", Role.ADMIN, password=PASSWORD)
+    session.commit()
+    return user
+
+
+@pytest.fixture
+def anonymous_browser(client, administrator):
+    return SiteBrowser(client)
+
+
+@pytest.fixture
+def browser(anonymous_browser):
+    anonymous_browser.sign_in()
+    return anonymous_browser

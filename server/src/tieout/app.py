@@ -13,6 +13,7 @@ from tieout.assistant.router import router as assistant_router
 from tieout.attachments.router import router as attachments_router
 from tieout.auth.dependencies import MAX_CONCURRENT_PASSWORD_REQUESTS
 from tieout.auth.router import router as auth_router
+from tieout.body_limit import BodyLimitMiddleware
 from tieout.config import Settings
 from tieout.database import CONNECTION_POOL_SIZE, create_database_engine, create_session_factory
 from tieout.error_handlers import register_error_handlers
@@ -21,6 +22,7 @@ from tieout.ledger.entries_router import router as ledger_entries_router
 from tieout.ledger.router import router as ledger_router
 from tieout.notifications.hub import run_update_hub
 from tieout.notifications.router import router as updates_router
+from tieout.request_middleware import RequestMiddleware
 from tieout.schemas import ErrorResponse
 from tieout.variances.router import router as variances_router
 from tieout.workpapers.export_router import router as export_router
@@ -67,6 +69,8 @@ def create_app(settings: Settings | None = None) -> FastAPI:
         docs_url=None,
         redoc_url=None,
     )
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

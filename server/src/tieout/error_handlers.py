@@ -2,14 +2,17 @@
 
 from http import HTTPStatus
 
+import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from sqlalchemy.exc import OperationalError
 from starlette.exceptions import HTTPException
 
-from tieout.errors import TieoutError
+from tieout.errors import TieoutError, TooLargeError
 from tieout.schemas import ErrorResponse
+
+logger = structlog.get_logger()
 
 
 def build_error_response(status_code: int, code: str, message: str) -> JSONResponse:
@@ -19,6 +22,8 @@ def build_error_response(status_code: int, code: str, message: str) -> JSONRespo
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(TieoutError)
     async def handle_refusal(request: Request, error: TieoutError) -> JSONResponse:
+        if error.status_code >= 500:
+            logger.error("request_failed", exc_info=error)
         return build_error_response(error.status_code, error.code, error.message)
 
     @app.exception_handler(RequestValidationError)
@@ -28,14 +33,11 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
-        return build_error_response(
-            error.status_code, HTTPStatus(error.status_code).name.lower(), error.detail
-        )
+        is_too_large = error.status_code == TooLargeError.status_code
+        code = TooLargeError.code if is_too_large else HTTPStatus(error.status_code).name.lower()
+        return build_error_response(error.status_code, code, error.detail)
 
     @app.exception_handler(OperationalError)
     async def handle_database_outage(request: Request, error: OperationalError) -> JSONResponse:
+        logger.error("database_unavailable", exc_info=error)
         return build_error_response(503, "database_unavailable", "The server is unavailable. Try again.")
-
-    @app.exception_handler(Exception)
-    async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
-        return build_error_response(500, "internal_error", "The server could not complete the request.")

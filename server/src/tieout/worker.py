@@ -3,6 +3,8 @@
 import signal
 from threading import Event
 
+import structlog
+
 from tieout.admin.invitations import SEND_INVITATION_JOB, send_invitation
 from tieout.admin.uploads.jobs import PROCESS_UPLOAD_JOB, mark_upload_failed, process_upload
 from tieout.admin.uploads.storage import delete_expired_uploads
@@ -12,7 +14,6 @@ from tieout.attachments.service import DELETE_ATTACHMENT_FILES_JOB, EXTRACT_ATTA
 from tieout.auth.maintenance import delete_expired_credentials
 from tieout.auth.reset import SEND_RESET_CODE_JOB, send_reset_code
 from tieout.config import Settings
-from tieout.console import load_settings
 from tieout.database import create_database_engine, create_session_factory
 from tieout.insights.jobs import (
     REGENERATE_INSIGHT_BATCH_JOB,
@@ -41,10 +42,11 @@ MAINTENANCE_TASKS: list[MaintenanceTask] = [
     delete_orphan_files,
 ]
 
+logger = structlog.get_logger()
 
-def run_worker_command() -> None:
-    """Run background jobs until interrupted."""
-    settings = load_settings(Settings)
+
+def run_worker(settings: Settings) -> None:
+    """Run jobs until SIGINT or SIGTERM."""
     configure_logging()
     shutdown_event = Event()
     for signal_number in (signal.SIGINT, signal.SIGTERM):
@@ -52,5 +54,6 @@ def run_worker_command() -> None:
     session_factory = create_session_factory(create_database_engine(settings.database_url))
     runner = JobRunner(session_factory, settings, JOB_TYPES, MAINTENANCE_TASKS)
     runner.start()
+    logger.info("worker_started")
     shutdown_event.wait()
     runner.stop()

@@ -1,14 +1,18 @@
 """Converts exceptions to pages."""
 
+import structlog
 from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from sqlalchemy.exc import OperationalError
 from starlette.exceptions import HTTPException
 
 from tieout.admin.rendering import redirect_to, render_page
+from tieout.attachments.storage import StorageError
 from tieout.errors import TieoutError, UnauthenticatedError
 
 _MISSING_PAGE_MESSAGE = "There is no page at this address."
+
+logger = structlog.get_logger()
 
 
 def render_error_page(request: Request, status_code: int, message: str) -> Response:
@@ -38,11 +42,15 @@ def register_error_handlers(site: FastAPI) -> None:
 
     @site.exception_handler(HTTPException)
     async def handle_http_error(request: Request, error: HTTPException) -> Response:
+        if isinstance(error.__cause__, OSError):
+            # FastAPI reports a failure to spool an upload to the temporary directory as a malformed body.
+            return await handle_refusal(request, StorageError(error.__cause__))
         message = _MISSING_PAGE_MESSAGE if error.status_code in (404, 405) else error.detail
         return render_error_page(request, error.status_code, message)
 
     @site.exception_handler(OperationalError)
     async def handle_database_outage(request: Request, error: OperationalError) -> Response:
+        logger.error("database_unavailable", exc_info=error)
         return render_error_page(request, 503, "The database is unavailable. Try again in a moment.")
 
     @site.exception_handler(Exception)

@@ -1,15 +1,12 @@
-"""Security headers and the size limit of request bodies."""
+"""Security headers and the larger request bodies of a signed-in administrator."""
 
 from starlette.datastructures import MutableHeaders
-from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.requests import HTTPConnection
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from tieout.admin.cookies import get_auth_session_id
+from tieout.body_limit import allow_file_upload
 from tieout.tables.limits import MAX_FILE_SIZE
-
-MAX_ANONYMOUS_BODY_SIZE = 1024 * 1024
-MAX_SIGNED_IN_BODY_SIZE = MAX_FILE_SIZE + MAX_ANONYMOUS_BODY_SIZE
 
 SECURITY_HEADERS = {
     "Content-Security-Policy": (
@@ -35,6 +32,6 @@ class SiteMiddleware:
                 headers["Cache-Control"] = "max-age=300" if is_static_file else "no-store"
             await send(message)
 
-        is_signed_in = get_auth_session_id(HTTPConnection(scope)) is not None
-        max_body_size = MAX_SIGNED_IN_BODY_SIZE if is_signed_in else MAX_ANONYMOUS_BODY_SIZE
-        await RequestBodyLimitMiddleware(self.app, max_body_size)(scope, receive, send_with_headers)
+        if get_auth_session_id(HTTPConnection(scope)) is not None:
+            allow_file_upload(scope, MAX_FILE_SIZE)
+        await self.app(scope, receive, send_with_headers)

@@ -6,7 +6,6 @@ from fastapi import APIRouter, Form, Request, Response, UploadFile
 from fastapi.responses import FileResponse
 from fastapi.routing import APIRoute
 from starlette.requests import ClientDisconnect
-from starlette.types import Message
 
 from tieout.attachments import service
 from tieout.attachments.models import OwnerType
@@ -14,11 +13,9 @@ from tieout.attachments.queries import get_attachment
 from tieout.attachments.schemas import AttachmentSummary
 from tieout.attachments.storage import FileStore, StorageError
 from tieout.auth.access import CurrentUser, get_accessible_company
+from tieout.body_limit import allow_file_upload
 from tieout.dependencies import AppSettings, DatabaseSession
 from tieout.errors import NotFoundError, RuleViolationError
-
-# The margin is for the multipart boundaries and the other fields.
-MAX_BODY_SIZE = service.MAX_ATTACHMENT_SIZE + 64 * 1024
 
 DOWNLOAD_HEADERS = {
     "X-Content-Type-Options": "nosniff",
@@ -28,33 +25,21 @@ DOWNLOAD_HEADERS = {
 
 
 class UploadRoute(APIRoute):
-    """Receives the whole form, up to MAX_BODY_SIZE, before any dependency takes a database connection."""
+    """Receives the whole form before any dependency takes a database connection."""
 
     def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
         handle_request = super().get_route_handler()
 
         async def handle_upload(request: Request) -> Response:
-            if int(request.headers.get("content-length", 0)) > MAX_BODY_SIZE:
-                raise service.AttachmentTooLargeError()
-            received_size = 0
-
-            async def receive_with_limit() -> Message:
-                nonlocal received_size
-                message = await request.receive()
-                received_size += len(message.get("body", b""))
-                if received_size > MAX_BODY_SIZE:
-                    raise service.AttachmentTooLargeError()
-                return message
-
-            limited_request = Request(request.scope, receive_with_limit)
+            allow_file_upload(request.scope, service.MAX_ATTACHMENT_SIZE)
             # FastAPI reuses the parsed form. Its own parsing would report every failure as a 400.
             try:
-                await limited_request.form(max_files=1, max_fields=10)
+                await request.form(max_files=1, max_fields=10)
             except OSError as error:
                 raise StorageError(error) from error
             except ClientDisconnect as error:
                 raise RuleViolationError("The upload was interrupted.", code="upload_interrupted") from error
-            return await handle_request(limited_request)
+            return await handle_request(request)
 
         return handle_upload
 

@@ -26,16 +26,11 @@ EXTRACT_ATTACHMENT_JOB = "extract_attachment"
 DELETE_ATTACHMENT_FILES_JOB = "delete_attachment_files"
 
 
-class AttachmentTooLargeError(TooLargeError):
-    def __init__(self) -> None:
-        super().__init__(f"A file can be up to {MAX_ATTACHMENT_SIZE // MEGABYTE} MB.")
-
-
 def inspect_upload(user: User, company_id: UUID, client_name: str, file: BinaryIO) -> Attachment:
     """Validate `file` and describe it as an unsaved attachment of a message that is not yet sent."""
     size_bytes = file.seek(0, io.SEEK_END)
     if size_bytes > MAX_ATTACHMENT_SIZE:
-        raise AttachmentTooLargeError()
+        raise TooLargeError(f"A file can be up to {MAX_ATTACHMENT_SIZE // MEGABYTE} MB.")
     if size_bytes == 0:
         raise RuleViolationError("The file is empty.", code="empty_file")
     file_type = detect_file_type(file)

@@ -2,7 +2,7 @@
 
 from alembic import command
 from alembic.config import Config
-from sqlalchemy import Connection
+from sqlalchemy import Connection, func, select
 
 
 def create_alembic_config(connection: Connection) -> Config:
@@ -12,4 +12,6 @@ def create_alembic_config(connection: Connection) -> Config:
 
 
 def apply_migrations(connection: Connection) -> None:
+    """Upgrade in the transaction of `connection`. Concurrent callers run one after the other."""
+    connection.execute(select(func.pg_advisory_xact_lock(func.hashtext("tieout migrate"))))
     command.upgrade(create_alembic_config(connection), "head")

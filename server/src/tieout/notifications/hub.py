@@ -59,7 +59,7 @@ class UpdateHub:
             try:
                 await self._receive_notifications(database_url)
             except Exception as error:
-                logger.warning("update_listener_failed", cause=repr(error))
+                logger.warning("update_listener_failed", exc_info=error)
             self.listening_event.clear()
             for subscription in list(self._subscriptions):
                 self._drop_subscription(subscription)
