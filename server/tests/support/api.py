@@ -1,5 +1,6 @@
 """Calls the API as a signed-in user."""
 
+from copy import copy
 from datetime import timedelta
 
 from tieout.auth.models import AuthSession
@@ -18,10 +19,15 @@ class UserClient:
         self.user = user
         self.access_token = encode_access_token(auth_session.id, settings.secret_key)
 
-    def request(self, method, path, **options):
-        return self.client.request(
-            method, path, headers={"Authorization": f"Bearer {self.access_token}"}, **options
-        )
+    def connect_to(self, api_process):
+        """Return a client that sends the same session's requests to `api_process`."""
+        user_client = copy(self)
+        user_client.client = api_process.create_client()
+        return user_client
+
+    def request(self, method, path, headers=None, **options):
+        headers = {"Authorization": f"Bearer {self.access_token}", **(headers or {})}
+        return self.client.request(method, path, headers=headers, **options)
 
     def get(self, path, **options):
         return self.request("GET", path, **options)

@@ -5,11 +5,13 @@ import email.policy
 import re
 from contextlib import contextmanager
 from socketserver import StreamRequestHandler, ThreadingTCPServer
-from threading import Thread
+from threading import Event, Thread
 
 
 class SmtpHandler(StreamRequestHandler):
     def handle(self):
+        self.server.connection_event.set()
+        self.server.greeting_event.wait()
         if self.server.refusal_count > 0:
             self.server.refusal_count -= 1
             self.send_reply("421 Service not available")
@@ -34,22 +36,30 @@ class SmtpHandler(StreamRequestHandler):
 
 
 class SmtpServer(ThreadingTCPServer):
-    def __init__(self):
-        super().__init__(("127.0.0.1", 0), SmtpHandler)
+    def __init__(self, port):
+        super().__init__(("127.0.0.1", port), SmtpHandler)
         self.port = self.server_address[1]
         self.messages = []
         # The number of upcoming connections to refuse.
         self.refusal_count = 0
+        self.connection_event = Event()
+        # While this is cleared, a client waits for the server's greeting.
+        self.greeting_event = Event()
+        self.greeting_event.set()
+
+    def list_codes(self):
+        return [code for message in self.messages for code in re.findall(r"\b\d{6}\b", message.get_content())]
 
     def get_latest_code(self):
-        return re.search(r"\b\d{6}\b", self.messages[-1].get_content()).group()
+        return self.list_codes()[-1]
 
 
 @contextmanager
-def run_smtp_server():
-    with SmtpServer() as server:
+def run_smtp_server(port=0):
+    with SmtpServer(port) as server:
         Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01}).start()
         try:
             yield server
         finally:
+            server.greeting_event.set()
             server.shutdown()
