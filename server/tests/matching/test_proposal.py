@@ -135,6 +135,15 @@ def test_statement_that_misses_the_period_end_sets_no_balance(
     assert bank.get_detail(maker)["supportingBalance"] is None
 
 
+def test_statement_that_lacks_its_last_pages_sets_no_balance(books, bank, attach_statement, get_proposal):
+    for day in (10, 15, 20):
+        books.add_voucher(f"2026-12-{day}", f"PV-{day}", {"Bank": "-1.00"})
+
+    proposal = get_proposal(bank, attach_statement(bank, "1000.00", [RECEIPT]))
+
+    assert (proposal["closingBalance"], list_flag_codes(proposal)) == (None, ["ends_early"])
+
+
 def test_quiet_account_without_a_printed_range_can_be_applied(bank, attach_statement, get_proposal):
     proposal = get_proposal(bank, attach_statement(bank, "1000.00", [RECEIPT], heading=""))
 

@@ -74,6 +74,11 @@ LAYOUTS = {
         "15/12/2026,Orion,100.00,1150.50",
     ],
     "a header of two rows": ["Date,Narration,Amount,,Balance", ",,Debit,Credit,", RECEIPT, PAYMENT],
+    "signed amounts under both names": [
+        "Date,Transaction Details,Debit/Credit(₹),Balance(₹)",
+        "02 Dec 2026 10:15 AM,Apex,+250.50,1250.50",
+        "15 Dec 2026 04:40 PM,Orion,-100.00,1150.50",
+    ],
     "negative debits": [HEADER, RECEIPT, "15/12/2026,Orion,-100.00,,1150.50"],
 }
 
@@ -222,3 +227,10 @@ def test_statement_of_bills_without_balances_says_why_it_is_not_checked():
 
 def test_undated_statement_without_lines_is_no_statement():
     assert read_rows(HEADER, "02/12/2026,Enquiry,,,75.00", "03/12/2026,Enquiry,,,75.00") is None
+
+
+def test_date_far_outside_the_printed_range_is_refused():
+    lines = [f"0{day}/12/2026,Apex,,1.00,{day}.00" for day in range(1, 6)]
+
+    with pytest.raises(InvalidStatementError, match="outside the statement’s date range"):
+        read_rows("From 01/12/2026 To 31/12/2026", HEADER, *lines, "31/12/2028,Apex,,1.00,6.00")

@@ -2,9 +2,10 @@ import io
 
 import pypdfium2
 import pytest
+from PIL import Image
 from reportlab.platypus import SimpleDocTemplate, Table
 
-from tests.support.attachments import build_pdf
+from tests.support.attachments import build_pdf, read_sample
 from tieout.attachments.extractor import extract_content
 from tieout.documents.file_types import FileType
 
@@ -103,6 +104,15 @@ def test_ruled_table_with_wrapped_cells_is_read(read_lines, rules):
     SimpleDocTemplate(output).build([Table(rows, style=[*rules, ("VALIGN", (0, 0), (-1, -1), "TOP")])])
 
     assert read_lines(output.getvalue()) == EXPECTED_LINES
+
+
+def test_slanted_image_of_a_ruled_page_is_read(tmp_path):
+    page = pypdfium2.PdfDocument(read_sample("bank-statement-ruled.pdf"))[0].render(scale=200 / 72).to_pil()
+    page.rotate(1.2, Image.Resampling.BICUBIC, fillcolor="white").save(tmp_path / "page.png")
+
+    statement = extract_content(tmp_path / "page.png", FileType.PNG).statement
+
+    assert (len(statement.lines), str(statement.closing_balance)) == (33, "47163029.73")
 
 
 def test_scanned_statement_gives_the_same_amounts_as_its_original(read_lines):

@@ -24,8 +24,12 @@ _LEADING_DATE = re.compile(
     r"(?:[-/, ]+[0-9]{4}|-[0-9]{2})?|[a-z]{3,9}\.? ?[0-9]{1,2}\b(?:,? [0-9]{4})?)",
     re.IGNORECASE,
 )
+# What may follow a date in its own cell: a few characters of its year, or a time.
+_DATE_SUFFIX = re.compile(r".{0,5}|,? [0-9]{1,2}:[0-9:]+(?: ?[ap]m)?", re.IGNORECASE)
 # Digits that wrapped, a placeholder, a currency, or a Dr or Cr marker that is set apart from its amount.
-_AMOUNT_FRAGMENT = re.compile(r"[-+–0-9.,()₹$€£ ]*(?:\(?(?:dr|cr|od|db)\.?\)?|inr|rs\.?)?", re.IGNORECASE)
+_AMOUNT_FRAGMENT = re.compile(
+    r"[-+–0-9.,()₹$€£ ]*(?:\(?(?:dr|cr|od|db)\.?\)?|debit|credit|inr|rs\.?)?", re.IGNORECASE
+)
 _INCOMPLETE_AMOUNT = re.compile(r"[-(]?[0-9][0-9,]{5,}(?:\.[0-9]?)?")
 # An amount further from a header than this many line heights is not in its column.
 _MAX_AMOUNT_DISTANCE_RATIO = 8
@@ -128,7 +132,7 @@ def _split_leading_dates(box: TextBox, columns: Line) -> Iterator[TextBox]:
     for column in columns:
         match = _LEADING_DATE.match(box.text)
         is_in_date_column = _DATE_HEADING.search(column.text) and column.measure_overlap(box) > 0
-        if match and is_in_date_column and len(box.text) - match.end() > 5 and ":" not in box.text[:20]:
+        if match and is_in_date_column and not _DATE_SUFFIX.fullmatch(box.text, match.end()):
             boundary = box.left + (box.right - box.left) * match.end() / len(box.text)
             yield TextBox(match[0], box.left, boundary, box.top, box.bottom)
             box = TextBox(box.text[match.end() :].strip(), boundary, box.right, box.top, box.bottom)

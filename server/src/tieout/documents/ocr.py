@@ -2,23 +2,25 @@
 
 import io
 import os
+import re
 import subprocess
 import warnings
 from collections import defaultdict
 from collections.abc import Iterator
+from dataclasses import replace
 from pathlib import Path
 from statistics import median
 
 from PIL import Image, ImageOps, ImageSequence
 
+from tieout.documents.scans import prepare_scan
 from tieout.documents.words import Line, TextBox
 from tieout.errors import TooLargeError
 from tieout.tables.cells import UnreadableFileError
 
 MAX_PIXEL_COUNT = 50_000_000
-# Tesseract misreads small print below this size, and only gets slower above the next one.
-_MIN_LONG_SIDE = 2400
-MAX_LONG_SIDE = 3500
+_NUMBER_START = re.compile(r"[-(]?[0-9][0-9,]*\.?[0-9]?")
+_NUMBER_END = re.compile(r"[0-9,.]+\)?")
 # Mode 6 reads each table row from left to right instead of looking for columns of prose.
 _TESSERACT_COMMAND = ("tesseract", "stdin", "stdout", "--psm", "6", "--dpi", "300", "tsv")
 
@@ -39,10 +41,12 @@ def iterate_image_pages(path: Path) -> Iterator[Image.Image]:
 
 
 def recognize_lines(image: Image.Image) -> list[Line]:
+    scan = io.BytesIO()
+    prepare_scan(image).save(scan, "PPM")
     try:
         result = subprocess.run(
             _TESSERACT_COMMAND,
-            input=_encode_for_recognition(image),
+            input=scan.getvalue(),
             capture_output=True,
             check=True,
             env={**os.environ, "OMP_THREAD_LIMIT": "1"},
@@ -54,22 +58,25 @@ def recognize_lines(image: Image.Image) -> list[Line]:
     lines: dict[tuple[str, ...], Line] = defaultdict(list)
     for row in result.stdout.decode().splitlines()[1:]:
         fields = row.split("\t")
-        # Tesseract reads a table's vertical rules as characters.
-        if text := fields[11].strip(" |[]_"):
+        # Tesseract reads specks and the remains of rules as punctuation.
+        text = fields[11].strip(' |[]_‘“"')
+        if text.strip(".,;'’”~"):
             left, top, width, height = map(int, fields[6:10])
             lines[tuple(fields[2:5])].append(TextBox(text, left, left + width, top, top + height))
-    return [_level_line(words) for words in lines.values()]
+    return [_join_split_numbers(_level_line(words)) for words in lines.values()]
 
 
-def _encode_for_recognition(image: Image.Image) -> bytes:
-    if image.has_transparency_data:
-        image = Image.alpha_composite(Image.new("RGBA", image.size, "white"), image.convert("RGBA"))
-    long_side = max(image.size)
-    scale = min(max(long_side, _MIN_LONG_SIDE), MAX_LONG_SIDE) / long_side
-    size = (max(1, round(image.width * scale)), max(1, round(image.height * scale)))
-    output = io.BytesIO()
-    image.convert("L").resize(size, Image.Resampling.LANCZOS).save(output, "PPM")
-    return output.getvalue()
+def _join_split_numbers(words: Line) -> Line:
+    """Tesseract often sees a space beside a narrow character, such as a comma or a 1, inside a number."""
+    joined_words = words[:1]
+    for word in words[1:]:
+        previous = joined_words[-1]
+        is_adjacent = word.left - previous.right < word.height / 2
+        if is_adjacent and _NUMBER_START.fullmatch(previous.text) and _NUMBER_END.fullmatch(word.text):
+            joined_words[-1] = replace(previous, text=previous.text + word.text, right=word.right)
+        else:
+            joined_words.append(word)
+    return joined_words
 
 
 def _level_line(words: Line) -> Line:

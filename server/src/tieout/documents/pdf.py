@@ -9,8 +9,9 @@ import pdfplumber
 import pypdfium2
 from pdfplumber.page import Page
 
-from tieout.documents.ocr import MAX_LONG_SIDE, recognize_lines
+from tieout.documents.ocr import recognize_lines
 from tieout.documents.pages import Rows
+from tieout.documents.scans import SCAN_LONG_SIDE
 from tieout.documents.words import Line, TextBox, group_lines, group_phrases
 from tieout.errors import TooLargeError
 from tieout.tables.cells import UnreadableFileError
@@ -58,7 +59,7 @@ def _extract_words(page: Page) -> set[TextBox]:
 
 
 def _recognize_page(page: Any) -> list[Line]:
-    return recognize_lines(page.render(scale=MAX_LONG_SIDE / max(page.get_size()), grayscale=True).to_pil())
+    return recognize_lines(page.render(scale=SCAN_LONG_SIDE / max(page.get_size()), grayscale=True).to_pil())
 
 
 def _extract_ruled_rows(page: Page, lines: list[Line]) -> Rows | None:

@@ -14,6 +14,7 @@ from tieout.statements.statement import Statement
 
 _LONG_WEEKEND = timedelta(days=3)
 _MIN_MATCHED_SHARE = 0.3
+_MISSING_PAGE_ENTRY_COUNT = 3
 _CONCLUSIVE_LINE_COUNT = 10
 _NUMBER_IN_NAME = re.compile(r"(?<![0-9])(?!20[0-9]{2}\b)[0-9]{4,}")
 
@@ -32,10 +33,17 @@ def find_period_flag(statement: Statement, month: date, entry_dates: list[date])
             f"so it is not for {format_month(month)}."
         )
         return ProposalFlag(code=FlagCode.OTHER_PERIOD, message=message, is_blocking=True)
-    if last_day < month_end and (statement.last_day or _has_stopped_early(statement, month, entry_dates)):
+    overdue_count = _count_entries_after_silence(statement, month, entry_dates)
+    if last_day < month_end and (statement.last_day or overdue_count > 0):
         message = (
             f"This statement ends on {_format_day(last_day)}, so it does not give the balance on "
             f"{_format_day(month_end)}. Attach one that covers the end of the month."
+        )
+        return ProposalFlag(code=FlagCode.ENDS_EARLY, message=message, is_blocking=True)
+    if overdue_count >= _MISSING_PAGE_ENTRY_COUNT and not statement.has_printed_closing_balance:
+        message = (
+            f"The books have {overdue_count} entries after this statement’s last line, and it prints no "
+            "closing balance. A page may be missing. Attach the whole statement."
         )
         return ProposalFlag(code=FlagCode.ENDS_EARLY, message=message, is_blocking=True)
     if statement.first_day and first_day > month:
@@ -50,13 +58,14 @@ def find_period_flag(statement: Statement, month: date, entry_dates: list[date])
     return None
 
 
-def _has_stopped_early(statement: Statement, month: date, entry_dates: list[date]) -> bool:
-    """Whether the lines stop for unusually long, while the books have entries that should have cleared."""
+def _count_entries_after_silence(statement: Statement, month: date, entry_dates: list[date]) -> int:
+    """If the lines stop for unusually long, count the later entries that should have cleared."""
     month_end = get_last_day(month)
     dates = [month] + [line.date for line in statement.lines if line.date >= month]
-    longest_interval = max(_LONG_WEEKEND, *(later - earlier for earlier, later in pairwise(dates)))
-    has_later_entries = any(dates[-1] < day <= month_end - _LONG_WEEKEND for day in entry_dates)
-    return month_end - dates[-1] > longest_interval and has_later_entries
+    longest_interval = max([_LONG_WEEKEND, *(later - earlier for earlier, later in pairwise(dates))])
+    if month_end - dates[-1] <= longest_interval:
+        return 0
+    return sum(dates[-1] < day <= month_end - _LONG_WEEKEND for day in entry_dates)
 
 
 def create_unknown_scope_flag(group_name: str) -> ProposalFlag:

@@ -62,6 +62,9 @@ def find_columns(cells: list[str]) -> Columns | None:
         debit = find_first(_PAYMENT) if _PAYMENT in indexes else amount
     elif credit is None and _PAYMENT in indexes:
         debit, credit = amount if debit is None else debit, find_first(_PAYMENT)
+    if amount is None:
+        # Without another amount column, "Debit/Credit" holds the signed amount instead of its marker.
+        amount = next((index for index in indexes.get(_SIDE, []) if _DEBIT.search(headings[index])), None)
     has_two_columns = debit is not None and credit is not None
     if date is None or (amount is None and not has_two_columns):
         return None

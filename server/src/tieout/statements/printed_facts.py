@@ -2,7 +2,6 @@
 
 import re
 from collections.abc import Iterator
-from datetime import date
 from itertools import zip_longest
 
 from tieout.documents.pages import Rows
@@ -40,11 +39,11 @@ OPENING_LABELS = (
     ),
     re.compile(r"brought forward|balance forward|\bb/(?:f|d|fwd)\b", re.IGNORECASE),
 )
-CLOSING_LABELS = (
+FINAL_LABELS = (
     re.compile(rf"\b(?:closing|ending|end|new) (?:\w+ )?{_BALANCE}", re.IGNORECASE),
     re.compile(r"(?:balance|total amount|(?<!minimum )amount|total) (?:due|outstanding)", re.IGNORECASE),
-    re.compile(r"carried forward|\bc/(?:f|d|fwd)\b", re.IGNORECASE),
 )
+CLOSING_LABELS = (*FINAL_LABELS, re.compile(r"carried forward|\bc/(?:f|d|fwd)\b", re.IGNORECASE))
 # A quick test that spares most cells the patterns above.
 _LABEL_WORD = re.compile(r"bal|forward|[bc]/[fd]|due|outstanding", re.IGNORECASE)
 _LABEL_FILLER = re.compile(
@@ -113,10 +112,3 @@ def has_statement_title(text: str) -> bool:
 def find_account_number(text: str) -> str | None:
     numbers = (match[1].replace("-", "") for match in _ACCOUNT_NUMBER.finditer(text))
     return next((number for number in numbers if len(number) >= 6 and number[-4:].isdigit()), None)
-
-
-def is_range_plausible(first_day: date, last_day: date, line_dates: list[date]) -> bool:
-    """Whether a printed range is the statement's own. A card line may be dated before its posting."""
-    return first_day <= last_day and all(
-        (first_day - day).days <= 7 and (day - last_day).days <= 3 for day in line_dates
-    )

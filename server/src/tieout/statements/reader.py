@@ -2,7 +2,7 @@
 
 import re
 from contextlib import suppress
-from datetime import date
+from datetime import date, timedelta
 from decimal import Decimal
 from itertools import accumulate
 
@@ -20,6 +20,7 @@ from tieout.statements.statement import InvalidStatementError, Statement, Statem
 from tieout.statements.table import StatementTable, TransactionRow, split_table
 from tieout.statements.values import (
     StatementDateParser,
+    describe_row,
     parse_amount,
     parse_amounts_and_balances,
     parse_column,
@@ -28,6 +29,9 @@ from tieout.tables.amounts import AmountParser, find_side
 from tieout.tables.cells import UnreadableValueError, quote_value
 
 _MAX_HEADING_LENGTH = 2000
+# A card lists a purchase under its own date, and interest may be dated just after the range.
+_MAX_POSTING_DELAY = timedelta(days=20)
+_MAX_VALUE_DELAY = timedelta(days=3)
 _TITLE_ROW_COUNT = 15
 _MAX_TEXT_LENGTH = 300
 _DECIMAL_AMOUNT = re.compile(r"[0-9]\.[0-9]{2}(?![0-9.])")
@@ -57,9 +61,7 @@ def _read_table(table: StatementTable) -> Statement | None:
     date_ranges = _parse_date_ranges(surrounding_text, date_parser)
     latest_day = max((last_day for _, last_day in date_ranges), default=None)
     dates = parse_column(rows, lambda row: date_parser.parse(row.date, latest_day))
-    first_day, last_day = next(
-        (days for days in date_ranges if printed_facts.is_range_plausible(*days, dates)), (None, None)
-    )
+    first_day, last_day = _select_date_range(date_ranges, rows, dates)
     opening_cells = printed_facts.find_labelled_amounts(table.other_rows, printed_facts.OPENING_LABELS)
     closing_cells = printed_facts.find_labelled_amounts(table.other_rows, printed_facts.CLOSING_LABELS)
     # A dormant account's statement has no lines, and only its printed range dates it.
@@ -92,6 +94,9 @@ def _read_table(table: StatementTable) -> Statement | None:
         is_credit_positive=is_credit_positive,
         first_day=first_day,
         last_day=last_day,
+        has_printed_closing_balance=bool(
+            printed_facts.find_labelled_amounts(table.other_rows, printed_facts.FINAL_LABELS)
+        ),
         account_number=printed_facts.find_account_number(_join_rows(table.heading_rows)),
         heading=_join_rows(table.heading_rows)[:_MAX_HEADING_LENGTH],
     )
@@ -147,6 +152,30 @@ def _parse_date_ranges(text: str, date_parser: StatementDateParser) -> list[tupl
         # One file may hold the statements of several consecutive months.
         date_ranges.append((min(date_ranges)[0], max(date_ranges)[1]))
     return date_ranges
+
+
+def _select_date_range(
+    date_ranges: list[tuple[date, date]], rows: list[TransactionRow], dates: list[date]
+) -> tuple[date, date] | tuple[None, None]:
+    """Return the printed range that is the statement's own, which is one that holds its lines."""
+    stray_rows_by_range = {
+        (first_day, last_day): [
+            row
+            for row, day in zip(rows, dates, strict=True)
+            if not first_day - _MAX_POSTING_DELAY <= day <= last_day + _MAX_VALUE_DELAY
+        ]
+        for first_day, last_day in date_ranges
+        if first_day <= last_day
+    }
+    if not stray_rows_by_range:
+        return None, None
+    date_range, stray_rows = min(stray_rows_by_range.items(), key=lambda item: len(item[1]))
+    if not stray_rows:
+        return date_range
+    if len(stray_rows) * 5 > len(rows):
+        return None, None
+    # A misread date would move its line to another period, and so change the period's balance.
+    raise InvalidStatementError(f"{describe_row(stray_rows[0])} is outside the statement’s date range.")
 
 
 def _parse_printed_balances(cells: list[str], parser: AmountParser) -> list[Decimal]:

@@ -33,6 +33,8 @@ class Statement:
     # The range that the statement prints. None when it prints none.
     first_day: date | None
     last_day: date | None
+    # Without one, a file that lacks its last pages still adds up.
+    has_printed_closing_balance: bool
     account_number: str | None
     # The text above the lines. It names the issuer and the account.
     heading: str

@@ -16,6 +16,7 @@ _TOTAL_LABEL = re.compile(
 )
 _PLACEHOLDER = re.compile(r"[-–—\s]*|n\.?/?a\.?|nil|null", re.IGNORECASE)
 _OVERDRAWN_MARKER = re.compile(r"(?<=[0-9 ])(?:OD|DB)$")
+_GROUPED_AMOUNT = re.compile(r"[0-9]+,[0-9,]+\.[0-9]{2}")
 _SERIAL_DATE = re.compile(r"[45][0-9]{4}")
 
 
@@ -127,6 +128,9 @@ def _clean_amount(cell: str) -> str:
         return ""
     if "\n" in cell or _OVERDRAWN_MARKER.search(cell):
         return _OVERDRAWN_MARKER.sub("Dr", cell.replace("\n", ""))
+    if _GROUPED_AMOUNT.fullmatch(cell) and not is_amount(cell):
+        # OCR drops commas. The running balance still checks the digits.
+        return cell.replace(",", "")
     return cell
 
 
