@@ -23,7 +23,7 @@ const BANK_BALANCE = '120000.00';
 async function openBankNote() {
   await openTab('Reconciliations');
   await pressButton(/HDFC Bank/);
-  await pressButton('Add note');
+  await pressButton('Add a note');
 }
 
 describe('tokens', () => {

@@ -167,7 +167,7 @@ describe('unlocking', () => {
     const { device } = await launchWithLockEnabled();
     await openTab('Reconciliations');
     await pressButton(/HDFC Bank/);
-    await pressButton('Add note');
+    await pressButton('Add a note');
     await fillField('Note', 'Cheque in transit');
     await backgroundApp(device, 60_000);
 

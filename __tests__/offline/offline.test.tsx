@@ -40,7 +40,7 @@ test('a cold start shows a loaded detail with its writes disabled', async () => 
 
   expect(screen.getAllByText('₹1,20,000.00')[0]).toBeVisible();
   expect(screen.getByRole('button', { name: /^Submit/ })).toBeDisabled();
-  expect(screen.getByRole('button', { name: 'Add note' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Add evidence' })).toBeDisabled();
 });
 
 test('a detail that was never loaded says so', async () => {

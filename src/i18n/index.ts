@@ -11,14 +11,17 @@ import { charts } from './en/charts';
 import { common } from './en/common';
 import { context } from './en/context';
 import { errors } from './en/errors';
+import { evidence } from './en/evidence';
 import { home } from './en/home';
 import { insights } from './en/insights';
+import { items } from './en/items';
 import { ledger } from './en/ledger';
 import { lock } from './en/lock';
 import { offline } from './en/offline';
 import { reconciliation } from './en/reconciliation';
 import { reconciliations } from './en/reconciliations';
 import { settings } from './en/settings';
+import { statement } from './en/statement';
 import { tabs } from './en/tabs';
 import { variances } from './en/variances';
 
@@ -30,14 +33,17 @@ const translation = {
   common,
   context,
   errors,
+  evidence,
   home,
   insights,
+  items,
   ledger,
   lock,
   offline,
   reconciliation,
   reconciliations,
   settings,
+  statement,
   tabs,
   variances,
 };

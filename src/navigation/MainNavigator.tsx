@@ -16,7 +16,9 @@ import {
   ReconciliationDetailScreen,
   ReconciliationsScreen,
 } from '../screens/ReconciliationsScreen';
+import { ReconcilingItemsScreen } from '../screens/ReconcilingItemsScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
+import { StatementScreen } from '../screens/StatementScreen';
 import {
   VarianceDetailScreen,
   VariancesScreen,
@@ -58,6 +60,11 @@ export function MainNavigator() {
         name="ReconciliationDetail"
         component={ReconciliationDetailScreen}
       />
+      <Stack.Screen
+        name="ReconcilingItems"
+        component={ReconcilingItemsScreen}
+      />
+      <Stack.Screen name="Statement" component={StatementScreen} />
       <Stack.Screen name="VarianceDetail" component={VarianceDetailScreen} />
       <Stack.Screen name="Conversation" component={ConversationScreen} />
       <Stack.Screen name="LedgerEntries" component={LedgerEntriesScreen} />

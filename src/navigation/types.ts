@@ -6,6 +6,7 @@ import type { ComparisonMode } from '../api/services/variances';
 import type { Schemas } from '../api/types';
 import type { ActiveContext } from '../store/context/slice';
 import type { ReconciliationFilter } from '../utils/reconciliations';
+import type { ItemGroup } from '../utils/reconcilingItems';
 
 /** An open detail, with the context that was active when it was opened. */
 export type Selection = { id: string; context: ActiveContext };
@@ -30,6 +31,8 @@ export type MainTabParamList = {
 export type MainStackParamList = {
   Tabs: NavigatorScreenParams<MainTabParamList> | undefined;
   ReconciliationDetail: Selection;
+  ReconcilingItems: { reconciliationId: string; groupKey: ItemGroup['key'] };
+  Statement: { reconciliationId: string; attachmentId: string };
   VarianceDetail: Selection;
   Conversation: Selection;
   LedgerEntries: {

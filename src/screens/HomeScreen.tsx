@@ -4,6 +4,7 @@ import { ScreenContent } from '../components/common/ScreenContent';
 import { SkeletonBlock, SkeletonRows } from '../components/common/Skeleton';
 import { ContextScreen } from '../components/context/ContextScreen';
 import { EmptyPeriod } from '../components/context/EmptyPeriod';
+import { AuditExportSection } from '../components/evidence/AuditExportSection';
 import {
   CloseProgressCard,
   CloseProgressSkeleton,
@@ -54,6 +55,7 @@ function HomeContent(scope: ActiveScope) {
           <WaitingSection items={items} currency={scope.company.currency} />
           <TopVariancesSection {...scope} />
           <HomeAskCard context={scope.context} />
+          <AuditExportSection {...scope} />
         </>
       )}
     </ScreenContent>

@@ -11,3 +11,9 @@ export function formatFileSize(sizeBytes: number): string {
         size: Math.ceil((sizeBytes / MEGABYTE) * 10) / 10,
       });
 }
+
+/** Makes `text` safe as part of a file name. 50 characters fit the 255-byte limit in any script. */
+export function sanitizeFileName(text: string): string {
+  const characters = [...text.replace(/[<>:"/\\|?*\s]+/g, ' ')];
+  return characters.slice(0, 50).join('').trim();
+}

@@ -1,6 +1,6 @@
 // `fiscalYear` is the calendar year in which the fiscal year starts and `period` is the
 // fiscal month. `startMonth` is the company's fiscalYearStartMonth, from 1 to 12.
-import { addMonths, format } from 'date-fns';
+import { addMonths, format, parseISO } from 'date-fns';
 import { t } from 'i18next';
 
 import type { components } from '../api/schema';
@@ -51,4 +51,22 @@ export function formatFiscalYear(
 /** Formats an ISO 8601 timestamp in the device's time zone: "5 Jan 2027, 14:30". */
 export function formatTimestamp(timestamp: string): string {
   return format(new Date(timestamp), 'd MMM yyyy, HH:mm');
+}
+
+/** Formats an ISO 8601 date: "31 Dec 2026". */
+export function formatDate(isoDate: string): string {
+  return format(parseISO(isoDate), 'd MMM yyyy');
+}
+
+export function formatIsoDate(date: Date): string {
+  return format(date, 'yyyy-MM-dd');
+}
+
+/** Returns the period's last day as an ISO 8601 date. */
+export function getPeriodEndDate(
+  { fiscalYear, period }: FiscalPeriod,
+  startMonth: number,
+): string {
+  // Day 0 of a month is the last day of the month before it.
+  return formatIsoDate(new Date(fiscalYear, startMonth - 1 + period, 0));
 }

@@ -95,3 +95,15 @@ export function getDifferenceState({
     ? 'explained'
     : 'unexplained';
 }
+
+/** Returns the first piece of evidence that was read as a statement and has not been applied. */
+export function findUnappliedStatement({
+  attachments,
+  appliedStatements,
+}: Reconciliation): Schemas['EvidenceSummary'] | undefined {
+  return attachments.find(
+    ({ id, statement }) =>
+      statement !== null &&
+      !appliedStatements.some(({ attachmentId }) => attachmentId === id),
+  );
+}

@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,17 +9,20 @@ interface ScreenContentProps {
   /** Enables pull to refresh. */
   onRefresh?: () => void;
   isRefreshing?: boolean;
+  ref?: Ref<ScrollView>;
 }
 
 /** The scrolling body of a screen: a centered column of cards and sections. */
 export function ScreenContent({
   onRefresh,
   isRefreshing = false,
+  ref,
   children,
 }: PropsWithChildren<ScreenContentProps>) {
   const insets = useSafeAreaInsets();
   return (
     <ScrollView
+      ref={ref}
       keyboardShouldPersistTaps="handled"
       refreshControl={
         onRefresh && (

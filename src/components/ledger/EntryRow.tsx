@@ -1,8 +1,8 @@
-import { format, parseISO } from 'date-fns';
 import { t } from 'i18next';
 import { memo } from 'react';
 
 import type { LedgerEntry } from '../../api/services/ledgerEntries';
+import { formatDate } from '../../utils/periods';
 import { joinDetails } from '../../utils/text';
 import { Amount } from '../common/Amount';
 import { ListRow } from '../common/ListRow';
@@ -40,7 +40,7 @@ export const EntryRow = memo(function Row({
         <>
           <Amount value={entry.amount} currency={currency} />
           <Text variant="caption" color="textSecondary">
-            {format(parseISO(entry.entryDate), 'd MMM yyyy')}
+            {formatDate(entry.entryDate)}
           </Text>
         </>
       }

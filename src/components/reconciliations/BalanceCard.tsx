@@ -1,14 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import {
-  MIN_TOUCH_TARGET,
-  radii,
-  spacing,
-  type ColorName,
-} from '../../constants/theme';
-import { createThemedStyles } from '../../hooks/useTheme';
+import { spacing } from '../../constants/theme';
 import { selectIsOffline } from '../../store/connectivity/selectors';
 import { useAppSelector } from '../../store/hooks';
 import { formatMoney } from '../../utils/money';
@@ -20,33 +14,29 @@ import { Amount } from '../common/Amount';
 import { AmountRow } from '../common/AmountRow';
 import { Card } from '../common/Card';
 import { Divider } from '../common/Divider';
-import { Icon, type IconName } from '../common/Icon';
-import { LabelValueRow } from '../common/LabelValueRow';
+import { EditableRow } from '../common/EditableRow';
 import { SkeletonBlock } from '../common/Skeleton';
+import { StatusLine, type StatusLineTone } from '../common/StatusLine';
 import { Text } from '../common/Text';
+import { RemainderLine } from '../items/RemainderLine';
 import { BalanceSheet } from './BalanceSheet';
 import { StatusBadge } from './StatusBadge';
 import type { DetailSectionProps } from './types';
 
-const DIFFERENCE_ICONS: Record<
-  DifferenceState,
-  { name: IconName; color: ColorName }
-> = {
-  unknown: { name: 'information-outline', color: 'textSecondary' },
-  zero: { name: 'check', color: 'positive' },
-  explained: { name: 'check', color: 'positive' },
-  unexplained: { name: 'alert-outline', color: 'warning' },
+const DIFFERENCE_TONES: Record<DifferenceState, StatusLineTone> = {
+  unknown: 'neutral',
+  zero: 'positive',
+  explained: 'positive',
+  unexplained: 'warning',
 };
 
-export function BalanceCard({ reconciliation, currency }: DetailSectionProps) {
+export function BalanceCard(props: DetailSectionProps) {
+  const { reconciliation, currency } = props;
   const { t } = useTranslation();
-  const styles = useStyles();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isOffline = useAppSelector(selectIsOffline);
   const isEditable =
     reconciliation.allowedActions.includes('edit') && !isOffline;
-  const differenceState = getDifferenceState(reconciliation);
-  const differenceIcon = DIFFERENCE_ICONS[differenceState];
 
   return (
     <Card style={styles.card}>
@@ -62,16 +52,7 @@ export function BalanceCard({ reconciliation, currency }: DetailSectionProps) {
           currency={currency}
           variant="display"
         />
-        <View style={styles.stateRow}>
-          <Icon {...differenceIcon} size={18} />
-          <Text
-            variant="label"
-            color={differenceIcon.color}
-            style={styles.stateText}
-          >
-            {t(`reconciliation.differenceStates.${differenceState}`)}
-          </Text>
-        </View>
+        <DifferenceLine {...props} />
       </View>
       <Divider />
       <View>
@@ -95,12 +76,32 @@ export function BalanceCard({ reconciliation, currency }: DetailSectionProps) {
         )}
       </View>
       <BalanceSheet
-        reconciliation={reconciliation}
-        currency={currency}
+        {...props}
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
       />
     </Card>
+  );
+}
+
+function DifferenceLine({ reconciliation, currency }: DetailSectionProps) {
+  const { t } = useTranslation();
+  const { reconcilingItems, unexplainedAmount } = reconciliation;
+  if (reconcilingItems.length > 0 && unexplainedAmount !== null) {
+    return (
+      <RemainderLine
+        unexplainedAmount={unexplainedAmount}
+        itemCount={reconcilingItems.length}
+        currency={currency}
+      />
+    );
+  }
+  const state = getDifferenceState(reconciliation);
+  return (
+    <StatusLine
+      tone={DIFFERENCE_TONES[state]}
+      text={t(`reconciliation.differenceStates.${state}`)}
+    />
   );
 }
 
@@ -116,7 +117,6 @@ function EditableBalanceRow({
   onPress,
 }: EditableBalanceRowProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const label =
     value === null
       ? t('reconciliation.balance.addLabel')
@@ -124,33 +124,29 @@ function EditableBalanceRow({
           amount: formatMoney(value, currency),
         });
   return (
-    <Pressable
-      role="button"
-      aria-label={label}
+    <EditableRow
+      label={t('reconciliation.supportingBalance')}
+      accessibilityLabel={label}
+      icon="pencil-outline"
       onPress={onPress}
-      style={({ pressed }) => [styles.editableRow, pressed && styles.pressed]}
     >
-      <LabelValueRow label={t('reconciliation.supportingBalance')}>
-        {value === null ? (
-          <Text variant="label" color="primary">
-            {t('reconciliation.balance.add')}
-          </Text>
-        ) : (
-          <Amount
-            value={value}
-            currency={currency}
-            variant="label"
-            color="primary"
-          />
-        )}
-        <Icon name="pencil-outline" size={16} color="primary" />
-      </LabelValueRow>
-    </Pressable>
+      {value === null ? (
+        <Text variant="label" color="primary">
+          {t('reconciliation.balance.add')}
+        </Text>
+      ) : (
+        <Amount
+          value={value}
+          currency={currency}
+          variant="label"
+          color="primary"
+        />
+      )}
+    </EditableRow>
   );
 }
 
 export function BalanceCardSkeleton() {
-  const styles = useStyles();
   return (
     <Card style={styles.card}>
       <SkeletonBlock width={72} />
@@ -162,7 +158,7 @@ export function BalanceCardSkeleton() {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   card: { gap: spacing.md },
   titleRow: {
     flexDirection: 'row',
@@ -170,14 +166,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  stateRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  stateText: { flex: 1 },
-  // The negative margin enlarges the touch target without moving the row.
-  editableRow: {
-    minHeight: MIN_TOUCH_TARGET,
-    margin: -spacing.sm,
-    padding: spacing.sm,
-    borderRadius: radii.control,
-  },
-  pressed: { backgroundColor: colors.surfaceMuted },
-}));
+});

@@ -2,12 +2,18 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSagaTask } from '../../hooks/useSagaTask';
+import { useMainNavigation } from '../../navigation/useMainNavigation';
 import { selectIsOffline } from '../../store/connectivity/selectors';
 import { useAppSelector } from '../../store/hooks';
 import { submitReconciliation } from '../../store/reconciliations/sagas';
-import { getDifferenceState } from '../../utils/reconciliations';
+import {
+  findUnappliedStatement,
+  getDifferenceState,
+} from '../../utils/reconciliations';
 import { ActionBar } from '../common/ActionBar';
 import { Button } from '../common/Button';
+import { AddEvidenceSheet } from '../evidence/AddEvidenceSheet';
+import { useEvidenceUploads } from '../evidence/useEvidenceUploads';
 import { BalanceSheet } from './BalanceSheet';
 import { NoteSheet } from './NoteSheet';
 import { SignOffSheet } from './SignOffSheet';
@@ -17,10 +23,17 @@ export function MakerActions(props: DetailSectionProps) {
   const { t } = useTranslation();
   const { reconciliation } = props;
   const { allowedActions, status, supportingBalance } = reconciliation;
+  const canSubmit =
+    allowedActions.includes('submit') && supportingBalance !== null;
   const isOffline = useAppSelector(selectIsOffline);
   const [openSheet, setOpenSheet] = useState<
-    'balance' | 'note' | 'submit' | null
+    'balance' | 'evidence' | 'submit' | null
   >(null);
+  const navigation = useMainNavigation();
+  // Submitting freezes the work, so the server would refuse the rest of an upload.
+  const isUploading = useEvidenceUploads(reconciliation).uploads.some(
+    ({ state }) => state.status === 'uploading',
+  );
   const submission = useSagaTask(submitReconciliation);
   const notePrompt =
     submission.error?.code === 'note_required'
@@ -43,34 +56,60 @@ export function MakerActions(props: DetailSectionProps) {
     }
   };
 
+  const getHint = () => {
+    if (isOffline) {
+      return t('common.offlineReadOnly');
+    }
+    return isUploading && canSubmit ? t('evidence.waitForUpload') : undefined;
+  };
+
+  const renderMainAction = () => {
+    if (canSubmit) {
+      return (
+        <Button
+          label={t('reconciliation.submit.action')}
+          isBusy={submission.isRunning}
+          isDisabled={isOffline || isUploading}
+          onPress={submit}
+        />
+      );
+    }
+    const statement = findUnappliedStatement(reconciliation);
+    if (statement !== undefined) {
+      return (
+        <Button
+          label={t('evidence.statement.reviewAction')}
+          isDisabled={isOffline}
+          onPress={() =>
+            navigation.navigate('Statement', {
+              reconciliationId: reconciliation.id,
+              attachmentId: statement.id,
+            })
+          }
+        />
+      );
+    }
+    return (
+      <Button
+        label={t('reconciliation.balance.enter')}
+        isDisabled={isOffline}
+        onPress={() => setOpenSheet('balance')}
+      />
+    );
+  };
+
   return (
     <>
       {allowedActions.includes('edit') ? (
-        <ActionBar
-          hint={isOffline ? t('common.offlineReadOnly') : undefined}
-          error={error}
-        >
+        <ActionBar hint={getHint()} error={error}>
           <Button
-            label={t('reconciliation.note.action')}
-            icon="note-edit-outline"
+            label={t('evidence.action')}
+            icon="paperclip"
             variant="secondary"
             isDisabled={isOffline}
-            onPress={() => setOpenSheet('note')}
+            onPress={() => setOpenSheet('evidence')}
           />
-          {allowedActions.includes('submit') && supportingBalance !== null ? (
-            <Button
-              label={t('reconciliation.submit.action')}
-              isBusy={submission.isRunning}
-              isDisabled={isOffline}
-              onPress={submit}
-            />
-          ) : (
-            <Button
-              label={t('reconciliation.balance.enter')}
-              isDisabled={isOffline}
-              onPress={() => setOpenSheet('balance')}
-            />
-          )}
+          {renderMainAction()}
         </ActionBar>
       ) : (
         <ActionBar
@@ -87,10 +126,15 @@ export function MakerActions(props: DetailSectionProps) {
         isOpen={openSheet === 'balance'}
         onClose={closeSheet}
       />
+      <AddEvidenceSheet
+        {...props}
+        isOpen={openSheet === 'evidence'}
+        onClose={closeSheet}
+      />
       <NoteSheet
         {...props}
         prompt={notePrompt}
-        isOpen={openSheet === 'note' || notePrompt !== undefined}
+        isOpen={notePrompt !== undefined}
         onClose={closeSheet}
       />
       <SignOffSheet

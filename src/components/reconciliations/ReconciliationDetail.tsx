@@ -1,4 +1,7 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useQuery } from '../../hooks/useQuery';
 import type { DetailProps } from '../../navigation/types';
@@ -10,7 +13,9 @@ import { DetailHeader } from '../common/DetailHeader';
 import { LoadingState } from '../common/LoadingState';
 import { ScreenContent } from '../common/ScreenContent';
 import { SkeletonBlock, SkeletonRows } from '../common/Skeleton';
+import { EvidenceSection } from '../evidence/EvidenceSection';
 import { ReconciliationInsight } from '../insights/ReconciliationInsight';
+import { ItemsSection } from '../items/ItemsSection';
 import { BalanceCard, BalanceCardSkeleton } from './BalanceCard';
 import { DetailActions } from './DetailActions';
 import { HistorySection } from './HistorySection';
@@ -19,6 +24,8 @@ import { ReturnNotice } from './ReturnNotice';
 
 export function ReconciliationDetail({ id, company, onBack }: DetailProps) {
   const { t } = useTranslation();
+  const scrollRef = useRef<ScrollView>(null);
+  const isMotionReduced = useReducedMotion();
   const {
     data: reconciliation,
     error,
@@ -40,8 +47,9 @@ export function ReconciliationDetail({ id, company, onBack }: DetailProps) {
   }
 
   const { glGroup } = reconciliation;
-  const period = formatPeriod(reconciliation, company.fiscalYearStartMonth);
-  const sectionProps = { reconciliation, currency: company.currency };
+  const { currency, fiscalYearStartMonth } = company;
+  const period = formatPeriod(reconciliation, fiscalYearStartMonth);
+  const sectionProps = { reconciliation, currency, fiscalYearStartMonth };
   return (
     <>
       <DetailHeader
@@ -50,10 +58,21 @@ export function ReconciliationDetail({ id, company, onBack }: DetailProps) {
         onBack={onBack}
         action={<AskAboutGroupButton name={glGroup.name} />}
       />
-      <ScreenContent onRefresh={refresh} isRefreshing={isRefreshing}>
+      <ScreenContent
+        ref={scrollRef}
+        onRefresh={refresh}
+        isRefreshing={isRefreshing}
+      >
         <ReturnNotice reconciliation={reconciliation} />
         <BalanceCard {...sectionProps} />
         <ReconciliationInsight reconciliation={reconciliation} />
+        <ItemsSection {...sectionProps} />
+        <EvidenceSection
+          {...sectionProps}
+          onScrollRequest={y =>
+            scrollRef.current?.scrollTo({ y, animated: !isMotionReduced })
+          }
+        />
         <NotesSection {...sectionProps} />
         <HistorySection {...sectionProps} />
       </ScreenContent>

@@ -56,6 +56,13 @@ export function SignOffSheet(props: SignOffSheetProps) {
           value={reviewed.difference}
           currency={currency}
         />
+        {reviewed.reconcilingItems.length > 0 && (
+          <AmountRow
+            label={t('items.unexplained')}
+            value={reviewed.unexplainedAmount}
+            currency={currency}
+          />
+        )}
       </View>
     </ConfirmationSheet>
   );

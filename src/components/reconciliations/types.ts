@@ -4,6 +4,7 @@ import type { Reconciliation } from '../../api/services/reconciliations';
 export interface DetailSectionProps {
   reconciliation: Reconciliation;
   currency: string;
+  fiscalYearStartMonth: number;
 }
 
 export interface DetailSheetProps extends DetailSectionProps {

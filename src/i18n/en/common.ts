@@ -11,6 +11,8 @@ export const common = {
   closeSearch: 'Close search',
   clearSearch: 'Clear search',
   changeSign: 'Change sign',
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
   loadFailed: 'Couldn’t load this',
   offlineReadOnly: 'You’re offline. Reconnect to make changes.',
   fiscalYear: 'FY {{years}}',

@@ -1,0 +1,40 @@
+export const evidence = {
+  title: 'Evidence',
+  add: 'Add',
+  addLabel: 'Attach a file',
+  action: 'Add evidence',
+  sourceMessage: 'A bank or vendor statement is matched to the ledger for you.',
+  empty: 'No evidence attached.',
+  emptyForMaker:
+    'Attach the bank or vendor statement and Tieout matches it to the ledger.',
+  waitForUpload: 'You can submit when the upload has finished.',
+  reading: 'Reading…',
+  unreadable: 'Kept as evidence, but not read. {{reason}}',
+  notMatched: 'Kept as evidence, but not matched. {{reason}}',
+  statement: {
+    review: 'Review statement',
+    reviewAction: 'Review matches',
+    ready_one: '{{count}} line, ready to match',
+    ready_other: '{{count}} lines, ready to match',
+    applied: 'Statement applied',
+    appliedTo: 'Applied to {{name}}',
+    outdated: 'A balance changed after this was applied',
+  },
+  remove: {
+    title: 'Remove this evidence?',
+    message: '{{name}} will be deleted.',
+    appliedMessage:
+      '{{name}} will be deleted. The balance and the items that it set stay as they are.',
+    action: 'Remove',
+    done: 'Evidence removed',
+  },
+  auditExport: {
+    sectionTitle: 'For the auditor',
+    title: 'Export {{period}}',
+    description: 'One zip with balances, sign-offs and all evidence',
+    preparing: 'Preparing the export. This can take a minute.',
+    offline: 'Reconnect to export this period.',
+    fileName: '{{company}} {{period}} audit export.zip',
+    done: 'Audit export saved',
+  },
+} as const;
