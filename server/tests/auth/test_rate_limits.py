@@ -7,9 +7,9 @@ import pytest
 import time_machine
 from fastapi.testclient import TestClient
 
-from tests.support.accounts import Device
+from tests.support.accounts import EMAIL, NEW_PASSWORD, Device
 from tieout.app import create_app
-from tieout.auth.rate_limits import LOGIN_LIMIT, RateLimitError, count_attempt
+from tieout.auth.rate_limits import LOGIN_LIMIT, RESET_REQUEST_LIMIT, RateLimitError, count_attempt
 from tieout.database import get_current_time
 
 pytestmark = pytest.mark.usefixtures("user")
@@ -22,6 +22,12 @@ def create_device(settings):
         yield lambda address: Device(
             stack.enter_context(TestClient(create_app(settings), client=(address, 1)))
         )
+
+
+def exhaust_email_limit(session, limit):
+    for index in range(limit.per_email):
+        count_attempt(session, limit, EMAIL, f"198.51.100.{index}")
+    session.commit()
 
 
 def fail_logins(device, attempt_count, **fields):
@@ -89,11 +95,49 @@ def test_failures_of_other_users_do_not_block_a_shared_address(device):
 
 
 def test_guesses_from_many_clients_are_limited_per_email(session):
-    for index in range(50):
-        count_attempt(session, LOGIN_LIMIT, "asha@example.com", f"192.0.2.{index}")
+    exhaust_email_limit(session, LOGIN_LIMIT)
 
     with pytest.raises(RateLimitError):
-        count_attempt(session, LOGIN_LIMIT, "asha@example.com", "192.0.2.200")
+        count_attempt(session, LOGIN_LIMIT, EMAIL, "192.0.2.200")
+
+
+def test_many_clients_cannot_block_an_address_that_the_user_signed_in_from(create_device, session):
+    device = create_device("192.0.2.1")
+    device.log_in()
+
+    exhaust_email_limit(session, LOGIN_LIMIT)
+
+    assert device.log_in().status_code == 200
+
+
+def test_many_clients_cannot_block_resets_from_an_address_that_the_app_refreshed_from(create_device, session):
+    device = create_device("192.0.2.2")
+    device.refresh(create_device("192.0.2.1").log_in().json())
+
+    exhaust_email_limit(session, RESET_REQUEST_LIMIT)
+
+    assert device.request_reset().status_code == 202
+
+
+def test_password_reset_lets_a_new_address_sign_in_during_a_block(
+    create_device, session, smtp_server, run_jobs
+):
+    device = create_device("192.0.2.1")
+    exhaust_email_limit(session, LOGIN_LIMIT)
+
+    device.request_reset()
+    run_jobs()
+    device.confirm_reset(smtp_server.get_latest_code())
+
+    assert device.log_in(password=NEW_PASSWORD).status_code == 200
+
+
+def test_known_address_keeps_its_own_limit(device):
+    device.log_in()
+
+    fail_logins(device, 10)
+
+    assert device.log_in().status_code == 429
 
 
 def test_guesses_at_many_emails_are_limited_per_client(session):

@@ -4,7 +4,7 @@ from sqlalchemy.orm import Session
 
 from tieout.auth.models import User
 from tieout.auth.passwords import verify_password
-from tieout.auth.rate_limits import LOGIN_LIMIT, count_attempt, discount_attempt
+from tieout.auth.rate_limits import LOGIN_LIMIT, count_attempt, discount_attempt, remember_client
 from tieout.auth.users import find_user_by_email
 from tieout.errors import UnauthenticatedError
 
@@ -21,5 +21,6 @@ def verify_credentials(session: Session, email: str, password: str, client_addre
         session.refresh(user, with_for_update={"read": True})
         if user.is_active and user.password_hash == password_hash:
             discount_attempt(session, LOGIN_LIMIT, email, client_address)
+            remember_client(session, email, client_address)
             return user
     raise UnauthenticatedError("The email address or password is incorrect.", code="invalid_credentials")

@@ -86,3 +86,12 @@ class RateLimitCounter(Base):
     key_hash: Mapped[str] = mapped_column(primary_key=True)
     attempt_count: Mapped[int]
     expires_at: Mapped[datetime]
+
+
+class KnownClient(Base):
+    """A client address from which the owner of an email address has authenticated."""
+
+    __tablename__ = "known_clients"
+
+    key_hash: Mapped[str] = mapped_column(primary_key=True)
+    expires_at: Mapped[datetime]

@@ -2,7 +2,8 @@
 
 An attempt counts against three limits. The tight one is for an email address from one client address.
 A refused attempt counts against none, so a single client never reaches the wider limit of the email
-address and cannot lock its owner out. The limit of a client address is wide enough for an office.
+address and cannot lock its owner out. Many clients can reach it, so it does not apply to a client address
+from which the owner has signed in. The limit of a client address is wide enough for an office.
 """
 
 import hashlib
@@ -10,14 +11,16 @@ import math
 from dataclasses import dataclass
 from datetime import timedelta
 
-from sqlalchemy import case, update
+from sqlalchemy import case, exists, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
-from tieout.auth.models import RateLimitCounter
+from tieout.auth.models import KnownClient, RateLimitCounter
 from tieout.auth.users import normalize_email
 from tieout.database import get_current_time
 from tieout.errors import TieoutError
+
+KNOWN_CLIENT_LIFETIME = timedelta(days=90)
 
 
 class RateLimitError(TieoutError):
@@ -52,7 +55,7 @@ def count_attempt(session: Session, limit: RateLimit, email: str, client_address
     """Count an attempt or raise RateLimitError. The caller commits the count before it can refuse."""
     now = get_current_time()
     is_expired = RateLimitCounter.expires_at <= now
-    for key_hash, max_attempt_count in _list_counters(limit, email, client_address):
+    for key_hash, max_attempt_count in _list_counters(session, limit, email, client_address):
         statement = insert(RateLimitCounter).values(
             key_hash=key_hash, attempt_count=1, expires_at=now + limit.window
         )
@@ -71,7 +74,7 @@ def count_attempt(session: Session, limit: RateLimit, email: str, client_address
 
 def discount_attempt(session: Session, limit: RateLimit, email: str, client_address: str) -> None:
     """Undo count_attempt after a success, so that only failures accumulate."""
-    for key_hash, _ in _list_counters(limit, email, client_address):
+    for key_hash, _ in _list_counters(session, limit, email, client_address):
         session.execute(
             update(RateLimitCounter)
             .where(RateLimitCounter.key_hash == key_hash, RateLimitCounter.attempt_count > 0)
@@ -79,15 +82,39 @@ def discount_attempt(session: Session, limit: RateLimit, email: str, client_addr
         )
 
 
-def _list_counters(limit: RateLimit, email: str, client_address: str) -> list[tuple[str, int]]:
+def remember_client(session: Session, email: str, client_address: str) -> None:
+    """Record that the owner of `email` has authenticated from `client_address`."""
+    values = {"expires_at": get_current_time() + KNOWN_CLIENT_LIFETIME}
+    statement = insert(KnownClient).values(key_hash=_hash_known_client(email, client_address), **values)
+    session.execute(statement.on_conflict_do_update(index_elements=[KnownClient.key_hash], set_=values))
+
+
+def _list_counters(
+    session: Session, limit: RateLimit, email: str, client_address: str
+) -> list[tuple[str, int]]:
     """Return (key_hash, max_attempt_count) pairs, always in the same order, which prevents deadlocks."""
     email = normalize_email(email)
-    limits_by_key = {
-        f"pair {client_address} {email}": limit.per_email_and_client,
-        f"email {email}": limit.per_email,
-        f"client {client_address}": limit.per_client,
-    }
+    limits_by_key = {f"pair {client_address} {email}": limit.per_email_and_client}
+    if not _is_known_client(session, email, client_address):
+        limits_by_key[f"email {email}"] = limit.per_email
+    limits_by_key[f"client {client_address}"] = limit.per_client
     return [
-        (hashlib.sha256(f"{limit.name} {key}".encode()).hexdigest(), max_attempt_count)
+        (_hash_key(f"{limit.name} {key}"), max_attempt_count)
         for key, max_attempt_count in limits_by_key.items()
     ]
+
+
+def _is_known_client(session: Session, email: str, client_address: str) -> bool:
+    condition = exists().where(
+        KnownClient.key_hash == _hash_known_client(email, client_address),
+        KnownClient.expires_at > get_current_time(),
+    )
+    return session.scalars(select(condition)).one()
+
+
+def _hash_known_client(email: str, client_address: str) -> str:
+    return _hash_key(f"{client_address} {normalize_email(email)}")
+
+
+def _hash_key(key: str) -> str:
+    return hashlib.sha256(key.encode()).hexdigest()

@@ -10,9 +10,15 @@ from sqlalchemy.orm import Session
 
 from tieout.auth.models import ResetCode, User
 from tieout.auth.passwords import hash_password
-from tieout.auth.rate_limits import RESET_GUESS_LIMIT, RESET_REQUEST_LIMIT, count_attempt, discount_attempt
+from tieout.auth.rate_limits import (
+    RESET_GUESS_LIMIT,
+    RESET_REQUEST_LIMIT,
+    count_attempt,
+    discount_attempt,
+    remember_client,
+)
 from tieout.auth.sessions import end_all_sessions
-from tieout.auth.users import find_user_by_email, normalize_email
+from tieout.auth.users import MAX_EMAIL_LENGTH, find_user_by_email, normalize_email
 from tieout.config import Settings
 from tieout.database import get_current_time
 from tieout.errors import RuleViolationError
@@ -29,7 +35,10 @@ RESET_ACKNOWLEDGEMENT = "If that address has an account, a 6-digit code is on it
 def request_password_reset(session: Session, email: str, client_address: str) -> None:
     """Queue the mail. Only the worker looks up `email`, so the reply cannot reveal whether it is known."""
     count_attempt(session, RESET_REQUEST_LIMIT, email, client_address)
-    enqueue_job(session, SEND_RESET_CODE_JOB, {"email": normalize_email(email)})
+    email = normalize_email(email)
+    # No account has a longer address, and the queue must not store whatever a stranger sends.
+    if len(email) <= MAX_EMAIL_LENGTH:
+        enqueue_job(session, SEND_RESET_CODE_JOB, {"email": email})
 
 
 def send_reset_code(session: Session, settings: Settings, payload: JobPayload) -> None:
@@ -76,6 +85,7 @@ def confirm_password_reset(
     session.delete(reset_code)
     end_all_sessions(session, user)
     discount_attempt(session, RESET_GUESS_LIMIT, email, client_address)
+    remember_client(session, email, client_address)
 
 
 def _lock_usable_code(session: Session, email: str) -> ResetCode | None:

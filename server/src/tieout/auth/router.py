@@ -2,6 +2,7 @@ from fastapi import APIRouter
 
 from tieout.auth.dependencies import ClientAddress, PasswordSession
 from tieout.auth.login import verify_credentials
+from tieout.auth.rate_limits import remember_client
 from tieout.auth.reset import RESET_ACKNOWLEDGEMENT, confirm_password_reset, request_password_reset
 from tieout.auth.schemas import (
     LoginRequest,
@@ -26,8 +27,12 @@ def log_in(
 
 
 @router.post("/refresh")
-def refresh_session(session: DatabaseSession, settings: AppSettings, body: RefreshRequest) -> SessionTokens:
-    return renew_app_session(session, settings, body.refresh_token)
+def refresh_session(
+    session: DatabaseSession, settings: AppSettings, client_address: ClientAddress, body: RefreshRequest
+) -> SessionTokens:
+    tokens = renew_app_session(session, settings, body.refresh_token)
+    remember_client(session, tokens.user.email, client_address)
+    return tokens
 
 
 @router.post("/logout", status_code=204)

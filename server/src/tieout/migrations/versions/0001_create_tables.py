@@ -41,6 +41,12 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_jobs_name_run_at"), "jobs", ["name", "run_at"], unique=False)
     op.create_table(
+        "known_clients",
+        sa.Column("key_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key_hash", name=op.f("pk_known_clients")),
+    )
+    op.create_table(
         "ledger_entries",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("account_id", sa.Integer(), nullable=False),
