@@ -1,5 +1,7 @@
 """Runs the API in uvicorn."""
 
+import gc
+
 import structlog
 import uvicorn
 from fastapi import FastAPI
@@ -18,7 +20,10 @@ logger = structlog.get_logger()
 def create_process_app() -> FastAPI:
     """uvicorn calls this once in each API process."""
     configure_logging()
-    return create_app()
+    app = create_app()
+    # Without this, each full collection scans all imported modules and pauses every request.
+    gc.freeze()
+    return app
 
 
 def run_server(host: str, port: int, process_count: int) -> None:
