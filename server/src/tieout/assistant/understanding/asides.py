@@ -12,6 +12,7 @@ from tieout.assistant.understanding.terms import (
     is_subject_term,
     select_terms,
 )
+from tieout.ledger.metrics.totals import DERIVED_TOTALS
 
 _REQUEST_WORDS = frozenset(
     {"what", "how", "which", "who", "why", "where", "show", "give", "tell", "need", "needs", "want", "wants"}
@@ -59,7 +60,7 @@ class Focus:
 
 
 def separate_asides(terms: list[Term]) -> Focus:
-    terms = _apply_correction(_remove_background(terms))
+    terms = _remove_definition(_apply_correction(_remove_background(terms)))
     focus = Focus([], [], [])
     negated: list[Term] = []
     index = 0
@@ -135,6 +136,22 @@ def _apply_correction(terms: list[Term]) -> list[Term]:
     if any(map(is_subject_term, later_terms)):
         replaced_kinds |= {*SUBJECT_KINDS, Kind.TAX}
     return [term for term in terms[: markers[-1]] if term.kind not in replaced_kinds] + later_terms
+
+
+def _remove_definition(terms: list[Term]) -> list[Term]:
+    """In "gross profit, that is sales minus COGS", the arithmetic only restates the first subject."""
+    subjects = [term for term in terms if is_subject_term(term) or term.matches(Kind.ACTION, "payable")]
+    operators = [term for term in terms if term.matches(Kind.CONNECTIVE, "minus", "divided")]
+    if len(subjects) < 3 or not operators:
+        return terms
+    for defined, others in ((subjects[0], subjects[1:]), (subjects[-1], subjects[:-1])):
+        is_formula = defined.kind is Kind.RATIO or (
+            defined.kind is Kind.TOTAL and defined.value in DERIVED_TOTALS
+        )
+        if is_formula and others[0].start < operators[0].start < others[-1].start:
+            start, end = others[0].start, others[-1].start
+            return [term for term in terms if not start <= term.start <= end or term.kind is Kind.TIME]
+    return terms
 
 
 def _read_scope(terms: list[Term], marker_index: int) -> list[Term]:

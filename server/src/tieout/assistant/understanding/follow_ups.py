@@ -15,6 +15,7 @@ from tieout.assistant.understanding.terms import (
     select_terms,
 )
 from tieout.assistant.understanding.time_phrases import TimeUnit
+from tieout.assistant.understanding.vocabulary import MEANINGS
 
 _SENTENCE_WORDS = frozenset({"what", "how", "which", "who", "why", "show", "give", "tell", "list", "compare"})
 _COMPARISON_OPERATIONS = ("compare", "change", "increase", "decrease", "difference", "explain")
@@ -26,7 +27,10 @@ _STANDALONE_OPERATIONS = ("help", "summary", "balance_sheet", "ratios")
 def is_follow_up(terms: list[Term]) -> bool:
     """A full question that names its own subject and points to nothing earlier starts afresh."""
     content = [term for term in terms if term.kind is not Kind.WORD]
-    if not content:
+    if all(
+        term.kind in (Kind.CONNECTIVE, Kind.REFERENCE) or term.value in ("greeting", "help")
+        for term in content
+    ):
         return False
     opens_with_link = content[0].matches(
         Kind.CONNECTIVE, "and", "correction", "negation", "excluding", "including"
@@ -48,6 +52,23 @@ def is_follow_up(terms: list[Term]) -> bool:
     return not (is_sentence and is_complete) or has_term(terms, Kind.REFERENCE, "subject")
 
 
+def complete_modifiers(terms: list[Term], previous: Frame) -> list[Term]:
+    """Give "and gross?" after "net margin" the noun of the previous subject."""
+    subjects = [
+        term for segment in previous.segments for term in select_terms(segment, Kind.TOTAL, Kind.RATIO)
+    ]
+    if not subjects or any(map(is_subject_term, terms)):
+        return terms
+    is_margin = "margin" in subjects[-1].value
+    nouns = (("margin",),) if is_margin else (subjects[-1].stems[-1:], (subjects[-1].value.split("_")[-1],))
+    completed = []
+    for term in terms:
+        meaning = next(filter(None, (MEANINGS.get(term.stems + noun) for noun in nouns)), None)
+        is_subject = meaning is not None and meaning[0] in (Kind.TOTAL, Kind.RATIO)
+        completed.append(replace(term, kind=meaning[0], value=meaning[1]) if meaning and is_subject else term)
+    return completed
+
+
 def inherit_frame(frame: Frame, terms: list[Term], previous: Frame) -> Frame:
     """Return `frame`, which was built from `terms`, with what it leaves out taken from `previous`."""
     has_measure = any(map(is_measure_term, terms))
@@ -56,10 +77,20 @@ def inherit_frame(frame: Frame, terms: list[Term], previous: Frame) -> Frame:
     return Frame(
         segments=frame.segments if is_standalone else _inherit_segments(frame, terms, previous),
         controls=frame.controls if is_standalone else _inherit_controls(frame, terms, previous),
-        times=_inherit_times(frame, previous, has_measure),
+        times=frame.times
+        if _asks_for_present_balance(terms)
+        else _inherit_times(frame, previous, has_measure),
         included=frame.included or (() if has_own_subject or frame.excluded else previous.included),
         excluded=frame.excluded or (() if has_own_subject or frame.included else previous.excluded),
     )
+
+
+def _asks_for_present_balance(terms: list[Term]) -> bool:
+    """After last year's purchases, "what do we owe them?" is about now."""
+    words = {word for term in terms for word in term.words}
+    is_present = not words.isdisjoint(("do", "does", "still", "currently", "current")) and "then" not in words
+    is_owed = has_term(terms, Kind.ACTION, "payable", "receivable", "outstanding")
+    return is_present and is_owed and not has_term(terms, Kind.TIME)
 
 
 def _inherit_segments(frame: Frame, terms: list[Term], previous: Frame) -> tuple[Segment, ...]:

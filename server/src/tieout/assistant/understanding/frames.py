@@ -28,6 +28,7 @@ _JOINING_CONNECTIVES = ("and", "versus", "plus", "minus", "divided")
 _QUALIFIER_KINDS = (Kind.PARTY, Kind.SECTION, Kind.COMPONENT, Kind.DIRECTION, Kind.ROLE)
 _CONTROL_KINDS = (Kind.OPERATION, Kind.MODE, Kind.DIMENSION, Kind.CLOSE, Kind.CONNECTIVE, Kind.NUMBER)
 _TAX_ACTIONS = ("deducted", "deposited")
+_GST_TERM = Term(Kind.TAX, "gst", ("gst",))
 _TOTAL_ACTIONS = ("purchase", "payable", "receivable")
 
 
@@ -85,6 +86,9 @@ def inherit_terms(segment: Segment, source: Segment, *, should_keep_party: bool)
     )
     if not has_subject and not leaves_subject:
         inherited_kinds |= {*SUBJECT_KINDS, *TAX_KINDS, Kind.ACTION, Kind.ROLE} - kinds
+        if Kind.DIRECTION in kinds:
+            inherited_kinds -= {*SUBJECT_KINDS, Kind.ACTION}
+            segment = segment if Kind.COMPONENT in kinds else (*segment, _GST_TERM)
         if Kind.SECTION in kinds:
             inherited_kinds -= {*SUBJECT_KINDS}
     elif is_tax and is_source_tax and list_values(segment, Kind.TAX) in (["gst"], ["any"]):
@@ -182,7 +186,8 @@ def _is_list_item(previous: Term, term: Term) -> bool:
 def _is_other_measure(segment: Segment, chunk: list[Term], connective: Term | None, names: NameIndex) -> bool:
     is_arithmetic = connective is not None and connective.value in ("plus", "minus", "divided")
     directions = list_values([*segment, *chunk], Kind.DIRECTION)
-    if "net" in directions and connective and connective.value == "minus":
+    is_netting = "net" in directions or directions == ["output", "input"]
+    if is_netting and connective and connective.value == "minus":
         return False
     if any(_differ(segment, chunk, kind) for kind in _QUALIFIER_KINDS):
         return True

@@ -16,7 +16,7 @@ from tieout.assistant.understanding.confidence import (
     validate_exclusions,
     validate_support,
 )
-from tieout.assistant.understanding.follow_ups import inherit_frame, is_follow_up
+from tieout.assistant.understanding.follow_ups import complete_modifiers, inherit_frame, is_follow_up
 from tieout.assistant.understanding.frames import Frame, build_frame
 from tieout.assistant.understanding.names import get_name_index
 from tieout.assistant.understanding.operations import build_query
@@ -65,6 +65,8 @@ def _read_tokens(text: str, ledger: LedgerReader) -> list[Token]:
 def _parse_tokens(tokens: list[Token], previous: Frame | None, ledger: LedgerReader, clock: Clock) -> Query:
     names = get_name_index(ledger)
     terms, times = tag_tokens(tokens, names, clock)
+    if previous is not None:
+        terms = complete_modifiers(terms, previous)
     focus = separate_asides(terms)
     is_continued = previous is not None and is_follow_up(terms)
     validate_support(focus.terms)

@@ -49,7 +49,8 @@ def select_comparison_ranges(
     time = named_times[0] if named_times else None
     if time is not None and time.endpoints is not None and mode is None:
         return time.endpoints
-    if time is not None and (time.is_base or time.unit is TimeUnit.SAME or _has_present_base(times)):
+    is_past = time is not None and time.months.last < clock.month
+    if time and is_past and (time.is_base or time.unit is TimeUnit.SAME or _names_present(times)):
         return _compare_with_present(time, mode, clock, is_balance)
     if time is None or (
         time.months.month_count == 1 and time.unit not in _UNIT_LENGTHS and not time.is_cumulative
@@ -62,8 +63,8 @@ def select_comparison_ranges(
     return _compare_with_previous(time, mode, clock, is_balance)
 
 
-def _has_present_base(times: Sequence[TimeReference]) -> bool:
-    return any(time.unit is TimeUnit.NOW and time.is_base for time in times)
+def _names_present(times: Sequence[TimeReference]) -> bool:
+    return any(time.unit is TimeUnit.NOW for time in times)
 
 
 def _list_named_times(times: Sequence[TimeReference]) -> list[TimeReference]:

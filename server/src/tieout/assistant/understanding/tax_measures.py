@@ -187,7 +187,7 @@ def _infer_gst_kind(segment: Segment, scope: Scope) -> str:
     if "deposited" in actions:
         return "paid"
     if has_term(segment, Kind.DIRECTION) or actions & _OWING_ACTIONS:
-        return "net"
+        return "output" if _names_output_ledger(segment, scope) else "net"
     if any(term.kind is Kind.TOPIC and is_measure_term(term) for term in segment):
         ledgers = select_ledgers(select_terms(segment, Kind.TOPIC), scope)
         return "input" if ledgers[0].type.is_debit_positive else "output"
@@ -198,6 +198,15 @@ def _infer_gst_kind(segment: Segment, scope: Scope) -> str:
     if actions & _PAYING_ACTIONS:
         choices = [f"{tax} deposited", f"Input {tax}"]
     raise ask_to_choose(select_terms(segment, *TAX_KINDS, Kind.ACTION), choices)
+
+
+def _names_output_ledger(segment: Segment, scope: Scope) -> bool:
+    """Whether the books have a ledger such as "CGST Payable" and the question uses its name."""
+    stems = {stem for term in segment for stem in term.stems}
+    return not has_term(segment, Kind.DIRECTION) and any(
+        ledger.type is GroupType.GST_OUTPUT and ledger.stems <= stems
+        for ledger in scope.names.ledgers_by_stem.get("payable", ())
+    )
 
 
 def _resolve_gst(segment: Segment, party_name: str | None, scope: Scope) -> Measure:

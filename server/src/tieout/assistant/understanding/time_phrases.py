@@ -213,8 +213,9 @@ def _read_earlier_unit(match: _Match, clock: Clock) -> TimePhrase:
 def _read_year_ago(match: _Match, clock: Clock) -> TimePhrase:
     unit = match.groupdict().get("unit")
     is_specific = unit in ("month", "quarter", "half")
-    months = clock.get_unit_range(_UNIT_LENGTHS[unit] if unit and is_specific else 1).shift(-12)
-    return TimePhrase(TimeUnit.MONTH if is_specific else TimeUnit.SAME, months, step_month_count=12)
+    length = _UNIT_LENGTHS[unit] if unit and is_specific else 1
+    time_unit = _UNITS_BY_LENGTH[length] if is_specific else TimeUnit.SAME
+    return TimePhrase(time_unit, clock.get_unit_range(length).shift(-12), step_month_count=12)
 
 
 def _read_to_date(match: _Match, clock: Clock) -> TimePhrase:
@@ -279,7 +280,7 @@ _READERS: list[tuple[str, Callable[[_Match, Clock], TimePhrase | None]]] = [
 ]  # fmt: skip
 # Tried last and only when no other phrase was found, because "year end" in "last year end" adds nothing.
 _FALLBACK_READERS: list[tuple[str, Callable[[_Match, Clock], TimePhrase | None]]] = [
-    (r"(?P<unit>quarter|year|fy) end", _read_unit_end),
+    (r"(?P<unit>quarter|half year|year|fy) end", _read_unit_end),
     (r"(?:the|full|whole|entire) (?P<unit>month|quarter|year|fy)(?! (?:with|wise|end))", _read_current_unit),
 ]
 
