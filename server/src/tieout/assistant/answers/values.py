@@ -18,10 +18,11 @@ from tieout.assistant.answers.writer import (
 )
 from tieout.assistant.query import Dimension, Measure, Metric, Query
 from tieout.assistant.refusals import UnanswerableError
-from tieout.assistant.schemas import Figure, MessageContent, Outcome
+from tieout.assistant.schemas import AnswerChart, ChartPoint, Figure, MessageContent, Outcome
 from tieout.ledger.metrics.coverage import list_entry_months
 from tieout.ledger.metrics.ratios import RATIOS, Ratio, divide_values
 from tieout.ledger.metrics.results import FigureUnit, MetricValue, join_words
+from tieout.ledger.metrics.totals import TYPE_TOTALS
 from tieout.ledger.metrics.vouchers import Flow
 from tieout.ledger.money import ZERO
 from tieout.ledger.periods import MonthRange, format_month_range
@@ -39,7 +40,9 @@ _Item = tuple[Measure, MonthRange, MetricValue]
 def answer_values(writer: AnswerWriter, query: Query) -> MessageContent:
     items = _evaluate_items(writer, query)
     if len(items) == 1:
-        return _answer_single_value(writer, *items[0])
+        content = _answer_single_value(writer, *items[0])
+        content.chart = _build_monthly_chart(writer, *items[0]) if query.ranges else None
+        return content
     figures = _list_figures(items)
     sentences = [state_value(writer, *item) for item in items[:MAX_TABLE_ROW_COUNT]]
     first, second = items[0][2], items[1][2]
@@ -170,6 +173,18 @@ def _answer_single_value(
         if part_figures and value.unit is FigureUnit.CURRENCY
         else None,
     )
+
+
+def _build_monthly_chart(
+    writer: AnswerWriter, measure: Measure, months: MonthRange, value: MetricValue
+) -> AnswerChart | None:
+    """Chart a ledger or a small total over a range of several months."""
+    is_from_balances = measure.metric is Metric.ACCOUNTS or measure.metric in TYPE_TOTALS
+    if not is_from_balances or not 3 < months.month_count <= 12 or len(value.sources) > _MAX_PART_COUNT:
+        return None
+    values = {key: find_value(writer.ledger, measure, MonthRange(key, key)) for key in months.list_months()}
+    points = [ChartPoint(label=f"{key:%b}", value=row.value if row else None) for key, row in values.items()]
+    return AnswerChart(title=f"{measure.label} by month", unit=value.unit, points=points)
 
 
 def _describe_ratio_basis(ratio: Ratio, months: MonthRange) -> list[str]:

@@ -7,7 +7,7 @@ from tieout.assistant.refusals import UnanswerableError, ask_for_name, ask_to_ch
 from tieout.assistant.schemas import Outcome
 from tieout.assistant.understanding.confidence import list_similar_names
 from tieout.assistant.understanding.ledger_names import list_candidates, match_ledgers
-from tieout.assistant.understanding.names import LedgerName
+from tieout.assistant.understanding.names import LedgerName, list_significant_stems
 from tieout.assistant.understanding.scope import Scope
 from tieout.assistant.understanding.terms import (
     OPTIONAL_NAME_WORD,
@@ -24,6 +24,20 @@ from tieout.ledger.metrics.results import join_words
 _PAYING_ACTIONS = {"paid", "paid_out", "repaid", "deposited"}
 _BUYING_ACTIONS = {"purchase", "spend", "additions"}
 _OWING_ACTIONS = {"payable", "receivable", "outstanding", "balance"}
+
+
+def resolve_exact_ledger(segment: Sequence[Term], scope: Scope) -> Measure | None:
+    """Explanations and entries belong to a ledger, so its name wins over the tax or total that it spells."""
+    if not scope.has_operation("explain", "entries"):
+        return None
+    stems = list_significant_stems(stem for term in segment for stem in term.stems)
+    candidates = scope.names.ledgers_by_stem.get(min(stems, default=""), ())
+    ledgers = [ledger for ledger in candidates if ledger.stems == stems]
+    return (
+        build_account_measure(ledgers[0].name, ledgers[0].account_ids, ledgers[0].type, ())
+        if len(ledgers) == 1
+        else None
+    )
 
 
 def resolve_ledger_measure(segment: Sequence[Term], scope: Scope) -> Measure | None:

@@ -1,6 +1,6 @@
 """Totals of GL groups, from trial balances alone."""
 
-from collections.abc import Collection, Iterable
+from collections.abc import Collection, Iterable, Sequence
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
@@ -211,7 +211,7 @@ def sum_accounts(
     return sum_groups(account_history, gl_group_ids, months, is_balance=is_balance)
 
 
-def _list_terms(history: BalanceHistory, months: MonthRange, is_balance: bool) -> list[tuple[int, date]]:
+def _list_terms(history: BalanceHistory, months: MonthRange, is_balance: bool) -> Sequence[tuple[int, date]]:
     return [(1, months.last)] if is_balance else list_activity_terms(history.calendar, months)
 
 
