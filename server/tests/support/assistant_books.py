@@ -36,7 +36,7 @@ def list_lines(voucher, multiplier):
 
 
 def write_books(output_directory):
-    """Return the paths of both files. Amounts are multiplied by 100 in April 2025, up to 120 in December 2026."""
+    """Return the paths of both files. The multiplier of amounts runs from 100 to 120, in December 2026."""
     accounts = read_rows("accounts.csv")
     balances = Counter({account["Code"]: int(account["Opening"]) for account in accounts})
     balance_rows, entry_rows = [], []
@@ -57,8 +57,12 @@ def write_books(output_directory):
             for row in accounts
         ]
     return (
-        write_rows(output_directory / "trial-balances.csv", "Period,Code,Name,Type,Debit,Credit", balance_rows),
         write_rows(
-            output_directory / "ledger-entries.csv", "Date,Voucher,Code,Party,TDS Section,Debit,Credit", entry_rows
+            output_directory / "trial-balances.csv", "Period,Code,Name,Type,Debit,Credit", balance_rows
+        ),
+        write_rows(
+            output_directory / "ledger-entries.csv",
+            "Date,Voucher,Code,Party,TDS Section,Debit,Credit",
+            entry_rows,
         ),
     )

@@ -105,12 +105,12 @@ def _inherit_segments(frame: Frame, terms: list[Term], previous: Frame) -> tuple
         for segment in segments
     )
     # "Compare that with Orion" and "as a percentage of revenue" add a second measure.
-    first_measure = next(filter(is_measure_term, terms))
+    first_start = min(term.start for term in frame.segments[0])
     is_second_measure = any(
         term.matches(Kind.CONNECTIVE, "versus", "divided")
         or (term.text == "with" and has_term(terms, Kind.OPERATION, "compare"))
         for term in terms
-        if term.start < first_measure.start
+        if term.start < first_start
     )
     return (previous.segments[0], *inherited) if is_second_measure and len(inherited) == 1 else inherited
 

@@ -26,18 +26,14 @@ _BUYING_ACTIONS = {"purchase", "spend", "additions"}
 _OWING_ACTIONS = {"payable", "receivable", "outstanding", "balance"}
 
 
-def resolve_exact_ledger(segment: Sequence[Term], scope: Scope) -> Measure | None:
-    """Explanations and entries belong to a ledger, so its name wins over the tax or total that it spells."""
-    if not scope.has_operation("explain", "entries"):
-        return None
-    stems = list_significant_stems(stem for term in segment for stem in term.stems)
+def find_exact_ledger(terms: Sequence[Term], scope: Scope) -> Measure | None:
+    """Return the one ledger whose whole name `terms` spell, whatever else the words can mean."""
+    stems = list_significant_stems(stem for term in terms for stem in term.stems)
     candidates = scope.names.ledgers_by_stem.get(min(stems, default=""), ())
     ledgers = [ledger for ledger in candidates if ledger.stems == stems]
-    return (
-        build_account_measure(ledgers[0].name, ledgers[0].account_ids, ledgers[0].type, ())
-        if len(ledgers) == 1
-        else None
-    )
+    if len(ledgers) != 1:
+        return None
+    return build_account_measure(ledgers[0].name, ledgers[0].account_ids, ledgers[0].type, ())
 
 
 def resolve_ledger_measure(segment: Sequence[Term], scope: Scope) -> Measure | None:

@@ -14,7 +14,7 @@ from tieout.ledger.metrics.snapshot import LedgerReader
 LEGAL_FORM_STEMS = frozenset(
     {"ltd", "limited", "pvt", "private", "llp", "llc", "inc", "co", "company", "corp", "plc", "and", "the"}
 )
-_INSIGNIFICANT_STEMS = STOP_STEMS - {"other", "current"} | {"and", "account", "ledger"}
+_INSIGNIFICANT_STEMS = STOP_STEMS - {"other", "current", "may"} | {"and", "account", "ledger"}
 _PLAIN_INTEREST_STEMS = {"interest", "finance", "expense", "cost", "paid", "loan", "borrowing"}
 _TOPICS_BY_TYPE = {
     GroupType.SHORT_TERM_DEBT: "loan",

@@ -4,7 +4,7 @@ import re
 from collections.abc import Callable
 from dataclasses import replace
 
-from tieout.assistant.understanding.names import NameIndex, list_significant_stems
+from tieout.assistant.understanding.names import LedgerName, NameIndex, list_significant_stems
 from tieout.assistant.understanding.party_names import match_party_name, match_party_word
 from tieout.assistant.understanding.ranges import TimeReference, find_time_references
 from tieout.assistant.understanding.terms import (
@@ -104,7 +104,7 @@ def _match_ledger_name(tokens: list[Token], start: int, names: NameIndex) -> Ter
     ledgers = [
         ledger
         for ledger in names.ledgers_by_stem.get(tokens[start].stem, ())
-        if ledger.type not in _TAX_TYPES and len(ledger.stems) > 1
+        if len(ledger.stems) > 1 and not _is_plain_tax_name(ledger)
     ]
     if not ledgers:
         return None
@@ -118,6 +118,13 @@ def _match_ledger_name(tokens: list[Token], start: int, names: NameIndex) -> Ter
             return None
         return _build_term(tokens, start, end, Kind.TOPIC, ledger.name)
     return None
+
+
+def _is_plain_tax_name(ledger: LedgerName) -> bool:
+    """A name such as "Input CGST" is read as the tax, whose figure comes from entries."""
+    return ledger.type in _TAX_TYPES and all(
+        (stem,) in MEANINGS or _SECTION_PATTERN.fullmatch(stem) for stem in ledger.stems
+    )
 
 
 def _is_vocabulary_preferred(

@@ -70,7 +70,7 @@ def _join_letters(tokens: list[Token]) -> list[Token]:
         is_period = previous in _LETTER_PREFIXES and token.text in ("1", "2", "3", "4")
         suffix = {"see": "c", "sea": "c", "jay": "j", "eye": "i"}.get(token.text, token.text)
         is_code = (previous == "194" and len(suffix) == 1) or previous + suffix in ("3b", "2b", "16a", "26q")
-        if is_spelling or is_period or is_code:
+        if joined and (is_spelling or is_period or is_code):
             text = previous + suffix
             joined[-1] = Token(REWRITES.get(text, text) or text, joined[-1].clause_index)
         else:

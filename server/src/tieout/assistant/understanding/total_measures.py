@@ -4,7 +4,7 @@ from tieout.assistant.query import Measure, Metric
 from tieout.assistant.refusals import UnanswerableError, ask_for_name, ask_to_choose
 from tieout.assistant.schemas import Outcome
 from tieout.assistant.understanding.frames import Segment
-from tieout.assistant.understanding.ledger_measures import build_account_measure
+from tieout.assistant.understanding.ledger_measures import build_account_measure, find_exact_ledger
 from tieout.assistant.understanding.party_measures import get_named_role
 from tieout.assistant.understanding.scope import Scope
 from tieout.assistant.understanding.terms import (
@@ -56,6 +56,11 @@ def resolve_total_measure(segment: Segment, scope: Scope) -> Measure:
         return _build_accounts("Gross block", account_ids, GroupType.FIXED_ASSET, segment)
     if "net_block" in generics:
         return build_total_measure(Total.FIXED_ASSETS)
+    if total is Total.DEPRECIATION and (
+        measure := find_exact_ledger(select_terms(segment, Kind.TOTAL), scope)
+    ):
+        # Books that keep amortisation apart have a ledger for each word.
+        return measure
     if total is not None:
         return _apply_actions(total, segment, scope)
     if generics and not has_term(segment, Kind.ROLE, "vendor", "customer", "creditor", "debtor"):
