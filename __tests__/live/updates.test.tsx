@@ -58,6 +58,26 @@ test('an update for another company reloads nothing', async () => {
   expect(countListRequests(api)).toBe(requestCount);
 });
 
+test('a colleague’s edit does not reload the variances', async () => {
+  const { api } = await launchSignedIn(USERS.checker);
+  const requestCount = api.listRequests('GET /variances').length;
+
+  await simulateEvent(() => api.updates.publish(KAVERI_UPDATE));
+
+  expect(api.listRequests('GET /variances')).toHaveLength(requestCount);
+});
+
+test('an import reloads the variances', async () => {
+  const { api } = await launchSignedIn(USERS.checker);
+  const requestCount = api.listRequests('GET /variances').length;
+
+  await simulateEvent(() =>
+    api.updates.publish({ ...KAVERI_UPDATE, type: 'ledger_changed' }),
+  );
+
+  expect(api.listRequests('GET /variances')).toHaveLength(requestCount + 1);
+});
+
 test('a burst of updates reloads at its start and at its end', async () => {
   const { api } = await openCheckerList();
   const requestCount = countListRequests(api);

@@ -20,6 +20,7 @@ import {
 import { selectIsInForeground } from '../lifecycle/selectors';
 import { appBackgrounded, appForegrounded } from '../lifecycle/slice';
 import { queriesInvalidated } from '../queries/slice';
+import { RECONCILIATION_QUERY_NAMES } from '../reconciliations/queries';
 import type { RootState } from '../rootReducer';
 import { openSocketChannel, type SocketEvent } from './socketChannel';
 
@@ -36,7 +37,8 @@ const CONNECTION_CONDITION_ACTIONS = [
   deviceConnectionChanged.type,
 ];
 
-const activeCompanyUpdated = createAction('live/activeCompanyUpdated');
+const ledgerUpdated = createAction('live/ledgerUpdated');
+const reconciliationUpdated = createAction('live/reconciliationUpdated');
 
 interface ConnectionOutcome {
   wasReady: boolean;
@@ -53,13 +55,14 @@ function* handleMessage(message: ServerMessage): Saga {
     yield put(serverReachabilityChanged(true));
     yield put(reloadRequested());
   } else if ('companyId' in message) {
-    if (message.type === 'ledger_changed') {
+    const isLedgerChange = message.type === 'ledger_changed';
+    if (isLedgerChange) {
       yield put(companiesRequested());
     }
     if (
       message.companyId === (yield* selectState(selectActiveContext))?.companyId
     ) {
-      yield put(activeCompanyUpdated());
+      yield put(isLedgerChange ? ledgerUpdated() : reconciliationUpdated());
     }
   }
 }
@@ -121,8 +124,11 @@ function* maintainConnection(): Saga {
 
 /** Keeps the updates socket open while the app is in the foreground and on a network. */
 export function* watchLiveUpdates(): Saga {
-  yield throttle(RELOAD_INTERVAL_MS, activeCompanyUpdated.type, function* () {
+  yield throttle(RELOAD_INTERVAL_MS, ledgerUpdated.type, function* () {
     yield put(queriesInvalidated());
+  });
+  yield throttle(RELOAD_INTERVAL_MS, reconciliationUpdated.type, function* () {
+    yield put(queriesInvalidated(RECONCILIATION_QUERY_NAMES));
   });
   while (true) {
     const conditionChange = take(CONNECTION_CONDITION_ACTIONS);

@@ -2,6 +2,7 @@ import type { ApiClient } from '../../api/client';
 
 /** One read from the server. Its response is stored, and can be read, only under `key`. */
 export interface Query<Data> {
+  name: string;
   key: string;
   fetchData: (api: ApiClient) => Promise<Data>;
 }
@@ -23,6 +24,7 @@ export function defineQuery<Params extends QueryParams, Data>(
   endpoint: (api: ApiClient, params: Params) => Promise<Data>,
 ): (params: Params) => Query<Data> {
   return params => ({
+    name,
     key: `${name}/${serializeParams(params)}`,
     fetchData: api => endpoint(api, params),
   });

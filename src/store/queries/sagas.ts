@@ -133,10 +133,11 @@ export function* watchQueries(): Saga {
 
   yield takeEvery(
     [queriesInvalidated.type, reloadRequested.type],
-    function* () {
-      yield all(
-        [...mountedQueries.values()].map(query => call(loadQuery, query)),
+    function* ({ payload: names }: PayloadAction<string[] | undefined>) {
+      const queries = [...mountedQueries.values()].filter(
+        query => names?.includes(query.name) ?? true,
       );
+      yield all(queries.map(query => call(loadQuery, query)));
     },
   );
 }

@@ -79,5 +79,7 @@ export const {
   querySucceeded,
 } = queriesSlice.actions;
 
-/** Reloads every mounted query. The others reload when they are next mounted. */
-export const queriesInvalidated = createAction('queries/queriesInvalidated');
+/** Reloads the mounted queries with these names, or else all. The others reload when they are next mounted. */
+export const queriesInvalidated = createAction<string[] | undefined>(
+  'queries/queriesInvalidated',
+);

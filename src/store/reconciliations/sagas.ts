@@ -13,7 +13,7 @@ import {
 import { callApi, showToast, type Saga } from '../effects';
 import { loadQuery, storeQueryData } from '../queries/sagas';
 import { queriesInvalidated } from '../queries/slice';
-import { reconciliationQuery } from './queries';
+import { RECONCILIATION_QUERY_NAMES, reconciliationQuery } from './queries';
 
 export function isVersionConflict(failure: ApiFailure | null): boolean {
   return failure?.status === 409;
@@ -36,7 +36,7 @@ export function* writeReconciliation(
     throw error;
   } finally {
     // Also after a failure: a write that timed out may have been applied.
-    yield put(queriesInvalidated());
+    yield put(queriesInvalidated(RECONCILIATION_QUERY_NAMES));
   }
 }
 

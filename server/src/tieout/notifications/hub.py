@@ -2,7 +2,7 @@
 
 import asyncio
 from collections.abc import AsyncIterator, Iterator
-from contextlib import asynccontextmanager, contextmanager, suppress
+from contextlib import asynccontextmanager, contextmanager
 from dataclasses import dataclass, field
 from enum import Enum, auto
 from uuid import UUID
@@ -14,6 +14,9 @@ from tieout.auth.models import Role
 from tieout.database import build_psycopg_url
 from tieout.notifications.publish import ACCESS_CHANNEL, UPDATES_CHANNEL, LiveUpdate
 
+# An app reloads its screen for each update. Without this pause between sockets, one edit would make
+# every connected app reload at the same instant, and the reloads would grow with the square of the users.
+DELIVERY_INTERVAL_SECONDS = 0.1
 MAX_PENDING_EVENT_COUNT = 1000
 RECONNECT_DELAY_SECONDS = 1
 CONNECTION_CHECK_INTERVAL_SECONDS = 30
@@ -37,12 +40,15 @@ class Signal(Enum):
 class Subscription:
     access: SocketAccess
     events: asyncio.Queue[LiveUpdate | Signal] = field(default_factory=asyncio.Queue)
+    # By company id. They move to `events` when it is this subscription's turn.
+    waiting_updates: dict[UUID, LiveUpdate] = field(default_factory=dict)
 
 
 class UpdateHub:
     def __init__(self) -> None:
         self.listening_event = asyncio.Event()
         self._subscriptions: set[Subscription] = set()
+        self._delivery_queue: asyncio.Queue[Subscription] = asyncio.Queue()
 
     @contextmanager
     def subscribe(self, access: SocketAccess) -> Iterator[Subscription]:
@@ -65,6 +71,16 @@ class UpdateHub:
                 self._drop_subscription(subscription)
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
+    async def deliver_updates(self) -> None:
+        """Release the waiting updates of one subscription per interval, until cancelled."""
+        while True:
+            subscription = await self._delivery_queue.get()
+            if subscription in self._subscriptions:
+                for update in subscription.waiting_updates.values():
+                    subscription.events.put_nowait(update)
+                subscription.waiting_updates.clear()
+                await asyncio.sleep(DELIVERY_INTERVAL_SECONDS)
+
     async def _receive_notifications(self, database_url: str) -> None:
         url = build_psycopg_url(database_url)
         async with await psycopg.AsyncConnection.connect(url, autocommit=True) as connection:
@@ -76,32 +92,46 @@ class UpdateHub:
                     if notification.channel == ACCESS_CHANNEL:
                         self._route_access_change(UUID(notification.payload))
                     else:
-                        self._route_update(LiveUpdate.model_validate_json(notification.payload))
+                        self.route_update(LiveUpdate.model_validate_json(notification.payload))
 
     def _route_access_change(self, user_id: UUID) -> None:
         for subscription in self._subscriptions:
             if subscription.access.user_id == user_id:
                 subscription.events.put_nowait(Signal.ACCESS_CHANGED)
 
-    def _route_update(self, update: LiveUpdate) -> None:
+    def route_update(self, update: LiveUpdate) -> None:
         for subscription in list(self._subscriptions):
             if subscription.events.qsize() >= MAX_PENDING_EVENT_COUNT:
                 self._drop_subscription(subscription)
             elif update.company_id in subscription.access.company_ids:
-                subscription.events.put_nowait(update)
+                self._add_waiting_update(subscription, update)
+
+    def _add_waiting_update(self, subscription: Subscription, update: LiveUpdate) -> None:
+        if not subscription.waiting_updates:
+            self._delivery_queue.put_nowait(subscription)
+        earlier_update = subscription.waiting_updates.get(update.company_id, update)
+        subscription.waiting_updates[update.company_id] = merge_updates(earlier_update, update)
 
     def _drop_subscription(self, subscription: Subscription) -> None:
         self._subscriptions.discard(subscription)
         subscription.events.put_nowait(Signal.UPDATES_LOST)
 
 
+def merge_updates(first: LiveUpdate, second: LiveUpdate) -> LiveUpdate:
+    """Return one update that covers two of the same company. A ledger change covers everything."""
+    if first == second:
+        return first
+    update_type = first.type if first.type == second.type else "ledger_changed"
+    return LiveUpdate(type=update_type, company_id=first.company_id)
+
+
 @asynccontextmanager
 async def run_update_hub(database_url: str) -> AsyncIterator[UpdateHub]:
     hub = UpdateHub()
-    listener = asyncio.create_task(hub.listen(database_url))
+    tasks = [asyncio.create_task(hub.listen(database_url)), asyncio.create_task(hub.deliver_updates())]
     try:
         yield hub
     finally:
-        listener.cancel()
-        with suppress(asyncio.CancelledError):
-            await listener
+        for task in tasks:
+            task.cancel()
+        await asyncio.wait(tasks)

@@ -15,6 +15,7 @@ ACCESS_CHANNEL = "tieout_access"
 class LiveUpdate(ApiModel):
     type: Literal["reconciliation_changed", "ledger_changed"]
     company_id: UUID
+    # None when several reconciliations, or the ledger, changed.
     reconciliation_id: UUID | None = None
 
 

@@ -1,7 +1,7 @@
 """The live-update WebSocket.
 
 The client sends one message, `{"type": "authenticate", "accessToken": ...}`. The server answers
-`{"type": "ready"}`, then sends each LiveUpdate of the user's companies, and `{"type": "heartbeat"}` when
+`{"type": "ready"}`, then sends the LiveUpdates of the user's companies, and `{"type": "heartbeat"}` when
 there is none. It closes the socket with a CloseCode whenever the client has to reload.
 """
 
