@@ -15,6 +15,7 @@ from sqlalchemy import text
 
 from tests.support.waiting import wait_until
 
+TIEOUT_PATH = Path(sys.executable).with_name("tieout")
 STARTUP_TIMEOUT_SECONDS = 120
 
 
@@ -36,7 +37,7 @@ class TieoutProcess:
         }
         with self.log_path.open("wb") as log_file:
             self.popen = subprocess.Popen(
-                [Path(sys.executable).with_name("tieout"), *map(str, arguments)],
+                [TIEOUT_PATH, *map(str, arguments)],
                 stdin=subprocess.DEVNULL,
                 stdout=log_file,
                 stderr=subprocess.STDOUT,
