@@ -55,7 +55,7 @@ function HomeContent(scope: ActiveScope) {
           <WaitingSection items={items} currency={scope.company.currency} />
           <TopVariancesSection {...scope} />
           <HomeAskCard context={scope.context} />
-          <AuditExportSection {...scope} />
+          <AuditExportSection key={JSON.stringify(scope.context)} {...scope} />
         </>
       )}
     </ScreenContent>

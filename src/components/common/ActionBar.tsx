@@ -3,7 +3,7 @@ import { useContext, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing } from '../../constants/theme';
+import { MAX_CONTENT_WIDTH, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { ButtonRow } from './ButtonRow';
 import { Notice } from './Notice';
@@ -28,24 +28,31 @@ export function ActionBar({
   const paddingBottom = spacing.md + (isAboveTabBar ? 0 : insets.bottom);
   return (
     <View style={[styles.bar, { paddingBottom }]}>
-      {error ? <Notice tone="negative" message={error} /> : null}
-      {hint ? (
-        <Text variant="bodySmall" color="textSecondary" align="center">
-          {hint}
-        </Text>
-      ) : null}
-      {children && <ButtonRow>{children}</ButtonRow>}
+      <View style={styles.column}>
+        {error ? <Notice tone="negative" message={error} /> : null}
+        {hint ? (
+          <Text variant="bodySmall" color="textSecondary" align="center">
+            {hint}
+          </Text>
+        ) : null}
+        {children && <ButtonRow>{children}</ButtonRow>}
+      </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
-    gap: spacing.sm,
+    alignItems: 'center',
     paddingTop: spacing.md,
-    paddingHorizontal: spacing.lg,
     borderTopWidth: 1,
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
+  },
+  column: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
   },
 }));

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { SectionList, StyleSheet } from 'react-native';
+import { SectionList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, spacing } from '../../constants/theme';
+import { PullToRefresh } from './PullToRefresh';
 import { RowGroupItem } from './RowGroup';
 import { SectionHeader } from './SectionHeader';
 
@@ -12,7 +13,12 @@ export interface ListGroup<Row> {
   data: Row[];
 }
 
-interface GroupedListProps<Row> {
+export interface RefreshProps {
+  onRefresh: () => void;
+  isRefreshing: boolean;
+}
+
+interface GroupedListProps<Row> extends RefreshProps {
   groups: ListGroup<Row>[];
   renderRow: (row: Row, groupKey: string) => ReactElement;
   header: ReactElement;
@@ -25,6 +31,8 @@ export function GroupedList<Row>({
   renderRow,
   header,
   emptyState,
+  onRefresh,
+  isRefreshing,
 }: GroupedListProps<Row>) {
   const insets = useSafeAreaInsets();
   return (
@@ -36,7 +44,10 @@ export function GroupedList<Row>({
         { paddingBottom: spacing.lg + insets.bottom },
       ]}
       ListHeaderComponent={header}
-      ListEmptyComponent={emptyState}
+      ListEmptyComponent={<View style={styles.emptyState}>{emptyState}</View>}
+      refreshControl={
+        <PullToRefresh refreshing={isRefreshing} onRefresh={onRefresh} />
+      }
       renderSectionHeader={({ section }) => (
         <SectionHeader title={section.title} />
       )}
@@ -60,4 +71,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingHorizontal: spacing.lg,
   },
+  emptyState: { paddingTop: spacing.md },
 });

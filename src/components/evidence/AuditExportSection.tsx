@@ -1,20 +1,24 @@
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { spacing } from '../../constants/theme';
 import type { ActiveScope } from '../../hooks/useActiveScope';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useSagaTask } from '../../hooks/useSagaTask';
+import { useTheme } from '../../hooks/useTheme';
 import { selectIsOffline } from '../../store/connectivity/selectors';
 import { saveAuditExport } from '../../store/evidence/sagas';
 import { useAppSelector } from '../../store/hooks';
 import { sanitizeFileName } from '../../utils/files';
 import { formatPeriod } from '../../utils/periods';
-import { FileRow } from '../attachments/FileRow';
+import { IconTile } from '../common/IconTile';
+import { ListRow } from '../common/ListRow';
+import { Notice } from '../common/Notice';
 import { RowGroup } from '../common/RowGroup';
 import { Section } from '../common/Section';
-import { Text } from '../common/Text';
 
 export function AuditExportSection({ company, context }: ActiveScope) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const isOffline = useAppSelector(selectIsOffline);
   const { run, isRunning, error } = useSagaTask(saveAuditExport);
   const period = formatPeriod(context, company.fiscalYearStartMonth);
@@ -22,7 +26,6 @@ export function AuditExportSection({ company, context }: ActiveScope) {
     company: sanitizeFileName(company.name),
     period,
   });
-  useAnnouncement(error?.message);
 
   const getDescription = () => {
     if (isRunning) {
@@ -35,18 +38,20 @@ export function AuditExportSection({ company, context }: ActiveScope) {
 
   return (
     <Section title={t('evidence.auditExport.sectionTitle')}>
-      <RowGroup>
-        <FileRow
-          icon="folder-zip-outline"
-          name={t('evidence.auditExport.title', { period })}
-          isBusy={isRunning}
-          onPress={isOffline ? undefined : () => run(context, fileName)}
-        >
-          <Text variant="caption" color={error ? 'negative' : 'textSecondary'}>
-            {error?.message ?? getDescription()}
-          </Text>
-        </FileRow>
-      </RowGroup>
+      <View style={styles.content}>
+        <RowGroup>
+          <ListRow
+            title={t('evidence.auditExport.title', { period })}
+            subtitle={getDescription()}
+            leading={<IconTile icon="folder-zip-outline" />}
+            trailing={isRunning && <ActivityIndicator color={colors.primary} />}
+            onPress={isOffline ? undefined : () => run(context, fileName)}
+          />
+        </RowGroup>
+        {error && <Notice tone="negative" message={error.message} />}
+      </View>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ content: { gap: spacing.sm } });

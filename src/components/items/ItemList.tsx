@@ -17,18 +17,23 @@ import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Divider } from '../common/Divider';
 import { EmptySection } from '../common/EmptySection';
-import { GroupedList } from '../common/GroupedList';
+import { GroupedList, type RefreshProps } from '../common/GroupedList';
 import type { DetailSectionProps } from '../reconciliations/types';
 import { ItemRow } from './ItemRow';
 import { ItemSheet } from './ItemSheet';
 import { RemoveItemSheet } from './RemoveItemSheet';
 
-interface ItemListProps extends DetailSectionProps {
+interface ItemListProps extends DetailSectionProps, RefreshProps {
   firstGroupKey: ItemGroup['key'];
 }
 
 /** Every item of a reconciliation, starting with the group that the user opened. */
-export function ItemList({ firstGroupKey, ...props }: ItemListProps) {
+export function ItemList({
+  firstGroupKey,
+  onRefresh,
+  isRefreshing,
+  ...props
+}: ItemListProps) {
   const { t } = useTranslation();
   const { reconciliation, currency } = props;
   const isOffline = useAppSelector(selectIsOffline);
@@ -68,6 +73,8 @@ export function ItemList({ firstGroupKey, ...props }: ItemListProps) {
           ...groups.filter(({ key }) => key !== firstGroupKey),
         ]}
         renderRow={renderRow}
+        onRefresh={onRefresh}
+        isRefreshing={isRefreshing}
         header={<ItemTotalsCard {...props} />}
         emptyState={
           <EmptySection icon="format-list-checks" message={t('items.empty')} />

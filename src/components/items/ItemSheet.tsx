@@ -60,6 +60,11 @@ export function ItemSheet(props: ItemSheetProps) {
   const isAmountValid = amount !== null && !isZeroAmount(amount);
   const isDescriptionValid = description.trim() !== '';
 
+  const close = () => {
+    setShouldShowErrors(false);
+    sheetProps.onClose();
+  };
+
   const save = async () => {
     const isValid = isAmountValid && isDescriptionValid;
     setShouldShowErrors(!isValid);
@@ -74,6 +79,8 @@ export function ItemSheet(props: ItemSheetProps) {
     <ConfirmationSheet
       {...sheetProps}
       title={t(item ? 'items.form.editTitle' : 'items.form.addTitle')}
+      message={item?.party}
+      onClose={close}
       confirmLabel={t('common.save')}
       onConfirm={save}
     >

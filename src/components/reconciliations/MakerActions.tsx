@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIsCompactWidth } from '../../hooks/useIsCompactWidth';
 import { useSagaTask } from '../../hooks/useSagaTask';
 import { useMainNavigation } from '../../navigation/useMainNavigation';
 import { selectIsOffline } from '../../store/connectivity/selectors';
@@ -29,6 +30,7 @@ export function MakerActions(props: DetailSectionProps) {
   const [openSheet, setOpenSheet] = useState<
     'balance' | 'evidence' | 'submit' | null
   >(null);
+  const isCompact = useIsCompactWidth();
   const navigation = useMainNavigation();
   // Submitting freezes the work, so the server would refuse the rest of an upload.
   const isUploading = useEvidenceUploads(reconciliation).uploads.some(
@@ -104,7 +106,7 @@ export function MakerActions(props: DetailSectionProps) {
         <ActionBar hint={getHint()} error={error}>
           <Button
             label={t('evidence.action')}
-            icon="paperclip"
+            icon={isCompact ? undefined : 'paperclip'}
             variant="secondary"
             isDisabled={isOffline}
             onPress={() => setOpenSheet('evidence')}

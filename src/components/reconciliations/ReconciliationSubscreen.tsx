@@ -8,6 +8,7 @@ import { reconciliationQuery } from '../../store/reconciliations/queries';
 import { formatPeriod } from '../../utils/periods';
 import { joinDetails } from '../../utils/text';
 import { DetailHeader } from '../common/DetailHeader';
+import type { RefreshProps } from '../common/GroupedList';
 import { LoadingState } from '../common/LoadingState';
 import { Screen } from '../common/Screen';
 import { SkeletonRows } from '../common/Skeleton';
@@ -17,7 +18,7 @@ import type { DetailSectionProps } from './types';
 interface ReconciliationSubscreenProps {
   reconciliationId: string;
   title: string;
-  children: (props: DetailSectionProps) => ReactNode;
+  children: (props: DetailSectionProps & RefreshProps) => ReactNode;
 }
 
 /** A stack screen about one part of a reconciliation. It loads the record and shows the header. */
@@ -30,6 +31,7 @@ export function ReconciliationSubscreen({
   const {
     data: reconciliation,
     error,
+    isRefreshing,
     refresh,
   } = useQuery(reconciliationQuery(reconciliationId));
   const company = useAppSelector(selectCompanies)?.find(
@@ -61,6 +63,8 @@ export function ReconciliationSubscreen({
         reconciliation,
         currency: company.currency,
         fiscalYearStartMonth: company.fiscalYearStartMonth,
+        onRefresh: refresh,
+        isRefreshing,
       })}
     </Screen>
   );

@@ -10,12 +10,16 @@ import type {
 import { spacing } from '../../constants/theme';
 import { groupItems } from '../../utils/reconcilingItems';
 import { EmptySection } from '../common/EmptySection';
-import { GroupedList, type ListGroup } from '../common/GroupedList';
+import {
+  GroupedList,
+  type ListGroup,
+  type RefreshProps,
+} from '../common/GroupedList';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { ItemRow } from '../items/ItemRow';
 import { MatchRow } from './MatchRow';
 
-interface ProposalListProps {
+interface ProposalListProps extends RefreshProps {
   proposal: StatementProposal;
   currency: string;
   header: ReactElement;
@@ -39,6 +43,7 @@ export function ProposalList({
   proposal,
   currency,
   header,
+  ...refreshProps
 }: ProposalListProps) {
   const { t } = useTranslation();
   const [tab, setTab] = useState<'items' | 'matches'>('items');
@@ -60,6 +65,7 @@ export function ProposalList({
 
   return (
     <GroupedList
+      {...refreshProps}
       groups={groups}
       header={
         <View style={styles.header}>

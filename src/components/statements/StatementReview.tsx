@@ -11,6 +11,7 @@ import { useAppSelector } from '../../store/hooks';
 import { AttachmentRow } from '../attachments/AttachmentRow';
 import { ActionBar } from '../common/ActionBar';
 import { Button } from '../common/Button';
+import type { RefreshProps } from '../common/GroupedList';
 import { LoadingState } from '../common/LoadingState';
 import { Notice } from '../common/Notice';
 import { RowGroup } from '../common/RowGroup';
@@ -21,7 +22,7 @@ import { ProposalCard } from './ProposalCard';
 import { ProposalList } from './ProposalList';
 import { useStatementProposal } from './useStatementProposal';
 
-interface StatementReviewProps extends DetailSectionProps {
+interface StatementReviewProps extends DetailSectionProps, RefreshProps {
   attachmentId: string;
   onApplied: () => void;
 }
@@ -32,6 +33,8 @@ export function StatementReview({
   currency,
   attachmentId,
   onApplied,
+  onRefresh,
+  isRefreshing,
 }: StatementReviewProps) {
   const { t } = useTranslation();
   const isOffline = useAppSelector(selectIsOffline);
@@ -41,7 +44,7 @@ export function StatementReview({
   const [direction, setDirection] = useState<Direction | undefined>(
     applied?.direction,
   );
-  const { loaded, isCurrent, error, retry } = useStatementProposal(
+  const { loaded, isCurrent, error, reload } = useStatementProposal(
     reconciliation,
     { attachmentId, direction },
   );
@@ -49,7 +52,7 @@ export function StatementReview({
 
   if (loaded === null) {
     return (
-      <LoadingState error={error} onRetry={retry}>
+      <LoadingState error={error} onRetry={reload}>
         <BalanceCardSkeleton />
         <SkeletonRows rowCount={4} />
       </LoadingState>
@@ -101,7 +104,16 @@ export function StatementReview({
 
   return (
     <>
-      <ProposalList proposal={proposal} currency={currency} header={header} />
+      <ProposalList
+        proposal={proposal}
+        currency={currency}
+        header={header}
+        isRefreshing={isRefreshing}
+        onRefresh={() => {
+          onRefresh();
+          reload();
+        }}
+      />
       {isEditable ? (
         <ActionBar hint={getHint()} error={application.error?.message}>
           <Button

@@ -31,7 +31,7 @@ export function useStatementProposal(
   const isOffline = useAppSelector(selectIsOffline);
   const [loaded, setLoaded] = useState<LoadedProposal | null>(null);
   const [error, setError] = useState<ApiFailure | null>(null);
-  const [retryCount, setRetryCount] = useState(0);
+  const [reloadCount, setReloadCount] = useState(0);
 
   useEffect(() => {
     let isLatestLoad = true;
@@ -53,7 +53,7 @@ export function useStatementProposal(
     return () => {
       isLatestLoad = false;
     };
-  }, [dispatch, id, version, attachmentId, direction, isOffline, retryCount]);
+  }, [dispatch, id, version, attachmentId, direction, isOffline, reloadCount]);
 
   const isCurrent =
     loaded?.version === version &&
@@ -63,6 +63,6 @@ export function useStatementProposal(
     loaded: isCurrent || error === null ? loaded : null,
     isCurrent,
     error,
-    retry: () => setRetryCount(retryCount + 1),
+    reload: () => setReloadCount(reloadCount + 1),
   };
 }

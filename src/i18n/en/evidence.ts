@@ -13,7 +13,7 @@ export const evidence = {
   notMatched: 'Kept as evidence, but not matched. {{reason}}',
   statement: {
     review: 'Review statement',
-    reviewAction: 'Review matches',
+    reviewAction: 'See matches',
     ready_one: '{{count}} line, ready to match',
     ready_other: '{{count}} lines, ready to match',
     applied: 'Statement applied',

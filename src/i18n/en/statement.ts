@@ -29,8 +29,8 @@ export const statement = {
   },
   apply: 'Apply statement',
   applyAgain: 'Apply again',
-  groupHint: 'Sets the supporting balance and the reconciling items.',
+  groupHint: 'Sets the supporting balance and items.',
   partialHint: 'Sets the reconciling items of {{name}}.',
-  blocked: 'This statement can’t be applied. The reason is shown above.',
+  blocked: 'Can’t be applied, for the reason above.',
   applied: 'Statement applied',
 } as const;
