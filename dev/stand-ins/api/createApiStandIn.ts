@@ -3,6 +3,7 @@ import { registerAttachmentRoutes } from './attachments';
 import { registerAuthRoutes } from './auth';
 import { registerCompanyRoutes } from './companies';
 import { registerConversationRoutes } from './conversations';
+import { registerMatchingRoutes } from './matching';
 import { registerReconciliationRoutes } from './reconciliations';
 import { registerVarianceRoutes } from './variances';
 
@@ -17,6 +18,7 @@ export function createApiStandIn() {
     attachments,
     conversations: registerConversationRoutes(api, attachments),
     companies: registerCompanyRoutes(api),
+    proposal: registerMatchingRoutes(api, reconciliations),
     reconciliations,
     variances: registerVarianceRoutes(api, reconciliations),
   });

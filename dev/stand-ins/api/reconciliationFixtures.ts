@@ -4,7 +4,7 @@ import { COMPANIES, USERS } from './fixtures';
 /** A reconciliation without the fields that are computed for each request. */
 export type ReconciliationRecord = Omit<
   Schemas['ReconciliationDetail'],
-  'difference' | 'allowedActions' | 'isWaitingForUser'
+  'difference' | 'unexplainedAmount' | 'allowedActions' | 'isWaitingForUser'
 >;
 
 export function getUserReference({
@@ -70,7 +70,6 @@ function buildRecord(
     attachments: [],
     reconcilingItems: [],
     clearedItems: [],
-    unexplainedAmount: null,
     appliedStatements: [],
     ...fields,
   };

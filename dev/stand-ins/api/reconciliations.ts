@@ -1,6 +1,7 @@
 import Big from 'big.js';
 
 import type { Schemas } from '../../../src/api/types';
+import { sumItems } from '../../../src/utils/reconcilingItems';
 import type { ApiStandIn } from './apiStandIn';
 import {
   HttpError,
@@ -53,9 +54,13 @@ export function buildDetail(record: ReconciliationRecord, user: User): Detail {
   const allowedActions = listAllowedActions(record, user);
   const isOwnOpenWork =
     allowedActions.includes('edit') && record.maker?.id === user.id;
+  const difference = calculateDifference(record);
   return {
     ...record,
-    difference: calculateDifference(record),
+    difference,
+    unexplainedAmount:
+      difference &&
+      Big(difference).minus(sumItems(record.reconcilingItems)).toFixed(2),
     allowedActions,
     isWaitingForUser: isOwnOpenWork || allowedActions.includes('approve'),
   };
