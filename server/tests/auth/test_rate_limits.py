@@ -132,6 +132,16 @@ def test_password_reset_lets_a_new_address_sign_in_during_a_block(
     assert device.log_in(password=NEW_PASSWORD).status_code == 200
 
 
+def test_password_reset_ends_the_block_of_the_users_own_failures(device, smtp_server, run_jobs):
+    fail_logins(device, 10)
+
+    device.request_reset()
+    run_jobs()
+    device.confirm_reset(smtp_server.get_latest_code())
+
+    assert device.log_in(password=NEW_PASSWORD).status_code == 200
+
+
 def test_known_address_keeps_its_own_limit(device):
     device.log_in()
 

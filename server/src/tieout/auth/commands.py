@@ -22,9 +22,15 @@ def create_user_command(
     ] = False,
 ) -> None:
     """Create a user. Without --password-stdin, they set a password with "Forgot password"."""
-    password = sys.stdin.readline().rstrip("\r\n") if should_read_password else None
+    password = _read_password() if should_read_password else None
     with open_command_session() as session:
         companies = [get_company_by_name(session, company_name) for company_name in company_names or []]
         user = create_user(session, email, name, role, companies, password)
         record_action(session, None, "Created user", user.email, format_fields(describe_user(user)))
     typer.echo(f"Created {user.role} {user.email}.")
+
+
+def _read_password() -> str:
+    if sys.stdin.isatty():
+        return str(typer.prompt("Password", hide_input=True, confirmation_prompt=True))
+    return sys.stdin.readline().rstrip("\r\n")

@@ -11,7 +11,7 @@ import math
 from dataclasses import dataclass
 from datetime import timedelta
 
-from sqlalchemy import case, exists, select, update
+from sqlalchemy import case, delete, exists, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -80,6 +80,12 @@ def discount_attempt(session: Session, limit: RateLimit, email: str, client_addr
             .where(RateLimitCounter.key_hash == key_hash, RateLimitCounter.attempt_count > 0)
             .values(attempt_count=RateLimitCounter.attempt_count - 1)
         )
+
+
+def clear_attempts(session: Session, limit: RateLimit, email: str, client_address: str) -> None:
+    """Restart the count of `email` from `client_address`. The wider limits keep theirs."""
+    key_hash, _ = _list_counters(session, limit, email, client_address)[0]
+    session.execute(delete(RateLimitCounter).where(RateLimitCounter.key_hash == key_hash))
 
 
 def remember_client(session: Session, email: str, client_address: str) -> None:

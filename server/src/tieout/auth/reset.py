@@ -11,8 +11,10 @@ from sqlalchemy.orm import Session
 from tieout.auth.models import ResetCode, User
 from tieout.auth.passwords import hash_password
 from tieout.auth.rate_limits import (
+    LOGIN_LIMIT,
     RESET_GUESS_LIMIT,
     RESET_REQUEST_LIMIT,
+    clear_attempts,
     count_attempt,
     discount_attempt,
     remember_client,
@@ -85,6 +87,8 @@ def confirm_password_reset(
     session.delete(reset_code)
     end_all_sessions(session, user)
     discount_attempt(session, RESET_GUESS_LIMIT, email, client_address)
+    # People reset a password after failing to sign in, and then expect the new one to work at once.
+    clear_attempts(session, LOGIN_LIMIT, email, client_address)
     remember_client(session, email, client_address)
 
 
