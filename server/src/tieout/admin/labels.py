@@ -1,11 +1,7 @@
-"""The words that pages use for enum values, counts, ranges and the result of an action."""
-
-from datetime import date
+"""The words that pages use for enum values, counts and the result of an action."""
 
 from tieout.auth.models import Role
-from tieout.imports.schemas import ImportKind, ImportPreview
 from tieout.ledger.group_types import Category, GroupType
-from tieout.ledger.periods import MonthRange, format_month, format_month_range, get_month_of
 
 ROLE_LABELS = {
     Role.MAKER: "Maker",
@@ -39,8 +35,6 @@ GROUP_TYPE_LABELS = {group_type: group_type.replace("_", " ").capitalize() for g
     GroupType.OTHER_NON_CURRENT_LIABILITY: "Other non-current liability",
 }
 
-IMPORT_KIND_LABELS = {ImportKind.BALANCES: "Trial balance", ImportKind.ENTRIES: "Ledger entries"}
-
 # A redirect names its notice by key, so that a link cannot put its own text on a page.
 NOTICES = {
     "accounts_moved": "Accounts moved. Later imports keep this mapping.",
@@ -59,17 +53,3 @@ NOTICES = {
 
 def format_count(count: int, singular: str, plural: str | None = None) -> str:
     return f"{count:,} {singular if count == 1 else plural or f'{singular}s'}"
-
-
-def format_date_range(kind: ImportKind, first_date: date, last_date: date) -> str:
-    if kind is ImportKind.BALANCES:
-        return format_month_range(MonthRange(get_month_of(first_date), get_month_of(last_date)))
-    return f"{first_date.day} {format_month(first_date)} to {last_date.day} {format_month(last_date)}"
-
-
-def format_import_range(preview: ImportPreview) -> str:
-    if preview.first_date and preview.last_date:
-        return format_date_range(preview.kind, preview.first_date, preview.last_date)
-    if preview.months:
-        return format_date_range(preview.kind, preview.months[0], preview.months[-1])
-    return "Not known yet"

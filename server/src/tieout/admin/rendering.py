@@ -11,6 +11,7 @@ from jinja2 import Environment, PackageLoader, StrictUndefined
 from tieout.admin import labels
 from tieout.admin.cookies import create_csrf_token, get_cookie, set_cookie
 from tieout.errors import TieoutError
+from tieout.imports import labels as import_labels
 from tieout.ledger.group_types import TYPES_BY_CATEGORY
 from tieout.ledger.money import format_money
 from tieout.ledger.periods import format_month
@@ -23,7 +24,10 @@ _environment = Environment(
     lstrip_blocks=True,
 )
 _environment.globals.update(
-    labels=labels, month_names=calendar.month_name, types_by_category=TYPES_BY_CATEGORY
+    labels=labels,
+    import_labels=import_labels,
+    month_names=calendar.month_name,
+    types_by_category=TYPES_BY_CATEGORY,
 )
 _environment.filters.update(money=format_money, month=format_month, counted=labels.format_count)
 

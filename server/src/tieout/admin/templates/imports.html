@@ -23,7 +23,7 @@
   <div class="row spread">
     <button class="button primary">{{ ui.icon('upload') }}Upload and preview</button>
     <div>
-      {% for kind, label in labels.IMPORT_KIND_LABELS.items() %}
+      {% for kind, label in import_labels.IMPORT_KIND_LABELS.items() %}
       <a class="button plain" href="/admin/import-templates/{{ kind }}">{{ ui.icon('download') }}{{ label }} template</a>
       {% endfor %}
     </div>
@@ -40,7 +40,7 @@
         <tr class="linked-row">
           <td>
             <a href="/admin/uploads/{{ upload.id }}">{{ upload.file_name }}</a>
-            <p class="secondary">{{ labels.IMPORT_KIND_LABELS[upload.kind] }}</p>
+            <p class="secondary">{{ import_labels.IMPORT_KIND_LABELS[upload.kind] }}</p>
           </td>
           <td data-label="Status">
             {% if upload.status.is_busy %}<span class="chip info">In progress</span>
@@ -70,11 +70,11 @@
             {% if 'reopen' in record.confirmations %}<span class="chip warning">Reopened work</span>{% endif %}
             {% if 'allow_unbalanced' in record.confirmations %}<span class="chip warning">Unbalanced</span>{% endif %}
             <p class="secondary">
-              {{ labels.IMPORT_KIND_LABELS[record.kind] }} ·
+              {{ import_labels.IMPORT_KIND_LABELS[record.kind] }} ·
               {{ record.row_count | counted('account') if record.kind == 'balances' else record.row_count | counted('entry', 'entries') }}
             </p>
           </td>
-          <td data-label="Covers">{{ labels.format_date_range(record.kind, record.first_date, record.last_date) }}</td>
+          <td data-label="Covers">{{ import_labels.format_date_range(record.kind, record.first_date, record.last_date) }}</td>
           <td data-label="Total debits" class="number">{{ record.total_debits | money(company.currency) }}</td>
           <td data-label="Imported" class="secondary">
             <div>{{ ui.timestamp(record.created_at) }}<br>{{ record.actor.display_name if record.actor else 'Command line' }}</div>

@@ -5,14 +5,13 @@ from uuid import UUID
 from sqlalchemy import update
 from sqlalchemy.orm import Session
 
-from tieout.admin.labels import IMPORT_KIND_LABELS, format_import_range
 from tieout.admin.uploads.models import Upload, UploadStatus
 from tieout.admin.uploads.storage import get_upload_path
-from tieout.audit.log import format_fields, record_action
 from tieout.auth.models import User
 from tieout.config import Settings
 from tieout.errors import TieoutError
-from tieout.imports.schemas import CONFIRMATION_LABELS, ImportPreview, ProgressCallback
+from tieout.imports.audit import record_import
+from tieout.imports.schemas import ImportPreview, ProgressCallback
 from tieout.imports.service import ImportRefusedError, apply_import, preview_import
 from tieout.jobs.models import JobPayload
 from tieout.jobs.queue import enqueue_job
@@ -79,7 +78,7 @@ def _apply_reviewed_import(
         )
         if _list_consequences(result) != _list_consequences(upload.preview):
             raise ImportRefusedError(result)
-    _record_import(session, upload, result)
+    record_import(session, upload.actor.email, upload.company, upload.file_name, result)
     return result
 
 
@@ -92,16 +91,6 @@ def _list_consequences(preview: ImportPreview) -> list[object]:
         {problem.message for problem in problems if problem.confirmation},
         [change for change in preview.changed_balances if change.is_reopening],
     ]
-
-
-def _record_import(session: Session, upload: Upload, result: ImportPreview) -> None:
-    fields = {"File": upload.file_name, "Covers": format_import_range(result)}
-    if confirmations := {
-        problem.confirmation for problem in result.confirmed_problems if problem.confirmation
-    }:
-        fields["Confirmed"] = ", ".join(CONFIRMATION_LABELS[name] for name in sorted(confirmations))
-    action = f"Imported {IMPORT_KIND_LABELS[upload.kind].lower()}"
-    record_action(session, upload.actor.email, action, upload.company.name, format_fields(fields))
 
 
 def _create_progress_callback(session: Session, upload_id: UUID) -> ProgressCallback:

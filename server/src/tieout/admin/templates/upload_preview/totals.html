@@ -1,7 +1,7 @@
 {% set gap = (preview.total_debits - preview.total_credits) | abs %}
 <dl class="card figures">
   {% for label, value in [
-    ('Period', labels.format_import_range(preview)),
+    ('Period', import_labels.format_import_range(preview)),
     ('Accounts', '{:,}'.format(preview.account_count)) if upload.kind == 'balances' else ('Entries', '{:,}'.format(preview.entry_count)),
     ('GL groups', '{:,}'.format(preview.gl_group_count)) if upload.kind == 'balances' else ('Stored entries replaced', '{:,}'.format(preview.replaced_entry_count)),
     ('Total debits', preview.total_debits | money(company.currency)),
