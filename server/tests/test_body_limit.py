@@ -49,3 +49,11 @@ def test_site_names_its_limit_on_a_page(browser, client, company):
     response = client.post(f"/admin/companies/{company.id}/imports", content=b"", headers=headers)
 
     assert "The limit is 200 MB." in get_text(response)
+
+
+def test_large_upload_after_the_session_ended_says_to_sign_in(anonymous_browser, company):
+    files = {"file": ("tb.csv", b"a" * 2 * MEGABYTE)}
+
+    response = anonymous_browser.post(f"/companies/{company.id}/imports", {"kind": "balances"}, files=files)
+
+    assert "You are signed out" in get_text(response)

@@ -4,11 +4,14 @@ from pathlib import Path
 from typing import Literal
 
 from pydantic import Field, SecretStr
-from pydantic_settings import BaseSettings
+from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
 class DatabaseSettings(BaseSettings):
     """The settings of commands that use only the database."""
+
+    # An empty STORAGE_DIRECTORY would otherwise mean each process's working directory.
+    model_config = SettingsConfigDict(env_ignore_empty=True)
 
     database_url: str
 

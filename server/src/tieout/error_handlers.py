@@ -6,17 +6,26 @@ import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from pydantic_core import ErrorDetails
 from sqlalchemy.exc import OperationalError
 from starlette.exceptions import HTTPException
 
 from tieout.errors import TieoutError, TooLargeError
 from tieout.schemas import ErrorResponse
 
+_MAX_REPORTED_PROBLEM_COUNT = 5
+
 logger = structlog.get_logger()
 
 
 def build_error_response(status_code: int, code: str, message: str) -> JSONResponse:
     return JSONResponse(ErrorResponse(code=code, message=message).model_dump(), status_code)
+
+
+def _format_problem(problem: ErrorDetails) -> str:
+    """Name the field. A location also holds list indexes and, for malformed JSON, a character offset."""
+    names = [part for part in problem["loc"] if isinstance(part, str)]
+    return f"{names[-1]}: {problem['msg']}"
 
 
 def register_error_handlers(app: FastAPI) -> None:
@@ -28,7 +37,7 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(RequestValidationError)
     async def handle_invalid_request(request: Request, error: RequestValidationError) -> JSONResponse:
-        problems = [f"{problem['loc'][-1]}: {problem['msg']}" for problem in error.errors()]
+        problems = map(_format_problem, error.errors()[:_MAX_REPORTED_PROBLEM_COUNT])
         return build_error_response(422, "invalid_request", "; ".join(problems))
 
     @app.exception_handler(HTTPException)

@@ -117,3 +117,9 @@ def test_malformed_bodies_are_answered(assert_answered):
     for route in ROUTES_WITH_BODIES:
         for raw_body in MALFORMED_BODIES:
             assert_answered(route, raw_body)
+
+
+def test_refusal_of_malformed_json_names_the_body(client):
+    response = client.post("/auth/login", content=b"{", headers={"Content-Type": "application/json"})
+
+    assert response.json() == {"code": "invalid_request", "message": "body: JSON decode error"}

@@ -6,11 +6,13 @@ from fastapi.exceptions import RequestValidationError
 from sqlalchemy.exc import OperationalError
 from starlette.exceptions import HTTPException
 
+from tieout.admin.cookies import get_auth_session_id
 from tieout.admin.rendering import redirect_to, render_page
 from tieout.attachments.storage import StorageError
-from tieout.errors import TieoutError, UnauthenticatedError
+from tieout.errors import TieoutError, TooLargeError, UnauthenticatedError
 
 _MISSING_PAGE_MESSAGE = "There is no page at this address."
+_UPLOAD_WITHOUT_SESSION_MESSAGE = "You are signed out. Sign in, then upload the file again."
 
 logger = structlog.get_logger()
 
@@ -35,7 +37,7 @@ def register_error_handlers(site: FastAPI) -> None:
         location = error.errors()[0]["loc"]
         if location[0] == "path":
             return render_error_page(request, 404, _MISSING_PAGE_MESSAGE)
-        field_name = str(location[-1]).replace("_", " ")
+        field_name = str(location[1]).replace("_", " ")
         return render_error_page(
             request, 422, f"The {field_name} is missing or invalid. Go back and check it."
         )
@@ -45,6 +47,8 @@ def register_error_handlers(site: FastAPI) -> None:
         if isinstance(error.__cause__, OSError):
             # FastAPI reports a failure to spool an upload to the temporary directory as a malformed body.
             return await handle_refusal(request, StorageError(error.__cause__))
+        if error.status_code == TooLargeError.status_code and get_auth_session_id(request) is None:
+            return render_error_page(request, error.status_code, _UPLOAD_WITHOUT_SESSION_MESSAGE)
         message = _MISSING_PAGE_MESSAGE if error.status_code in (404, 405) else error.detail
         return render_error_page(request, error.status_code, message)
 
