@@ -7,6 +7,8 @@ from sqlalchemy.orm import Session
 
 from tieout.assistant.models import Conversation, Message
 from tieout.assistant.schemas import ChatMessage
+from tieout.attachments.messages import delete_message_attachments, list_message_attachments
+from tieout.attachments.models import Attachment
 from tieout.auth.models import User
 from tieout.companies.models import Company
 from tieout.errors import NotFoundError
@@ -40,7 +42,22 @@ def get_conversation(
 
 
 def delete_conversation(session: Session, user: User, conversation_id: UUID) -> None:
-    session.delete(get_conversation(session, user, conversation_id, should_lock=True))
+    conversation = get_conversation(session, user, conversation_id, should_lock=True)
+    delete_message_attachments(session, _list_ids_with_attachments(session, conversation))
+    session.delete(conversation)
+
+
+def list_conversation_attachments(session: Session, conversation: Conversation) -> list[Attachment]:
+    message_ids = _list_ids_with_attachments(session, conversation)
+    attachments_by_message = list_message_attachments(session, message_ids) if message_ids else {}
+    return [attachment for attachments in attachments_by_message.values() for attachment in attachments]
+
+
+def _list_ids_with_attachments(session: Session, conversation: Conversation) -> list[UUID]:
+    query = select(Message.id).where(
+        Message.conversation_id == conversation.id, Message.content.has_key("attachments")
+    )
+    return list(session.scalars(query))
 
 
 def list_messages(session: Session, conversation: Conversation) -> list[ChatMessage]:

@@ -1,9 +1,10 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Depends, Query
 
 from tieout.assistant import conversations, messaging, starters
+from tieout.assistant.extraction_wait import wait_for_extraction
 from tieout.assistant.schemas import (
     ChatMessage,
     ConversationRequest,
@@ -48,7 +49,7 @@ def list_messages(session: DatabaseSession, user: CurrentUser, conversation_id: 
     )
 
 
-@router.post("/conversations/{conversation_id}/messages")
+@router.post("/conversations/{conversation_id}/messages", dependencies=[Depends(wait_for_extraction)])
 def send_message(
     session: DatabaseSession, user: CurrentUser, conversation_id: UUID, request: MessageRequest
 ) -> ChatMessage:

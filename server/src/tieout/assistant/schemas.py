@@ -86,7 +86,7 @@ class MessageAttachment(ApiModel):
 
 
 class MessageContent(ApiModel):
-    """What a message shows. A question has only `text` and `attachments`."""
+    """What a message shows. A question has only `text` and `attachments`, which its answer repeats."""
 
     text: str
     outcome: Outcome | None = None

@@ -1,0 +1,1 @@
+"""Answers from the files attached to a conversation."""

@@ -1,0 +1,203 @@
+"""Selects the rows and figures of a document that a question asks for."""
+
+from dataclasses import dataclass, replace
+from decimal import Decimal
+
+from tieout.assistant.documents.document import Document, contains_name, list_name_stems
+from tieout.assistant.documents.findings import Finding, list_document_findings, list_row_findings
+from tieout.assistant.documents.labels import AmountKind
+from tieout.assistant.documents.questions import Aggregate, DocumentQuestion
+from tieout.assistant.documents.tables import Row, Table
+from tieout.assistant.refusals import ask_to_choose
+from tieout.assistant.understanding.names import NameIndex
+from tieout.assistant.understanding.vocabulary import Phrase
+from tieout.ledger.money import ZERO
+from tieout.ledger.periods import MonthRange, get_month_of
+
+_PARTY_HEADING_STEMS = frozenset(
+    {"party", "vendor", "supplier", "customer", "name", "deductee", "payee", "client"}
+)
+# Other names under which a document can show what was asked for.
+_ALTERNATIVE_KINDS = {
+    AmountKind.TOTAL: (AmountKind.DUE,),
+    AmountKind.DUE: (AmountKind.CLOSING_BALANCE, AmountKind.TOTAL),
+    AmountKind.CLOSING_BALANCE: (AmountKind.DUE,),
+}
+
+
+@dataclass(frozen=True, slots=True)
+class Selection:
+    document: Document
+    table: Table | None
+    rows: list[Row]
+    # What was asked for, in the order of the question. Without a named figure, all of them.
+    findings: list[Finding]
+    missing_kinds: tuple[AmountKind, ...] = ()
+    party_name: str | None = None
+    # The words that selected the rows, other than a party of the books.
+    row_filter: str | None = None
+    months: MonthRange | None = None
+
+
+def select_figures(document: Document, question: DocumentQuestion, names: NameIndex) -> list[Selection]:
+    """Return a selection for each table in which every word of the question fits something."""
+    if document.foreign_currency or len(question.ranges) > 1:
+        return []
+    party_name = _resolve_party(document, question, names)
+    is_summary = bool(document.labelled_amounts) and not any(
+        row.day for table in document.tables for row in table.rows
+    )
+    tables: list[Table | None] = [*document.tables] or [None]
+    if is_summary and len({table.page_label for table in document.tables if "sheet" in table.page_label}) < 2:
+        # The tables of an invoice describe the same supply.
+        tables = tables[:1]
+    selections = (_select_in_table(document, table, question, party_name, names) for table in tables)
+    return [selection for selection in selections if selection is not None]
+
+
+def list_row_amounts(selection: Selection, finding: Finding) -> list[tuple[Decimal, Row]]:
+    """Return what each selected row contributes to `finding`."""
+    return [
+        (sum((row.amounts.get(index, ZERO) for index in finding.column_indexes), ZERO), row)
+        for row in selection.rows
+    ]
+
+
+def _resolve_party(document: Document, question: DocumentQuestion, names: NameIndex) -> str | None:
+    candidates = list(question.party_candidates)
+    if not candidates or document.party_name in candidates:
+        return document.party_name
+    rows = [row for table in document.tables for row in table.rows]
+    if len(candidates) > 1:
+        present_names = [name for name in candidates if _filter_rows(rows, names.party_phrases[name])]
+        if len(present_names) != 1:
+            raise ask_to_choose((), present_names or candidates)
+        return present_names[0]
+    return candidates[0]
+
+
+def _select_in_table(
+    document: Document,
+    table: Table | None,
+    question: DocumentQuestion,
+    party_name: str | None,
+    names: NameIndex,
+) -> Selection | None:
+    all_rows = table.rows if table else []
+    rows = all_rows
+    is_other_party = party_name is not None and party_name != document.party_name
+    if party_name is not None and is_other_party:
+        rows = _filter_rows(rows, names.party_phrases[party_name])
+    months = question.ranges[0] if question.ranges else None
+    is_narrower = months is not None and not _covers(months, document.months)
+    if months is not None and is_narrower:
+        rows = [row for row in rows if row.day and months.first <= get_month_of(row.day) <= months.last]
+
+    stems = question.other_stems
+    if table and table.page_label.startswith('sheet "'):
+        stems = tuple(stem for stem in stems if stem not in list_name_stems(table.page_label))
+    headings = _match_headings(table, stems)
+    stems = tuple(stem for stem in stems if not any(stem in list_name_stems(item) for item in headings))
+    if (
+        stems
+        and not is_other_party
+        and not is_narrower
+        and (label_findings := _match_labels(document, stems))
+    ):
+        is_plain = set(question.kinds) <= {AmountKind.TOTAL}
+        return Selection(document, table, [], label_findings) if is_plain else None
+    if stems and table:
+        rows = _filter_by_words(table, rows, stems)
+
+    is_filtered = is_other_party or is_narrower or bool(stems)
+    if (is_filtered or question.aggregate is not Aggregate.SUM) and not rows:
+        return None
+    if table and (is_filtered or question.aggregate is not Aggregate.SUM):
+        findings = list_row_findings(table, rows)
+    else:
+        findings = list_document_findings(document, table)
+    selected, missing_kinds = _select_findings(findings, question.kinds, headings)
+    selection = Selection(
+        document, table, rows, selected, missing_kinds, party_name, " ".join(stems) or None, months
+    )
+    return _select_extreme_row(selection, question.aggregate)
+
+
+def _covers(months: MonthRange, document_months: MonthRange | None) -> bool:
+    return (
+        document_months is not None
+        and months.first <= document_months.first
+        and document_months.last <= months.last
+    )
+
+
+def _filter_rows(rows: list[Row], name: Phrase) -> list[Row]:
+    texts = {text for row in rows for text in row.texts}
+    matching_texts = {text for text in texts if contains_name(list_name_stems(text), name)}
+    return [row for row in rows if not matching_texts.isdisjoint(row.texts)]
+
+
+def _filter_by_words(table: Table, rows: list[Row], stems: Phrase) -> list[Row]:
+    """Ask back when the words are part of several names."""
+    matching_rows = _filter_rows(rows, stems)
+    texts = {
+        text for row in matching_rows for text in row.texts if contains_name(list_name_stems(text), stems)
+    }
+    names = {list_name_stems(text): text for text in texts}
+    has_party_column = any(
+        _PARTY_HEADING_STEMS.intersection(list_name_stems(item)) for item in table.headings
+    )
+    if has_party_column and len(names) > 1:
+        if stems not in names:
+            raise ask_to_choose((), sorted(names.values()))
+        return [row for row in matching_rows if stems in map(list_name_stems, row.texts)]
+    return matching_rows
+
+
+def _match_headings(table: Table | None, stems: Phrase) -> list[str]:
+    """Return the headings of the columns that have the most of `stems`."""
+    columns = table.list_columns() if table else []
+    scores = {column.heading: len(set(list_name_stems(column.heading)) & set(stems)) for column in columns}
+    best_score = max(scores.values(), default=0)
+    return [heading for heading, score in scores.items() if score == best_score > 0]
+
+
+def _match_labels(document: Document, stems: Phrase) -> list[Finding]:
+    return [
+        Finding(item.label, None, {item.page_label: item.amount})
+        for item in document.labelled_amounts
+        # A number without decimals beside any other label is more often a code than an amount.
+        if item.amount.as_tuple().exponent != 0 and contains_name(list_name_stems(item.label), stems)
+    ]
+
+
+def _select_findings(
+    findings: list[Finding], kinds: tuple[AmountKind, ...], headings: list[str]
+) -> tuple[list[Finding], tuple[AmountKind, ...]]:
+    if headings:
+        return [finding for finding in findings if finding.label in headings], ()
+    by_kind = {finding.kind: finding for finding in findings}
+    if not kinds or (kinds == (AmountKind.TOTAL,) and by_kind.keys().isdisjoint({*kinds, AmountKind.DUE})):
+        return findings, ()
+    matches = {
+        kind: next(
+            (by_kind[key] for key in (kind, *_ALTERNATIVE_KINDS.get(kind, ())) if key in by_kind), None
+        )
+        for kind in kinds
+    }
+    missing_kinds = tuple(kind for kind, finding in matches.items() if finding is None)
+    return [finding for finding in matches.values() if finding is not None], missing_kinds
+
+
+def _select_extreme_row(selection: Selection, aggregate: Aggregate) -> Selection | None:
+    table = selection.table
+    if aggregate in (Aggregate.SUM, Aggregate.COUNT) or table is None or not selection.findings:
+        return selection
+    finding = selection.findings[0]
+    candidates = [(amount, row) for amount, row in list_row_amounts(selection, finding) if amount]
+    if not candidates:
+        return None
+    choose = max if aggregate is Aggregate.LARGEST else min
+    amount, row = choose(candidates, key=lambda candidate: candidate[0])
+    finding = replace(finding, page_amounts={row.page_label: amount})
+    return replace(selection, rows=[row], findings=[finding], row_filter=" ".join(row.texts))
