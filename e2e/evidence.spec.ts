@@ -55,6 +55,30 @@ test('a maker attaches the bank statement, applies it and submits', async ({
   });
 });
 
+test('a maker adds, edits and removes an item by hand', async ({
+  page,
+  company,
+  createUser,
+}) => {
+  await signIn(page, await createUser('maker', [company]));
+  await openReconciliation(page, 'Bank');
+
+  await getButton(page, 'Add a reconciling item').click();
+  await page.getByLabel('Description').fill('Cash in transit');
+  await page.getByLabel('Amount').fill('150');
+  await getButton(page, 'Save').click();
+  await getButton(page, /^Other item .*₹150\.00$/).click();
+
+  await getButton(page, /^Cash in transit/).click();
+  await getButton(page, 'Change sign').click();
+  await getButton(page, 'Save').click();
+  await getButton(page, /^Cash in transit .*−₹150\.00/).click();
+
+  await getButton(page, 'Remove item').click();
+  await getButton(getSheet(page, 'Remove this item?'), 'Remove').click();
+  await expect(page.getByText('No reconciling items.')).toBeVisible();
+});
+
 test('opening evidence downloads the same bytes', async ({
   page,
   company,
