@@ -13,6 +13,8 @@ from tieout.logs import configure_logging
 MAX_WEBSOCKET_MESSAGE_SIZE = 16 * 1024
 # uvicorn kills a process that is silent for this long. Its default of 5 s is too short for a cold start.
 HEALTH_CHECK_TIMEOUT_SECONDS = 60
+# Above what a list of 500 rows allocates, so that its objects are freed before any collection ages them.
+YOUNG_OBJECT_THRESHOLD = 20_000
 
 logger = structlog.get_logger()
 
@@ -23,6 +25,7 @@ def create_process_app() -> FastAPI:
     app = create_app()
     # Without this, each full collection scans all imported modules and pauses every request.
     gc.freeze()
+    gc.set_threshold(YOUNG_OBJECT_THRESHOLD)
     return app
 
 
