@@ -32,6 +32,13 @@ def test_thread_receives_the_value_that_another_is_computing():
     assert second_result.result() == "first"
 
 
+def test_value_of_another_version_is_replaced():
+    cache = SingleFlightCache(max_size=1)
+    cache.get_value("key", lambda: "first", version=1)
+
+    assert cache.get_value("key", lambda: "second", version=2) == "second"
+
+
 def test_failure_is_not_stored():
     cache = SingleFlightCache(max_size=1)
     with pytest.raises(ZeroDivisionError):

@@ -12,14 +12,12 @@ _Value = TypeVar("_Value")
 @dataclass(slots=True)
 class _CacheEntry(Generic[_Value]):
     lock: Lock
+    version: Hashable = None
     value: _Value | None = None
 
 
 class SingleFlightCache(Generic[_Value]):
-    """Keeps the `max_size` most recently used values. Threads that miss the same key compute it once.
-
-    Nothing expires, so a key must hold everything that its value depends on, such as the ledger revision.
-    """
+    """Keeps the `max_size` most recently used values. Threads that miss the same key compute it once."""
 
     def __init__(self, max_size: int | None) -> None:
         self._get_entry: Callable[[Hashable], _CacheEntry[_Value]] = lru_cache(max_size)(
@@ -27,11 +25,13 @@ class SingleFlightCache(Generic[_Value]):
         )
         self._entries_lock = Lock()
 
-    def get_value(self, key: Hashable, compute_value: Callable[[], _Value]) -> _Value:
-        """A result of None, or an exception, is not stored."""
+    def get_value(
+        self, key: Hashable, compute_value: Callable[[], _Value], version: Hashable = None
+    ) -> _Value:
+        """Replace a value of another `version`. A result of None, or an exception, is not stored."""
         with self._entries_lock:
             entry = self._get_entry(key)
         with entry.lock:
-            if entry.value is None:
-                entry.value = compute_value()
+            if entry.value is None or entry.version != version:
+                entry.value, entry.version = compute_value(), version
             return entry.value

@@ -7,7 +7,7 @@ from decimal import Decimal
 from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Date, Integer, Select, and_, cast, exists, extract, func, select, tuple_
+from sqlalchemy import ColumnElement, Date, Integer, Select, and_, cast, exists, func, select, tuple_
 from sqlalchemy.dialects.postgresql import ARRAY, TIMESTAMP
 from sqlalchemy.orm import Session, aliased
 
@@ -73,8 +73,9 @@ def build_closing_voucher_condition(company: Company) -> ColumnElement[bool]:
 def _build_closing_voucher_condition(company_id: UUID, start_month: int) -> ColumnElement[bool]:
     voucher_account_ids = LedgerEntry.voucher_account_ids
     return and_(
-        extract("month", LedgerEntry.entry_date + 1) == start_month,
-        extract("day", LedgerEntry.entry_date + 1) == 1,
+        # date_part returns a float, and is several times as fast as EXTRACT, which returns a numeric.
+        func.date_part("month", LedgerEntry.entry_date + 1) == start_month,
+        func.date_part("day", LedgerEntry.entry_date + 1) == 1,
         voucher_account_ids.overlap(_select_account_id_array(company_id, [GroupType.EQUITY])),
         voucher_account_ids.overlap(_select_account_id_array(company_id, _PROFIT_AND_LOSS_TYPES)),
         voucher_account_ids.contained_by(

@@ -26,6 +26,10 @@ class GlGroup(Base):
     def category(self) -> Category:
         return self.type.category
 
+    def create_transient_copy(self) -> "GlGroup":
+        """Return a copy that belongs to no session, so that it stays readable in a cache."""
+        return GlGroup(id=self.id, company_id=self.company_id, code=self.code, name=self.name, type=self.type)
+
 
 class LedgerAccount(Base):
     """A row of the trial balance."""
@@ -96,7 +100,7 @@ class LedgerEntry(Base):
     __tablename__ = "ledger_entries"
     __table_args__ = (
         Index(None, "account_id", "entry_date"),
-        Index(None, "party_id", "entry_date", postgresql_where=text("party_id IS NOT NULL")),
+        Index(None, "party_id", "account_id", "entry_date", postgresql_where=text("party_id IS NOT NULL")),
     )
 
     id: Mapped[int] = mapped_column(BigInteger, primary_key=True)

@@ -10,6 +10,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.orm import Session
 
+from tieout.caching import SingleFlightCache
 from tieout.companies.models import Company
 from tieout.ledger.balances import load_balance_history
 from tieout.ledger.comparisons import (
@@ -40,10 +41,13 @@ from tieout.variances.sources import load_sources
 
 # Six comparable years, and the month before them that their activity needs.
 _HISTORY_MONTH_COUNT = 6 * 12 + 1
+_MAX_CACHED_ANALYSIS_COUNT = 1000
 
 
 @dataclass(frozen=True, slots=True)
 class VarianceAnalysis:
+    """Requests share an analysis until the ledger changes, so it is never modified."""
+
     facts: VarianceFacts
     # They sum to the change. Empty when an amount is missing.
     drivers: Sequence[Driver] = ()
@@ -58,22 +62,33 @@ class VarianceAnalysis:
         return self.facts.variance
 
 
+_analyses = SingleFlightCache[VarianceAnalysis](_MAX_CACHED_ANALYSIS_COUNT)
+
+
 def analyze_mode(
     session: Session, company: Company, gl_group: GlGroup, month: date, mode: ComparisonMode
 ) -> VarianceAnalysis:
-    history = _load_group_history(session, company, gl_group, MonthRange(month, month))
-    comparison = select_comparison(history, month, mode, is_profit_and_loss=gl_group.type.is_profit_and_loss)
-    return _analyze(session, company, gl_group, comparison, history)
+    def analyze() -> VarianceAnalysis:
+        history = _load_group_history(session, company, gl_group, MonthRange(month, month))
+        comparison = select_comparison(
+            history, month, mode, is_profit_and_loss=gl_group.type.is_profit_and_loss
+        )
+        return _analyze(session, company, gl_group.create_transient_copy(), comparison, history)
+
+    return _analyses.get_value((gl_group.id, month, mode), analyze, company.ledger_revision)
 
 
 def analyze_variance(
     session: Session, company: Company, gl_group: GlGroup, comparison: Comparison
 ) -> VarianceAnalysis:
     """Analyze any two ranges. `comparison.prior` must end before `comparison.current` does."""
-    months = MonthRange(comparison.prior.first, comparison.current.last)
-    return _analyze(
-        session, company, gl_group, comparison, _load_group_history(session, company, gl_group, months)
-    )
+
+    def analyze() -> VarianceAnalysis:
+        months = MonthRange(comparison.prior.first, comparison.current.last)
+        history = _load_group_history(session, company, gl_group, months)
+        return _analyze(session, company, gl_group.create_transient_copy(), comparison, history)
+
+    return _analyses.get_value((gl_group.id, comparison), analyze, company.ledger_revision)
 
 
 def _load_group_history(

@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import and_, exists, func, select
 from sqlalchemy.orm import Session, aliased
 
+from tieout.caching import SingleFlightCache
 from tieout.ledger.balances import list_imported_months
 from tieout.ledger.comparisons import (
     Comparison,
@@ -28,10 +29,22 @@ from tieout.ledger.schemas import GlGroupSummary
 from tieout.variances.keys import VarianceKey
 from tieout.variances.schemas import ComparisonSummary, VarianceList, VarianceSummary
 
+_MAX_CACHED_LIST_COUNT = 32
+
 _EarlierBalance = aliased(LedgerBalance)
+_variance_lists = SingleFlightCache[VarianceList](_MAX_CACHED_LIST_COUNT)
 
 
 def list_variances(session: Session, context: LedgerContext, mode: ComparisonMode) -> VarianceList:
+    """Requests share the list until the ledger changes, so callers must not modify it."""
+    return _variance_lists.get_value(
+        (context.company.id, context.month, mode),
+        lambda: _calculate_variances(session, context, mode),
+        context.company.ledger_revision,
+    )
+
+
+def _calculate_variances(session: Session, context: LedgerContext, mode: ComparisonMode) -> VarianceList:
     imported_months = set(list_imported_months(session, context.company.id))
     empty_history = BalanceHistory(context.calendar, imported_months, {})
     balance_sheet = select_comparison(empty_history, context.month, mode, is_profit_and_loss=False)

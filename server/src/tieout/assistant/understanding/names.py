@@ -3,7 +3,7 @@
 from collections import defaultdict
 from collections.abc import Iterable
 from dataclasses import dataclass
-from functools import partial
+from functools import lru_cache, partial
 
 from tieout.assistant.understanding.tokens import split_tokens
 from tieout.assistant.understanding.vocabulary import STOP_STEMS, Phrase, find_topics
@@ -104,5 +104,7 @@ def _build_ledger_name(name: str, code: str, group_type: GroupType, account_ids:
     return LedgerName(name, code.lower(), group_type, frozenset(account_ids), stems, topics)
 
 
+# Names outlive a ledger revision, and splitting thousands of them is most of the cost of an index.
+@lru_cache(maxsize=50_000)
 def _build_party_phrase(name: str) -> Phrase:
     return tuple(token.stem for token in split_tokens(name) if token.stem not in LEGAL_FORM_STEMS)

@@ -111,14 +111,13 @@ def _load_lines(
         if party.party_id is None:
             raise MetricUnavailableError(f"No ledger entries have been imported for {party.name}.")
         return _query_lines(ledger, flow, months, party.party_id)
-    lines_by_month: dict[date, list[FlowLine]] = ledger.snapshot.get_derived_value(("flow", flow), dict)
-    if new_months := [month for month in entry_months if month not in lines_by_month]:
-        new_range = MonthRange(new_months[0], new_months[-1])
-        new_lines: dict[date, list[FlowLine]] = {month: [] for month in new_range.list_months()}
-        for line in _query_lines(ledger, flow, new_range, None):
-            new_lines[line.month].append(line)
-        lines_by_month.update(new_lines)
-    return [line for month in entry_months for line in lines_by_month[month]]
+    return [
+        line
+        for month in entry_months
+        for line in ledger.snapshot.get_derived_value(
+            ("flow", flow, month), partial(_query_lines, ledger, flow, MonthRange(month, month), None)
+        )
+    ]
 
 
 def _query_lines(
@@ -134,8 +133,10 @@ def _query_lines(
         LedgerEntry.voucher_account_ids,
         (LedgerEntry.amount > 0).label("is_debit"),
     )
-    scope = _build_scope_condition(traits, flow) if party_id is None else LedgerEntry.party_id == party_id
+    scope = snapshot.get_derived_value(("flow_scope", flow), partial(_build_scope_condition, traits, flow))
     query = select(*keys, func.sum(LedgerEntry.amount)).where(scope, build_date_condition(months))
+    if party_id is not None:
+        query = query.where(LedgerEntry.party_id == party_id)
     rows = ledger.session.execute(query.group_by(*keys))
     sign = FLOW_RULES[flow].sign
     lines = []

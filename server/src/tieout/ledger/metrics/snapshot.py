@@ -1,15 +1,15 @@
 """A company's names and balances, cached in the process until its ledger revision changes."""
 
-from collections import OrderedDict
+from collections import defaultdict
 from collections.abc import Callable, Collection, Hashable
 from dataclasses import dataclass, field
-from threading import Lock
 from typing import Any, TypeVar, cast
 from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from tieout.caching import SingleFlightCache
 from tieout.companies.models import Company
 from tieout.ledger.balances import list_imported_months, load_balance_history
 from tieout.ledger.group_types import GroupType
@@ -44,18 +44,15 @@ class Counterparty:
 class LedgerSnapshot:
     """Threads share a snapshot, so its GlGroup objects belong to no session and are never changed."""
 
-    revision: int
     gl_groups: dict[UUID, GlGroup]
     accounts: dict[int, Account]
     parties: dict[str, Counterparty]
     history: BalanceHistory
-    _derived_values: dict[Hashable, Any] = field(default_factory=dict)
+    _derived_values: SingleFlightCache[Any] = field(default_factory=lambda: SingleFlightCache(max_size=None))
 
     def get_derived_value(self, key: Hashable, compute_value: Callable[[], _Value]) -> _Value:
-        """Return the value for `key`, computing it at most about once for this revision."""
-        if key not in self._derived_values:
-            self._derived_values[key] = compute_value()
-        return cast(_Value, self._derived_values[key])
+        """Return the value for `key`, computing it once for this revision."""
+        return cast(_Value, self._derived_values.get_value(key, compute_value))
 
     def list_groups(self, group_types: Collection[GroupType]) -> list[GlGroup]:
         return self.get_derived_value(
@@ -70,10 +67,14 @@ class LedgerSnapshot:
         )
 
     def get_account_ids(self, gl_group_id: UUID) -> frozenset[int]:
-        return self.get_derived_value(
-            ("account_ids", gl_group_id),
-            lambda: frozenset(key for key, row in self.accounts.items() if row.gl_group_id == gl_group_id),
-        )
+        account_ids = self.get_derived_value("account_ids", self._group_account_ids)
+        return account_ids.get(gl_group_id, frozenset())
+
+    def _group_account_ids(self) -> dict[UUID, frozenset[int]]:
+        account_ids: dict[UUID, list[int]] = defaultdict(list)
+        for account in self.accounts.values():
+            account_ids[account.gl_group_id].append(account.id)
+        return {gl_group_id: frozenset(keys) for gl_group_id, keys in account_ids.items()}
 
 
 @dataclass(frozen=True, slots=True)
@@ -85,19 +86,13 @@ class LedgerReader:
     snapshot: LedgerSnapshot
 
 
-_snapshots: OrderedDict[UUID, LedgerSnapshot] = OrderedDict()
-_snapshots_lock = Lock()
+_snapshots = SingleFlightCache[LedgerSnapshot](MAX_CACHED_COMPANY_COUNT)
 
 
 def open_ledger(session: Session, company: Company) -> LedgerReader:
-    snapshot = _snapshots.get(company.id)
-    if snapshot is None or snapshot.revision != company.ledger_revision:
-        snapshot = _load_snapshot(session, company)
-    with _snapshots_lock:
-        _snapshots[company.id] = snapshot
-        _snapshots.move_to_end(company.id)
-        if len(_snapshots) > MAX_CACHED_COMPANY_COUNT:
-            _snapshots.popitem(last=False)
+    snapshot = _snapshots.get_value(
+        company.id, lambda: _load_snapshot(session, company), company.ledger_revision
+    )
     return LedgerReader(session, company, snapshot)
 
 
@@ -122,7 +117,6 @@ def _load_snapshot(session: Session, company: Company) -> LedgerSnapshot:
     )
     accounts = [Account(*row) for row in session.execute(account_query)]
     return LedgerSnapshot(
-        revision=company.ledger_revision,
         gl_groups={row["id"]: GlGroup(**row) for row in session.execute(group_query).mappings()},
         accounts={account.id: account for account in accounts},
         parties=_load_parties(session, company, accounts),

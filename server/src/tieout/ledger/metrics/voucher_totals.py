@@ -68,10 +68,12 @@ def list_voucher_totals(
     `size_order` is 1 for the smallest first, -1 for the largest first and 0 for the latest first.
     """
     amount = selection.sign * func.sum(LedgerEntry.amount)
+    # Grouping sorts the voucher numbers, which is much faster bytewise.
+    voucher = LedgerEntry.voucher.collate("C")
     totals = (
         select(
             LedgerEntry.entry_date,
-            LedgerEntry.voucher,
+            voucher.label("voucher"),
             LedgerEntry.party_id,
             func.min(LedgerEntry.narration).label("narration"),
             func.min(LedgerEntry.account_id).label("account_id"),
@@ -80,8 +82,8 @@ def list_voucher_totals(
             func.count(case((amount <= 0, 1))).over().label("decrease_count"),
         )
         .where(selection.condition, build_date_condition(months))
-        .group_by(LedgerEntry.entry_date, LedgerEntry.voucher, LedgerEntry.party_id)
-        .order_by(size_order * func.abs(amount), LedgerEntry.entry_date.desc(), LedgerEntry.voucher.desc())
+        .group_by(LedgerEntry.entry_date, voucher, LedgerEntry.party_id)
+        .order_by(size_order * func.abs(amount), LedgerEntry.entry_date.desc(), voucher.desc())
         .limit(limit)
         .subquery()
     )

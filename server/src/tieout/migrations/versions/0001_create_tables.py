@@ -67,9 +67,9 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_ledger_entries_party_id_entry_date"),
+        op.f("ix_ledger_entries_party_id_account_id_entry_date"),
         "ledger_entries",
-        ["party_id", "entry_date"],
+        ["party_id", "account_id", "entry_date"],
         unique=False,
         postgresql_where=sa.text("party_id IS NOT NULL"),
     )
