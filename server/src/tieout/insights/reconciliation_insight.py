@@ -16,7 +16,7 @@ from tieout.ledger.entries import Entry, build_date_condition, build_group_condi
 from tieout.ledger.models import LedgerEntry
 from tieout.ledger.money import format_money
 from tieout.ledger.periods import MonthRange, add_months, format_month
-from tieout.matching.applied import find_applied_statement
+from tieout.matching.applied import find_supporting_statement, list_applied_statements
 from tieout.matching.items import calculate_unexplained_amount, list_open_items
 from tieout.matching.schemas import AppliedStatementSummary, ItemSummary
 from tieout.reconciliations.models import Reconciliation
@@ -38,11 +38,31 @@ class _Inputs:
 
 
 def get_reconciliation_insight(session: Session, reconciliation: Reconciliation) -> InsightSummary | None:
-    return get_current_insight(session, create_reconciliation_subject(session, reconciliation))
+    return get_current_insight(session, load_reconciliation_subject(session, reconciliation))
 
 
-def create_reconciliation_subject(session: Session, reconciliation: Reconciliation) -> InsightSubject:
-    inputs = _load_inputs(session, reconciliation)
+def load_reconciliation_subject(session: Session, reconciliation: Reconciliation) -> InsightSubject:
+    return create_reconciliation_subject(
+        session,
+        reconciliation,
+        list_open_items(session, reconciliation),
+        list_applied_statements(session, reconciliation),
+    )
+
+
+def create_reconciliation_subject(
+    session: Session,
+    reconciliation: Reconciliation,
+    open_items: list[ItemSummary],
+    applied_statements: list[AppliedStatementSummary],
+) -> InsightSubject:
+    inputs = _Inputs(
+        reconciliation.ledger_balance,
+        reconciliation.supporting_balance,
+        _load_previous_difference(session, reconciliation),
+        open_items,
+        find_supporting_statement(applied_statements),
+    )
     return InsightSubject(
         reconciliation.company,
         Insight.reconciliation_id,
@@ -52,21 +72,14 @@ def create_reconciliation_subject(session: Session, reconciliation: Reconciliati
     )
 
 
-def _load_inputs(session: Session, reconciliation: Reconciliation) -> _Inputs:
-    previous_difference = None
-    if reconciliation.difference:
-        previous_difference = session.scalar(
-            select(Reconciliation.ledger_balance - Reconciliation.supporting_balance).where(
-                Reconciliation.gl_group_id == reconciliation.gl_group_id,
-                Reconciliation.month == add_months(reconciliation.month, -1),
-            )
+def _load_previous_difference(session: Session, reconciliation: Reconciliation) -> Decimal | None:
+    if not reconciliation.difference:
+        return None
+    return session.scalar(
+        select(Reconciliation.ledger_balance - Reconciliation.supporting_balance).where(
+            Reconciliation.gl_group_id == reconciliation.gl_group_id,
+            Reconciliation.month == add_months(reconciliation.month, -1),
         )
-    return _Inputs(
-        reconciliation.ledger_balance,
-        reconciliation.supporting_balance,
-        previous_difference,
-        list_open_items(session, reconciliation),
-        find_applied_statement(session, reconciliation),
     )
 
 

@@ -5,7 +5,7 @@ from tieout.auth.access import CurrentUser, get_accessible_company
 from tieout.auth.models import User
 from tieout.companies.models import Company
 from tieout.dependencies import DatabaseSession
-from tieout.insights.reconciliation_insight import create_reconciliation_subject
+from tieout.insights.reconciliation_insight import load_reconciliation_subject
 from tieout.insights.schemas import InsightSummary, RefreshRequest, VarianceDetail
 from tieout.insights.store import regenerate_insight
 from tieout.insights.variance_detail import build_variance_detail, create_variance_subject
@@ -26,7 +26,7 @@ def get_variance(session: DatabaseSession, user: CurrentUser, variance_key: str)
 def refresh_insight(session: DatabaseSession, user: CurrentUser, request: RefreshRequest) -> InsightSummary:
     if request.reconciliation_id is not None:
         reconciliation = get_reconciliation(session, user, request.reconciliation_id)
-        subject = create_reconciliation_subject(session, reconciliation)
+        subject = load_reconciliation_subject(session, reconciliation)
     else:
         company, gl_group, key = _resolve_variance_key(session, user, request.variance_key or "")
         subject = create_variance_subject(session, company, gl_group, key)

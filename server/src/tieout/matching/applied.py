@@ -102,11 +102,8 @@ def list_applied_statements(
     ]
 
 
-def find_applied_statement(
-    session: Session, reconciliation: Reconciliation
-) -> AppliedStatementSummary | None:
+def find_supporting_statement(statements: list[AppliedStatementSummary]) -> AppliedStatementSummary | None:
     """Return the statement that the supporting balance stands on, if its result still holds."""
-    statements = list_applied_statements(session, reconciliation)
     return next((applied for applied in statements if applied.is_for_group and not applied.is_outdated), None)
 
 

@@ -11,7 +11,7 @@ from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session, aliased
 
@@ -46,34 +46,36 @@ class Item:
 
 
 _ITEM_COLUMNS = [getattr(ReconcilingItem, field.name) for field in fields(Item)]
+_FrozenReconciliation = aliased(Reconciliation)
+_LAST_FROZEN_MONTH_QUERY = select(func.max(_FrozenReconciliation.month)).where(
+    _FrozenReconciliation.gl_group_id == Reconciliation.gl_group_id,
+    _FrozenReconciliation.month <= bindparam("month"),
+    _FrozenReconciliation.status.in_(FROZEN_STATUSES),
+)
+# Built once, because building it takes several times as long as running it.
+_ITEMS_QUERY = (
+    select(Reconciliation.gl_group_id, Reconciliation.month, GlGroup.type, *_ITEM_COLUMNS)
+    .select_from(ReconcilingItem)
+    .join(Reconciliation)
+    .join(GlGroup)
+    .where(
+        Reconciliation.gl_group_id.in_(bindparam("gl_group_ids")),
+        Reconciliation.month.between(
+            func.coalesce(_LAST_FROZEN_MONTH_QUERY.scalar_subquery(), date.min), bindparam("month")
+        ),
+    )
+    .order_by(Reconciliation.month)
+)
 
 
 def load_items_by_group(
     session: Session, context: LedgerContext, gl_group_ids: Collection[UUID]
 ) -> dict[UUID, list[Item]]:
     """Return each group's open items and those that cleared in the month, oldest first."""
-    frozen = aliased(Reconciliation)
-    last_frozen_month = select(func.max(frozen.month)).where(
-        frozen.gl_group_id == Reconciliation.gl_group_id,
-        frozen.month <= context.month,
-        frozen.status.in_(FROZEN_STATUSES),
-    )
-    query = (
-        select(Reconciliation.gl_group_id, Reconciliation.month, GlGroup.type, *_ITEM_COLUMNS)
-        .select_from(ReconcilingItem)
-        .join(Reconciliation)
-        .join(GlGroup)
-        .where(
-            Reconciliation.gl_group_id.in_(gl_group_ids),
-            Reconciliation.month.between(
-                func.coalesce(last_frozen_month.scalar_subquery(), date.min), context.month
-            ),
-        )
-        .order_by(Reconciliation.month)
-    )
+    rows = session.execute(_ITEMS_QUERY, {"gl_group_ids": list(gl_group_ids), "month": context.month})
     year_start = context.calendar.get_year_start(context.month)
     items: dict[UUID, dict[UUID, Item]] = defaultdict(dict)
-    for gl_group_id, month, group_type, *values in session.execute(query):
+    for gl_group_id, month, group_type, *values in rows:
         item = Item(*values)
         # Income and expenses start each year at zero, and so does their difference.
         has_expired = group_type.is_profit_and_loss and month < year_start

@@ -2,21 +2,21 @@
 
 from uuid import UUID
 
+from pydantic import TypeAdapter
 from sqlalchemy import select
 from sqlalchemy.orm import Session, aliased
 
 from tieout.auth.models import User
-from tieout.auth.schemas import UserReference
 from tieout.errors import NotFoundError
 from tieout.ledger.context import LedgerContext
 from tieout.ledger.models import GlGroup
-from tieout.ledger.schemas import GlGroupSummary
 from tieout.reconciliations.models import Reconciliation, ReconciliationEvent, ReconciliationNote
 from tieout.reconciliations.rules import calculate_difference, is_waiting_for_user
 from tieout.reconciliations.schemas import ReconciliationSummary
 
 _Maker = aliased(User)
 _Checker = aliased(User)
+_SUMMARIES_ADAPTER = TypeAdapter(list[ReconciliationSummary])
 
 
 def get_reconciliation(
@@ -58,28 +58,33 @@ def list_reconciliations(session: Session, user: User, context: LedgerContext) -
         .where(Reconciliation.company_id == context.company.id, Reconciliation.month == context.month)
         .order_by(GlGroup.code, GlGroup.name)
     )
-    return [
-        ReconciliationSummary(
-            id=row.id,
-            gl_group=GlGroupSummary(
-                id=row.gl_group_id, code=row.code, name=row.name, type=row.type, category=row.type.category
-            ),
-            status=row.status,
-            ledger_balance=row.ledger_balance,
-            supporting_balance=row.supporting_balance,
-            difference=calculate_difference(row.ledger_balance, row.supporting_balance),
-            maker=_build_user_reference(row.maker_id, row.maker_name),
-            checker=_build_user_reference(row.checker_id, row.checker_name),
-            return_reason=row.return_reason,
-            is_waiting_for_user=is_waiting_for_user(user.role, row.status, row.is_contributor),
-            version=row.version,
-        )
-        for row in session.execute(query)
-    ]
+    result = session.execute(query)
+    column_names = tuple(result.keys())
+    rows = [dict(zip(column_names, values, strict=True)) for values in result.all()]
+    # Validating plain dicts in one call takes half the time of constructing a model for each row.
+    return _SUMMARIES_ADAPTER.validate_python(
+        [
+            {
+                **row,
+                "gl_group": {
+                    "id": row["gl_group_id"],
+                    "code": row["code"],
+                    "name": row["name"],
+                    "type": row["type"],
+                    "category": row["type"].category,
+                },
+                "difference": calculate_difference(row["ledger_balance"], row["supporting_balance"]),
+                "maker": _describe_user(row["maker_id"], row["maker_name"]),
+                "checker": _describe_user(row["checker_id"], row["checker_name"]),
+                "is_waiting_for_user": is_waiting_for_user(user.role, row["status"], row["is_contributor"]),
+            }
+            for row in rows
+        ]
+    )
 
 
-def _build_user_reference(user_id: UUID | None, display_name: str) -> UserReference | None:
-    return None if user_id is None else UserReference(id=user_id, display_name=display_name)
+def _describe_user(user_id: UUID | None, display_name: str) -> dict[str, object] | None:
+    return None if user_id is None else {"id": user_id, "display_name": display_name}
 
 
 def list_notes(session: Session, reconciliation_id: UUID) -> list[ReconciliationNote]:

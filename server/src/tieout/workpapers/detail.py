@@ -12,8 +12,9 @@ from tieout.attachments.queries import list_attachments
 from tieout.attachments.schemas import AttachmentSummary, EvidenceSummary
 from tieout.auth.models import User
 from tieout.auth.schemas import UserReference
-from tieout.insights.reconciliation_insight import get_reconciliation_insight
+from tieout.insights.reconciliation_insight import create_reconciliation_subject
 from tieout.insights.schemas import InsightSummary
+from tieout.insights.store import get_current_insight
 from tieout.ledger.periods import FiscalCalendar
 from tieout.ledger.schemas import GlGroupSummary
 from tieout.matching.applied import list_applied_statements
@@ -52,6 +53,8 @@ def build_detail(session: Session, user: User, reconciliation: Reconciliation) -
     allowed_actions = list_allowed_actions(user.role, reconciliation.status, is_contributor)
     items = load_items(session, reconciliation)
     open_items = summarize_open_items(items, reconciliation)
+    applied_statements = list_applied_statements(session, reconciliation)
+    insight_subject = create_reconciliation_subject(session, reconciliation, open_items, applied_statements)
     return ReconciliationDetail(
         id=reconciliation.id,
         company_id=reconciliation.company_id,
@@ -68,14 +71,14 @@ def build_detail(session: Session, user: User, reconciliation: Reconciliation) -
         is_waiting_for_user=is_waiting_for_user(user.role, reconciliation.status, is_contributor),
         version=reconciliation.version,
         updated_at=reconciliation.updated_at,
-        insight=get_reconciliation_insight(session, reconciliation),
+        insight=get_current_insight(session, insight_subject),
         allowed_actions=allowed_actions,
         notes=[NoteSummary.model_validate(note) for note in list_notes(session, reconciliation.id)],
         events=[EventSummary.model_validate(event) for event in list_events(session, reconciliation.id)],
         reconciling_items=open_items,
         cleared_items=summarize_items([item for item in items if item.cleared_by], reconciliation),
         unexplained_amount=calculate_unexplained_amount(reconciliation.difference, open_items),
-        applied_statements=list_applied_statements(session, reconciliation),
+        applied_statements=applied_statements,
         attachments=_list_evidence(
             session, user, reconciliation, ReconciliationAction.EDIT in allowed_actions
         ),
