@@ -251,8 +251,9 @@ def _correct_account_roles(kind: ImportKind, columns: list[Column], indexes: Col
         indexes[ColumnRole.CODE] = indexes.pop(ColumnRole.ACCOUNT)
     unassigned = [column for column in columns if column.index not in indexes.values()]
     if kind is ImportKind.ENTRIES:
-        # Tally can put "To" and "By" under Particulars, and the account in the next column.
-        unassigned = [column for column in unassigned if not column.header or column.holds_sides]
+        # Tally can put "To" and "By" under Particulars, and the account in the next column, which has no
+        # header. Zoho heads the accounts with the first voucher's date.
+        unassigned = [column for column in unassigned if not column.header or column.closing_day]
     name_columns = [column for column in unassigned if column.holds_names]
     if ColumnRole.ACCOUNT not in indexes and name_columns:
         indexes[ColumnRole.ACCOUNT] = max(name_columns, key=lambda column: len(set(column.values))).index

@@ -15,7 +15,7 @@ from tieout.imports.journal import JournalReader, Voucher
 from tieout.imports.names import normalize_key
 from tieout.imports.problems import describe_imbalance, format_count, join_names
 from tieout.imports.run import ImportRun
-from tieout.imports.schemas import Confirmation
+from tieout.imports.schemas import ColumnRole, Confirmation
 from tieout.imports.ties import list_tie_warnings
 from tieout.ledger.models import LedgerEntry, Party
 from tieout.ledger.money import ZERO, round_half_up
@@ -92,6 +92,9 @@ def _copy_entries(run: ImportRun, chart: Chart) -> tuple[_Summary, list[UnknownA
     run.preview.problems += reader.problems
     if not reader.problems and not summary.entry_count:
         run.add_problem("no_rows", "The file has a header, but no entries.")
+    if reader.skipped_voucher_types:
+        types = join_names(sorted(reader.skipped_voucher_types))
+        run.preview.warnings = [f"Vouchers that post nothing to the ledgers were skipped: {types}."]
     return summary, list(entry_writer.unknown_accounts.values())
 
 
@@ -106,7 +109,7 @@ def _report_summary(run: ImportRun, summary: _Summary) -> None:
         round_half_up(summary.debits),
         round_half_up(summary.credits),
     )
-    unbalanced_note = _describe_unbalanced_vouchers(summary)
+    unbalanced_note = _describe_unbalanced_vouchers(run, summary)
     if preview.total_debits != preview.total_credits:
         preview.problems.append(
             describe_imbalance(
@@ -117,7 +120,7 @@ def _report_summary(run: ImportRun, summary: _Summary) -> None:
         preview.warnings.append(unbalanced_note)
 
 
-def _describe_unbalanced_vouchers(summary: _Summary) -> str:
+def _describe_unbalanced_vouchers(run: ImportRun, summary: _Summary) -> str:
     row_numbers = summary.unbalanced_row_numbers
     if not row_numbers:
         return ""
@@ -125,6 +128,8 @@ def _describe_unbalanced_vouchers(summary: _Summary) -> str:
     note = f"{subject} not balance, the first at row {min(row_numbers)}."
     if len(row_numbers) > max(1, 0.9 * summary.entry_count):
         return f"{note} The file shows one line of each voucher; in Tally, export the detailed day book."
+    if ColumnRole.AMOUNT in run.layout.indexes and ColumnRole.SIDE not in run.layout.indexes:
+        return f"{note} If the amounts are not debit-positive, export Debit and Credit columns."
     return note
 
 

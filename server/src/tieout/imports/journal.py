@@ -6,10 +6,12 @@ from dataclasses import dataclass, field
 from datetime import date
 from decimal import Decimal
 from functools import lru_cache
+from itertools import islice, pairwise
 from operator import itemgetter
 
 from tieout.imports.amount_columns import AmountColumns, detect_amount_parser
-from tieout.imports.layout import Layout
+from tieout.imports.layout import SAMPLE_ROW_COUNT, Layout
+from tieout.imports.months import is_day_first_by_title
 from tieout.imports.names import (
     MAX_NAME_LENGTH,
     AccountLabel,
@@ -18,16 +20,20 @@ from tieout.imports.names import (
     normalize_words,
     split_account_label,
 )
-from tieout.imports.outline import is_total_label
 from tieout.imports.problems import MAX_ROW_PROBLEM_COUNT, CellError, describe_cell_error
 from tieout.imports.schemas import ColumnRole, Problem, ProgressCallback
+from tieout.imports.totals import is_summary_label, starts_with_total
 from tieout.ledger.money import ZERO
-from tieout.tables.cells import UnreadableValueError, get_cell, quote_value
+from tieout.tables.cells import NumberedRow, UnreadableValueError, get_cell, quote_value
 from tieout.tables.dates import DateParser
 
 _PROGRESS_ROW_INTERVAL = 20_000
 _CACHE_SIZE = 100_000
-_SUMMARY_LABEL = re.compile(r"(opening|closing|beginning|ending) balance|current total")
+# Tally's day book also lists these voucher types, which post nothing to the ledgers.
+_NON_POSTING_TYPE = re.compile(
+    r"(sales|purchase|job work (in|out)) order|(delivery|receipt) note|(rejections?|material) (in|out)"
+    r"|stock journal|physical stock|memorandum|attendance"
+)
 _TEXT_ROLES = (
     ColumnRole.DATE,
     ColumnRole.VOUCHER,
@@ -69,7 +75,11 @@ class JournalReader:
         self._layout = layout
         self._report_progress = report_progress
         self._amount_columns = AmountColumns(layout, detect_amount_parser(layout))
-        date_parser = DateParser.detect(layout.iterate_cells([ColumnRole.DATE]))
+        date_sample = layout.columns[layout.indexes[ColumnRole.DATE]].values
+        date_parser = DateParser.detect(
+            layout.iterate_cells([ColumnRole.DATE]),
+            is_day_first_by_default=is_day_first_by_title(date_sample, layout.leading_rows),
+        )
         self._parse_date: Callable[[str], date | None] = lru_cache(_CACHE_SIZE)(date_parser.parse)
         self._read_label: Callable[[str, str], AccountLabel | None] = lru_cache(_CACHE_SIZE)(
             self._build_label
@@ -84,17 +94,19 @@ class JournalReader:
             if not column.header and column.index not in layout.indexes.values()
         ]
         self._account_role = ColumnRole.ACCOUNT if ColumnRole.ACCOUNT in layout.indexes else ColumnRole.CODE
+        self._has_continuation_lines = self._detect_continuation_lines()
         self._current: Voucher | None = None
         self._previous_voucher_cells = ("", "", "")
         # Vouchers that do not balance yet. An export sorted by account scatters their lines.
         self._open_vouchers: dict[_VoucherKey, Voucher] = {}
         self._completed: list[Voucher] = []
         self.problems: list[Problem] = []
+        self.skipped_voucher_types: set[str] = set()
 
     def iterate_vouchers(self) -> Iterator[Voucher]:
         """Yield each voucher that has lines. Unreadable rows are added to `problems`."""
         row_count = self._layout.sheet.estimated_row_count
-        for row_number, cells in self._layout.iterate_data_rows():
+        for row_number, cells in self._iterate_posting_rows():
             try:
                 self._read_row(row_number, cells)
             except CellError as error:
@@ -109,6 +121,34 @@ class JournalReader:
         self._close_current_voucher()
         yield from self._completed
         yield from self._open_vouchers.values()
+
+    def _detect_continuation_lines(self) -> bool:
+        """Whether an undated line names another account than the line above, as no subtotal does."""
+        lines = []
+        for _, cells in islice(self._layout.iterate_data_rows(), SAMPLE_ROW_COUNT):
+            day, _, _, code, name, *_ = self._get_text_cells([*cells, *[""] * self._row_width])
+            if label := self._read_label(code, name):
+                lines.append((label, day.strip()))
+        return any(not day and label != label_above for (label_above, _), (label, day) in pairwise(lines))
+
+    def _iterate_posting_rows(self) -> Iterator[NumberedRow]:
+        rows = self._layout.iterate_data_rows()
+        type_index = self._layout.indexes.get(ColumnRole.VOUCHER_TYPE)
+        # In other systems, a delivery note does post the cost of its goods.
+        if type_index is None or normalize_words(self._layout.columns[type_index].header) != "vch type":
+            return rows
+        return self._skip_non_posting_vouchers(rows, type_index)
+
+    def _skip_non_posting_vouchers(
+        self, rows: Iterator[NumberedRow], type_index: int
+    ) -> Iterator[NumberedRow]:
+        voucher_type = ""
+        for row_number, cells in rows:
+            voucher_type = get_cell(cells, type_index).strip() or voucher_type
+            if _NON_POSTING_TYPE.fullmatch(voucher_type.lower()):
+                self.skipped_voucher_types.add(voucher_type)
+            else:
+                yield row_number, cells
 
     def _read_row(self, row_number: int, cells: list[str]) -> None:
         if len(cells) < self._row_width:
@@ -128,6 +168,8 @@ class JournalReader:
         voucher = self._current
         # Most lines of a flat export repeat the voucher cells of the line above.
         if voucher is None or not number or (day, voucher_type, number) != self._previous_voucher_cells:
+            if not (day or number) and self._is_account_subtotal(label):
+                return
             voucher = self._select_voucher(row_number, day, voucher_type, number)
         voucher.lines.append((label, party, amount, narration, reference, section))
         if amount > ZERO:
@@ -135,11 +177,15 @@ class JournalReader:
         else:
             voucher.credits -= amount
 
+    def _is_account_subtotal(self, label: AccountLabel) -> bool:
+        """SAP and Sage follow an account's lines with an undated row that repeats the account."""
+        lines = self._current.lines if self._current else []
+        return not self._has_continuation_lines and bool(lines) and lines[-1][0] == label
+
     def _build_label(self, code_cell: str, name_cell: str) -> AccountLabel | None:
         """Return None for cells that name no account: empty ones, rulers and totals."""
         label = AccountLabel(clean_code(code_cell), clean_text(name_cell))
-        words = normalize_words(str(label))
-        if not words or is_total_label(words) or _SUMMARY_LABEL.fullmatch(words):
+        if not normalize_words(str(label)) or is_summary_label(str(label)):
             return None
         if not label.code and " · " in label.name:
             label = split_account_label(label.name)
@@ -147,9 +193,7 @@ class JournalReader:
 
     def _read_row_without_account(self, row_number: int, cells: list[str]) -> None:
         """Skip a total or a footer, and refuse a line that lost its account."""
-        if any(
-            is_total_label(cell) or _SUMMARY_LABEL.fullmatch(normalize_words(cell)) for cell in cells if cell
-        ):
+        if starts_with_total(cells) or any(is_summary_label(cell) for cell in cells if cell):
             return
         amount_cells = [cell for cell in self._amount_columns.list_cells(cells) if re.search("[1-9]", cell)]
         day, number, *_ = self._get_text_cells(cells)

@@ -15,7 +15,7 @@ from tieout.tables.cells import NumberedRow, Sheet, get_cell
 from tieout.tables.dates import is_date
 
 _MAX_HEADER_ROW_INDEX = 50
-_SAMPLE_ROW_COUNT = 200
+SAMPLE_ROW_COUNT = 200
 _SAMPLE_VALUE_COUNT = 40
 _MAX_COLUMN_COUNT = 200
 _REPORT_TITLES = {
@@ -23,6 +23,7 @@ _REPORT_TITLES = {
     ImportKind.ENTRIES: re.compile(r"\b(journal|day ?book|entries|transactions|general ledger)\b"),
 }
 _DATE_PART = re.compile(r"[0-9]+|\b(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*")
+_PAGE_BREAK = re.compile(r"page(:|:? [0-9]+( of [0-9]+)?)|continued ?\.+", re.IGNORECASE)
 _YEAR = re.compile(r"20[0-9]{2}")
 _DEBIT_HEADER = re.compile(r"(debit|dr)s?( amount)?")
 _CREDIT_HEADER = re.compile(r"(credit|cr)s?( amount)?")
@@ -70,9 +71,10 @@ class Layout:
                 yield from (get_cell(cells, index) for index in indexes)
 
     def is_repeated_header(self, cells: list[str]) -> bool:
-        """Whether `cells` repeats a title or header row, as a printed report does on each page."""
-        texts = [cell.strip() for cell in cells if cell.strip()]
-        return any(texts == [cell.strip() for cell in row if cell.strip()] for row in self.leading_rows)
+        """Whether `cells` repeats the title or the header, as a printed report does on each page."""
+        texts = {cell.strip() for cell in cells if cell.strip()}
+        leading_texts = {cell.strip() for row in self.leading_rows for cell in row}
+        return texts <= leading_texts or any(map(_PAGE_BREAK.fullmatch, texts))
 
     def list_missing_columns(self) -> list[str]:
         roles = self.indexes.keys()
@@ -90,7 +92,7 @@ def list_layouts(kind: ImportKind, sheets: list[Sheet], month: date | None) -> l
     """Return the most complete reading of each sheet that has a header."""
     layouts = []
     for sheet in sheets:
-        rows = [cells[:_MAX_COLUMN_COUNT] for _, cells in islice(sheet.iterate_rows(), _SAMPLE_ROW_COUNT)]
+        rows = [cells[:_MAX_COLUMN_COUNT] for _, cells in islice(sheet.iterate_rows(), SAMPLE_ROW_COUNT)]
         candidates = [
             _build_layout(kind, sheet, rows, row_index, month)
             for row_index, cells in enumerate(rows[:_MAX_HEADER_ROW_INDEX])

@@ -18,6 +18,7 @@ from tieout.imports.schemas import (
     ImportPreview,
     Problem,
 )
+from tieout.imports.sections import flatten_sections
 from tieout.ledger.periods import get_month_of
 from tieout.tables.cells import Sheet, format_column_letter
 
@@ -33,11 +34,14 @@ def select_layout(
         sheets = [sheet for sheet in sheets if normalize_key(sheet.name) == normalize_key(options.sheet)]
     month = options.period and get_month_of(options.period)
     remembered_roles = _load_remembered_roles(session, company_id, preview.kind)
+    layouts = list_layouts(preview.kind, sheets, month)
+    if preview.kind is ImportKind.ENTRIES:
+        layouts = [flatten_sections(layout) for layout in layouts]
     layouts = [
         layout.correct_roles(
-            dict(zip(range(len(layout.columns)), remembered_roles.get(layout.header_hash, []), strict=False))
+            dict(enumerate(remembered_roles.get(layout.header_hash, [])[: len(layout.columns)]))
         )
-        for layout in list_layouts(preview.kind, sheets, month)
+        for layout in layouts
     ]
     if not layouts:
         message = (

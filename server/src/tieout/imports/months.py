@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Iterable
+from contextlib import suppress
 from dataclasses import dataclass
 from datetime import date
 
@@ -25,7 +26,14 @@ _DATE_OR_MONTH = re.compile(
     rf"|{_MONTH_NAME}\.? {_DAY}(?:, ?| )(?:{_YEAR}|[0-9]{{2}})"
     rf"|{_MONTH_NAME}[-, ]+{_YEAR}|{_MONTH_NAME}-[0-9]{{2}})(?![0-9:])"
 )
-_RANGE_WORDS = re.compile(r"\b(as (at|of|on)|end(ed|ing)|to|through|till|upto|period|for|month|balance)\b")
+# QuickBooks states the year once: "December 1-31, 2026" or "January through December 2026".
+_SHORT_RANGE = re.compile(
+    rf"(?P<first_month>{_MONTH_NAME})(?P<first_day> [0-9]{{1,2}})? ?(?:-|through) ?"
+    rf"(?P<last_month>{_MONTH_NAME})? ?(?P<last_day>[0-9]{{1,2}})?,? (?P<year>{_YEAR})"
+)
+_RANGE_WORDS = re.compile(
+    r"\b(as (at|of|on)|end(ed|ing| of)|to|through|till|upto|period|for|month|balance)\b"
+)
 _PRINT_WORDS = re.compile(r"\b(print(ed)?|generated|exported|created|run|downloaded|time|page)\b|[0-9]:[0-9]")
 
 
@@ -76,7 +84,7 @@ def list_date_spans(text: str) -> list[tuple[date, date]]:
 
 def find_report_range(title_rows: Iterable[list[str]]) -> ReportRange | None:
     """Return the range that the title states. The date on which the report was printed is not part of it."""
-    phrases = [phrase for cells in title_rows for phrase in _join_captions(cells)]
+    phrases = [_expand_short_range(phrase) for cells in title_rows for phrase in _join_captions(cells)]
     range_phrases = [
         phrase
         for phrase in phrases
@@ -94,6 +102,33 @@ def find_report_range(title_rows: Iterable[list[str]]) -> ReportRange | None:
             is_range = len(spans) > 1 and spans[0][0] < spans[1][1]
             return ReportRange(spans[0][0], spans[1][1]) if is_range else ReportRange(None, spans[0][1])
     return None
+
+
+def _expand_short_range(phrase: str) -> str:
+    match = _SHORT_RANGE.fullmatch(phrase)
+    if match is None:
+        return phrase
+    first = [match["first_month"], match["first_day"], match["year"]]
+    last = [match["last_month"] or match["first_month"], match["last_day"], match["year"]]
+    return clean_text(" ".join(filter(None, [*first, "to", *last])))
+
+
+def is_day_first_by_title(date_cells: list[str], title_rows: Iterable[list[str]]) -> bool:
+    """Return False if more of `date_cells` fall in the title's range when the month is read first."""
+    report_range = find_report_range(title_rows)
+    if report_range is None:
+        return True
+    day_first_count = _count_dates_in_range(date_cells, DateParser(is_day_first=True), report_range)
+    return day_first_count >= _count_dates_in_range(date_cells, DateParser(is_day_first=False), report_range)
+
+
+def _count_dates_in_range(cells: list[str], parser: DateParser, report_range: ReportRange) -> int:
+    first_day = report_range.first_day or get_month_of(report_range.last_day)
+    count = 0
+    for cell in cells:
+        with suppress(UnreadableValueError):
+            count += first_day <= (parser.parse(cell) or date.min) <= report_range.last_day
+    return count
 
 
 def _join_captions(cells: list[str]) -> list[str]:

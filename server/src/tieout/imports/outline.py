@@ -8,13 +8,9 @@ from itertools import accumulate, combinations, pairwise
 
 from tieout.imports.account_types import is_standard_heading
 from tieout.imports.names import normalize_words
+from tieout.imports.totals import is_total_label
 from tieout.ledger.money import ZERO
 
-_TOTAL = re.compile(
-    r"((grand|sub|report|net|overall|final|page) ?)?totals?"
-    r"( (for .*|trial balance|amount|balance|debits?|credits?))?"
-    r"|(carried|brought) (over|forward)|sum|difference|out of balance|check( ?sum)?"
-)
 _NAMED_TOTAL = re.compile(r"(?:sub ?)?totals? (?:of )?(.+)|(.+) (?:sub ?)?totals?")
 _PROFIT = re.compile(
     r"net (profit|loss|income|surplus|result)\b.*|(profit|loss)( loss)? for the (year|period)"
@@ -45,10 +41,6 @@ class OutlineRow:
         return normalize_words(self.text)
 
 
-def is_total_label(text: str) -> bool:
-    return _TOTAL.fullmatch(normalize_words(text)) is not None
-
-
 def list_account_rows(rows: list[OutlineRow]) -> list[OutlineRow]:
     """Return the rows of one period that are accounts, each with its headings."""
     rows, section_ends = _remove_totals(rows)
@@ -71,7 +63,7 @@ def list_account_rows(rows: list[OutlineRow]) -> list[OutlineRow]:
 def remove_footer(rows: list[OutlineRow]) -> list[OutlineRow]:
     """Drop the notes, check figures and other reports below the final total."""
     last_coded_index = max((index for index, row in enumerate(rows) if row.code), default=None)
-    total_indexes = [index for index, row in enumerate(rows) if not row.code and _TOTAL.fullmatch(row.words)]
+    total_indexes = [index for index, row in enumerate(rows) if not row.code and is_total_label(row.text)]
     running_totals = list(accumulate(row.amount or ZERO for row in rows))
     for index in total_indexes:
         is_last = index == total_indexes[-1] if last_coded_index is None else index > last_coded_index
@@ -91,9 +83,7 @@ def _remove_totals(rows: list[OutlineRow]) -> tuple[list[OutlineRow], dict[Outli
         subject = (match[1] or match[2]).removeprefix("for ") if match else ""
         if subject and subject in rows_by_words:
             section_ends[rows_by_words[subject]] = row.row_number
-        elif row.code or not (
-            _TOTAL.fullmatch(row.words) or (match and _is_subtotal(row, subject, kept_rows))
-        ):
+        elif row.code or not (is_total_label(row.text) or (match and _is_subtotal(row, subject, kept_rows))):
             kept_rows.append(row)
             # An account can have the name of its section, as "Sales" has under "Sales".
             if row.words not in rows_by_words or rows_by_words[row.words] in section_ends:

@@ -18,9 +18,10 @@ from tieout.imports.names import (
     normalize_words,
     split_account_label,
 )
-from tieout.imports.outline import OutlineRow, is_total_label, list_account_rows, remove_footer
+from tieout.imports.outline import OutlineRow, list_account_rows, remove_footer
 from tieout.imports.problems import MAX_ROW_PROBLEM_COUNT, CellError, describe_cell_error
 from tieout.imports.schemas import ColumnRole, Problem
+from tieout.imports.totals import is_total_label
 from tieout.ledger.money import ZERO
 from tieout.tables.amounts import find_side, is_amount
 from tieout.tables.cells import UnreadableValueError, get_cell, get_indent, is_bold, quote_value

@@ -90,7 +90,7 @@ class DateParser:
         self.is_day_first = is_day_first
 
     @classmethod
-    def detect(cls, cells: Iterable[str]) -> Self:
+    def detect(cls, cells: Iterable[str], *, is_day_first_by_default: bool = True) -> Self:
         """Take the order of day and month from the first of `cells` that allows only one reading."""
         previous_cell = None
         for cell in cells:
@@ -102,7 +102,7 @@ class DateParser:
                 return cls(is_day_first=int(match[1]) > 12)
             if _find_unambiguous_date(cell):
                 break
-        return cls(is_day_first=True)
+        return cls(is_day_first=is_day_first_by_default)
 
     def parse(self, cell: str) -> date | None:
         """Return the date, or None for an empty cell. Raises UnreadableValueError."""
