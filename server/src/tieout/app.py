@@ -20,8 +20,8 @@ from tieout.error_handlers import register_error_handlers
 from tieout.insights.router import router as insights_router
 from tieout.ledger.entries_router import router as ledger_entries_router
 from tieout.ledger.router import router as ledger_router
-from tieout.notifications.hub import run_update_hub
-from tieout.notifications.router import router as updates_router
+from tieout.live_updates.hub import run_update_hub
+from tieout.live_updates.router import router as updates_router
 from tieout.request_middleware import RequestMiddleware
 from tieout.schemas import ErrorResponse
 from tieout.variances.router import router as variances_router

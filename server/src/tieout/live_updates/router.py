@@ -22,7 +22,7 @@ from tieout.auth.tokens import decode_access_token
 from tieout.config import Settings
 from tieout.database import SessionFactory
 from tieout.dependencies import AppSettings
-from tieout.notifications.hub import Signal, SocketAccess, Subscription, UpdateHub
+from tieout.live_updates.hub import Signal, SocketAccess, Subscription, UpdateHub
 from tieout.schemas import ApiModel, TextInput
 
 HANDSHAKE_TIMEOUT_SECONDS = 10

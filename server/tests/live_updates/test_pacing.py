@@ -4,7 +4,7 @@ import asyncio
 from uuid import uuid4
 
 from tieout.auth.models import Role
-from tieout.notifications.hub import SocketAccess, UpdateHub
+from tieout.live_updates.hub import SocketAccess, UpdateHub
 from tieout.notifications.publish import LiveUpdate
 
 COMPANY_ID, OTHER_COMPANY_ID = uuid4(), uuid4()

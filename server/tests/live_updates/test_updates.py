@@ -10,7 +10,7 @@ from tests.support.reconciliations import ReconciliationClient
 from tieout.app import create_app
 from tieout.auth.models import Role
 from tieout.auth.users import create_user, deactivate_user, update_user
-from tieout.notifications import router
+from tieout.live_updates import router
 from tieout.notifications.publish import LiveUpdate, publish_update
 
 

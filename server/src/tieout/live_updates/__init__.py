@@ -1,0 +1,1 @@
+"""The WebSocket that forwards published updates to signed-in apps."""
