@@ -20,6 +20,7 @@ def sample_bank(run_cli, company, maker):
         "bank-statement-2026-12.csv",
         "bank-statement-newest-first.csv",
         "bank-statement-preamble.xlsx",
+        "bank-statement.xls",
         "bank-statement-ruled.pdf",
         "bank-statement-unruled.pdf",
     ],

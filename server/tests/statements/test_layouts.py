@@ -1,13 +1,11 @@
 """Unless a test says otherwise, a statement opens at 1000.00, receives 250.50 and pays 100.00."""
 
-import csv
 from datetime import date
 from decimal import Decimal
 
 import pytest
 
-from tieout.documents.pages import DocumentPage
-from tieout.statements.reader import read_statement
+from tests.support.statements import list_amounts, read_rows
 from tieout.statements.statement import InvalidStatementError
 
 HEADER = "Date,Narration,Debit,Credit,Balance"
@@ -79,16 +77,34 @@ LAYOUTS = {
         "02 Dec 2026 10:15 AM,Apex,+250.50,1250.50",
         "15 Dec 2026 04:40 PM,Orion,-100.00,1150.50",
     ],
+    "markers in columns without headings": [
+        "Date,Narration,Amount,,Balance,",
+        "02/12/2026,Apex,250.50,Cr,1250.50,Cr",
+        "15/12/2026,Orion,100.00,Dr,1150.50,Cr",
+    ],
+    "headings in camel case": [
+        "bookingDate,remittanceInformation,creditDebitIndicator,amount,balanceAfter",
+        "2026-12-02,Apex,CRDT,250.50,1250.50",
+        "2026-12-15,Orion,DBIT,100.00,1150.50",
+    ],
+    "a year only in the title": [
+        "December 2026",
+        "Posted,Description of charges,Subtractions,Additions,Balance",
+        "Wed 2 Dec,Apex,,250.50,1250.50",
+        "Tue 15 Dec,Orion,100.00,,1150.50",
+    ],
+    "balances forwarded between pages": [
+        HEADER,
+        RECEIPT,
+        ",Carried forward,,,1250.50",
+        HEADER,
+        ",Brought forward,,,1250.50",
+        PAYMENT,
+    ],
+    "a dated total": [HEADER, RECEIPT, PAYMENT, "31/12/2026,Total for the period,100.00,250.50,1150.50"],
+    "a pending line": [f"{HEADER},Status", RECEIPT, PAYMENT, "16/12/2026,Card hold,50.00,,,Pending"],
     "negative debits": [HEADER, RECEIPT, "15/12/2026,Orion,-100.00,,1150.50"],
 }
-
-
-def read_rows(*rows):
-    return read_statement([DocumentPage("sheet 1", "", list(csv.reader(rows)))])
-
-
-def list_amounts(statement):
-    return [str(line.amount) for line in statement.lines]
 
 
 @pytest.mark.parametrize("layout", LAYOUTS)
@@ -121,6 +137,22 @@ def test_date_and_balance_may_be_printed_once_a_day():
     statement = read_rows(HEADER, RECEIPT, "15/12/2026,Orion,100.00,,", ",Nandi,50.00,,1100.50")
 
     assert (statement.lines[2].date, statement.closing_balance) == (date(2026, 12, 15), Decimal("1100.50"))
+
+
+def test_closing_balance_of_a_day_may_be_printed_on_each_of_its_lines():
+    statement = read_rows(
+        HEADER, RECEIPT, "15/12/2026,Orion,100.00,,1100.50", "15/12/2026,Nandi,50.00,,1100.50"
+    )
+
+    assert list_amounts(statement) == ["250.50", "-100.00", "-50.00"]
+
+
+def test_printed_range_decides_the_order_of_day_and_month():
+    rows = [HEADER, "12/02,Apex,,250.50,1250.50", "12/09,Orion,100.00,,1150.50"]
+
+    statement = read_rows("December 1 2026 through December 31 2026", *rows)
+
+    assert [line.date for line in statement.lines] == [date(2026, 12, 2), date(2026, 12, 9)]
 
 
 def test_narration_continues_on_the_next_row():
@@ -201,6 +233,7 @@ def test_table_without_dated_amounts_is_no_statement():
         (["Opening Balance: 7.00", RECEIPT, PAYMENT], "opening balance is 7.00, but its lines give 1,000.00"),
         ([RECEIPT, "15/12/2026,Orion,1OO.00,,1150.50"], '"1OO.00" is not an amount'),
         ([RECEIPT, "l5/12/2026,Orion,100.00,,1150.50"], '"l5/12/2026" is not a date'),
+        ([RECEIPT, PAYMENT, "16/12/2026,Nandi,5.00,,"], "no closing balance is printed"),
         ([RECEIPT, PAYMENT, "16/12/2026 Nandi 5.00 1145.50"], "could not be split into its columns"),
         (["02/12/2026,Apex,,250.50,", "15/12/2026,Orion,100.00,,"], "no running balance"),
     ],
@@ -211,6 +244,7 @@ def test_table_without_dated_amounts_is_no_statement():
         "missing-start",
         "amount",
         "date",
+        "unconfirmed-end",
         "merged",
         "no-balance",
     ],

@@ -106,6 +106,20 @@ def test_ruled_table_with_wrapped_cells_is_read(read_lines, rules):
     assert read_lines(output.getvalue()) == EXPECTED_LINES
 
 
+def test_title_just_above_a_header_is_not_part_of_it(read_lines):
+    def build_section(y, title, day, description, amount):
+        header = [(30, y + 11, "Date"), (85, y + 11, "Description"), (-570, y + 11, "Amount")]
+        return [(30, y, title), *header, (30, y + 25, day), (85, y + 25, description), (-570, y + 25, amount)]
+
+    texts = [(30, 20, "Beginning balance 1,000.00"), (30, 35, "Ending balance 1,150.50")]
+    texts += build_section(
+        70, "DEPOSITS AND ADDITIONS", "12/02/2026", "NEFT APEX MOTORS 4411 INVOICE", "250.50"
+    )
+    texts += build_section(130, "WITHDRAWALS", "12/15/2026", "ORION", "100.00")
+
+    assert read_lines(build_pdf([texts])) == EXPECTED_LINES
+
+
 def test_slanted_image_of_a_ruled_page_is_read(tmp_path):
     page = pypdfium2.PdfDocument(read_sample("bank-statement-ruled.pdf"))[0].render(scale=200 / 72).to_pil()
     page.rotate(1.2, Image.Resampling.BICUBIC, fillcolor="white").save(tmp_path / "page.png")
@@ -115,9 +129,21 @@ def test_slanted_image_of_a_ruled_page_is_read(tmp_path):
     assert (len(statement.lines), str(statement.closing_balance)) == (33, "47163029.73")
 
 
-def test_scanned_statement_gives_the_same_amounts_as_its_original(read_lines):
-    original = build_pdf([HEADER + build_receipt(65, 65, 65) + build_payment(99)])
+def build_scan(texts):
     scan = io.BytesIO()
-    pypdfium2.PdfDocument(original)[0].render(scale=3).to_pil().save(scan, "PDF", resolution=216)
+    pypdfium2.PdfDocument(build_pdf([texts]))[0].render(scale=3).to_pil().save(scan, "PDF", resolution=216)
+    return scan.getvalue()
 
-    assert [amount for _, _, amount in read_lines(scan.getvalue())] == ["250.50", "-100.00"]
+
+def test_scanned_statement_gives_the_same_amounts_as_its_original(read_lines):
+    scan = build_scan(HEADER + build_receipt(65, 65, 65) + build_payment(99))
+
+    assert [amount for _, _, amount in read_lines(scan)] == ["250.50", "-100.00"]
+
+
+def test_comma_for_a_decimal_point_is_repaired_in_a_scan(read_lines):
+    payment = [(30, 99, "15/12/2026"), (85, 99, "ORION"), (-400, 99, "100,00"), (-570, 99, "1,150.50")]
+
+    scan = build_scan(HEADER + build_receipt(65, 65, 65) + payment)
+
+    assert [amount for _, _, amount in read_lines(scan)] == ["250.50", "-100.00"]

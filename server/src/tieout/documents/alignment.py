@@ -4,21 +4,22 @@ import re
 from collections.abc import Iterator
 from itertools import pairwise, takewhile
 
+from tieout.documents.headings import DATE_HEADING, is_section_title
 from tieout.documents.pages import Rows
 from tieout.documents.words import Line, TextBox, group_phrases
 from tieout.tables.amounts import is_amount
 
 _AMOUNT_HEADING = re.compile(
     r"amount|\bamt|\bbal|debit|credit|withdr|deposit|\bdr\b|\bcr\b|\b(?:paid|money) (?:in|out)|payments?\b"
-    r"|receipts?\b|charges|value$|total|gst\b|tds|\btax|\brate|price|qty|quantity",
+    r"|receipts?\b|additions|subtractions|charges|value$|total|gst\b|tds|\btax|\brate|price|qty|quantity",
     re.IGNORECASE,
 )
-_DATE_HEADING = re.compile(r"date|\bdt\b", re.IGNORECASE)
 _TEXT_HEADING = re.compile(
-    r"descr|narrat|particular|detail|remark|\bref|chq|cheque|\bno\b|number|type|item|account|\bmode",
+    r"\bdesc|narrat|particular|detail|remark|\bref|chq|che(?:que|ck)|\bno\b|number|type|item|account|\bmode"
+    r"|\btext|memo|payee|transaction|activity",
     re.IGNORECASE,
 )
-_SIDE_HEADING = re.compile(r"dr\W*cr|cr\W*dr", re.IGNORECASE)
+_NON_AMOUNT_HEADING = re.compile(r"^(?:dr\W*cr|cr\W*dr)$|descr|detail|particular|\bref|\btype", re.IGNORECASE)
 _LEADING_DATE = re.compile(
     r"(?:[0-9]{1,4}[-/.][0-9]{1,2}[-/.][0-9]{2,4}|[0-9]{1,2}/[0-9]{1,2}|[0-9]{1,2}[-/ ]?[a-z]{3,9}\b"
     r"(?:[-/, ]+[0-9]{4}|-[0-9]{2})?|[a-z]{3,9}\.? ?[0-9]{1,2}\b(?:,? [0-9]{4})?)",
@@ -62,7 +63,7 @@ def _split_at_headers(lines: list[Line]) -> Iterator[tuple[Line, list[Line]]]:
             index += 1
             continue
         next_header = lines[index]
-        if body and _is_header_continuation(body[-1], next_header):
+        if body and _is_header_continuation(body[-1], next_header) and not _is_title(body[-1], next_header):
             next_header = _merge_header_lines(body.pop(), next_header)
         yield header, body
         index += 1
@@ -74,7 +75,7 @@ def _split_at_headers(lines: list[Line]) -> Iterator[tuple[Line, list[Line]]]:
 
 
 def _is_heading(text: str) -> bool:
-    patterns = (_AMOUNT_HEADING, _DATE_HEADING, _TEXT_HEADING)
+    patterns = (_AMOUNT_HEADING, DATE_HEADING, _TEXT_HEADING)
     return len(text.split()) <= 6 and any(pattern.search(text) for pattern in patterns)
 
 
@@ -94,6 +95,11 @@ def _is_header_continuation(line: Line, header: Line) -> bool:
     return gap < line[0].height / 2 and has_short_texts and not _has_digits(line)
 
 
+def _is_title(line: Line, header: Line) -> bool:
+    """A table's title starts at its left edge. The upper half of a wrapped heading is above its column."""
+    return len(line) == 1 and line[0].left < header[0].right and is_section_title(line[0].text)
+
+
 def _merge_header_lines(upper: Line, lower: Line) -> Line:
     merged = list(upper)
     for box in lower:
@@ -106,7 +112,7 @@ def _merge_header_lines(upper: Line, lower: Line) -> Line:
 
 
 def _is_amount_column(column: TextBox) -> bool:
-    is_other_column = _DATE_HEADING.search(column.text) or _SIDE_HEADING.fullmatch(column.text)
+    is_other_column = DATE_HEADING.search(column.text) or _NON_AMOUNT_HEADING.search(column.text)
     return bool(_AMOUNT_HEADING.search(column.text)) and not is_other_column
 
 
@@ -119,7 +125,7 @@ def _find_column_index(box: TextBox, columns: Line) -> int:
 def _suits_column(box: TextBox, column: TextBox) -> bool:
     """A header is often centered, so the text of a wide column can be nearer to the header beside it."""
     overlap = column.measure_overlap(box)
-    if _DATE_HEADING.search(column.text):
+    if DATE_HEADING.search(column.text):
         return overlap > 0 or bool(_LEADING_DATE.fullmatch(box.text))
     if _is_amount_column(column):
         is_numeric = is_amount(box.text) or _AMOUNT_FRAGMENT.fullmatch(box.text)
@@ -131,7 +137,7 @@ def _split_leading_dates(box: TextBox, columns: Line) -> Iterator[TextBox]:
     """Separate a date from text that follows it as closely as a word does."""
     for column in columns:
         match = _LEADING_DATE.match(box.text)
-        is_in_date_column = _DATE_HEADING.search(column.text) and column.measure_overlap(box) > 0
+        is_in_date_column = DATE_HEADING.search(column.text) and column.measure_overlap(box) > 0
         if match and is_in_date_column and not _DATE_SUFFIX.fullmatch(box.text, match.end()):
             boundary = box.left + (box.right - box.left) * match.end() / len(box.text)
             yield TextBox(match[0], box.left, boundary, box.top, box.bottom)
@@ -156,7 +162,7 @@ def _build_rows(lines: list[Line], columns: Line) -> Rows:
         round((lower[0].top - max(box.bottom for box in upper)) / lower[0].height, 1)
         for upper, lower in pairwise([columns, *lines])
     ]
-    date_indexes = [index for index, column in enumerate(columns) if _DATE_HEADING.search(column.text)]
+    date_indexes = [index for index, column in enumerate(columns) if DATE_HEADING.search(column.text)]
     date_texts = [" ".join(line[index] for index in date_indexes).strip() for line in cells]
     row_starts = {0, len(lines)} | {index for index, gap in enumerate(gaps) if gap > _MAX_ROW_GAP_RATIO}
     for previous_index, amount_index in pairwise([-1, *_list_amount_line_indexes(cells, columns)]):

@@ -9,18 +9,24 @@ from collections import defaultdict
 from collections.abc import Iterator
 from dataclasses import replace
 from pathlib import Path
-from statistics import median
+from statistics import median, mode
 
 from PIL import Image, ImageOps, ImageSequence
 
 from tieout.documents.scans import prepare_scan
 from tieout.documents.words import Line, TextBox
 from tieout.errors import TooLargeError
+from tieout.tables.amounts import is_amount
 from tieout.tables.cells import UnreadableFileError
 
 MAX_PIXEL_COUNT = 50_000_000
 _NUMBER_START = re.compile(r"[-(]?[0-9][0-9,]*\.?[0-9]?")
 _NUMBER_END = re.compile(r"[0-9,.]+\)?")
+# Two decimals and perhaps a marker. The lookahead excludes a date such as 01.12.26.
+_AMOUNT = re.compile(
+    r"(?![0-9]{1,2}\.[0-9]{1,2}\.[0-9]{2}$)"
+    r"(?P<integer>[-(]?[0-9][0-9.,]*)(?P<separator>[.,])(?P<rest>[0-9]{2}(?:\)|[CD][Rr])?)"
+)
 # Mode 6 reads each table row from left to right instead of looking for columns of prose.
 _TESSERACT_COMMAND = ("tesseract", "stdin", "stdout", "--psm", "6", "--dpi", "300", "tsv")
 
@@ -63,7 +69,21 @@ def recognize_lines(image: Image.Image) -> list[Line]:
         if text.strip(".,;'’”~"):
             left, top, width, height = map(int, fields[6:10])
             lines[tuple(fields[2:5])].append(TextBox(text, left, left + width, top, top + height))
-    return [_join_split_numbers(_level_line(words)) for words in lines.values()]
+    return _repair_separators([_join_split_numbers(_level_line(words)) for words in lines.values()])
+
+
+def _repair_separators(lines: list[Line]) -> list[Line]:
+    """Tesseract confuses, drops and doubles commas and points. Use the page's usual decimal separator."""
+    matches = {word: match for line in lines for word in line if (match := _AMOUNT.fullmatch(word.text))}
+    separator = mode([match["separator"] for match in matches.values()] or ["."])
+
+    def repair_word(word: TextBox) -> TextBox:
+        match = matches.get(word)
+        if match is None or (match["separator"] == separator and is_amount(word.text)):
+            return word
+        return replace(word, text=f"{re.sub('[.,]', '', match['integer'])}{separator}{match['rest']}")
+
+    return [list(map(repair_word, line)) for line in lines]
 
 
 def _join_split_numbers(words: Line) -> Line:

@@ -13,3 +13,5 @@ class DocumentPage:
     label: str
     text: str
     rows: Rows
+    # Whether OCR read it.
+    is_scanned: bool = False

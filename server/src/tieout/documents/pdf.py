@@ -12,7 +12,7 @@ from pdfplumber.page import Page
 from tieout.documents.ocr import recognize_lines
 from tieout.documents.pages import Rows
 from tieout.documents.scans import SCAN_LONG_SIDE
-from tieout.documents.words import Line, TextBox, group_lines, group_phrases
+from tieout.documents.words import Line, PageLayout, TextBox, group_lines, group_phrases
 from tieout.errors import TooLargeError
 from tieout.tables.cells import UnreadableFileError
 
@@ -21,8 +21,7 @@ MAX_PAGE_COUNT = 200
 _MAX_SCAN_WORD_COUNT = 10
 
 
-def iterate_pdf_pages(path: Path) -> Iterator[tuple[list[Line], Rows | None]]:
-    """Yield each page's lines, and its rows if it has a ruled table."""
+def iterate_pdf_pages(path: Path) -> Iterator[PageLayout]:
     with closing(_open_document(path)) as document:
         if len(document) > MAX_PAGE_COUNT:
             raise TooLargeError(f"The PDF has more than {MAX_PAGE_COUNT} pages. Attach it in parts.")
@@ -30,9 +29,9 @@ def iterate_pdf_pages(path: Path) -> Iterator[tuple[list[Line], Rows | None]]:
             for page in pdf.pages:
                 lines = group_lines(_extract_words(page))
                 if page.images and sum(map(len, lines)) <= _MAX_SCAN_WORD_COUNT:
-                    yield _recognize_page(document[page.page_number - 1]), None
+                    yield PageLayout(_recognize_page(document[page.page_number - 1]), is_scanned=True)
                 else:
-                    yield lines, _extract_ruled_rows(page, lines)
+                    yield PageLayout(lines, _extract_ruled_rows(page, lines))
                 page.close()
 
 

@@ -1,5 +1,6 @@
 """The entry point for reading a document."""
 
+from dataclasses import replace
 from pathlib import Path
 
 from tieout.documents.alignment import align_pages
@@ -7,7 +8,7 @@ from tieout.documents.file_types import FileType
 from tieout.documents.ocr import iterate_image_pages, recognize_lines
 from tieout.documents.pages import DocumentPage, Rows
 from tieout.documents.pdf import iterate_pdf_pages
-from tieout.documents.words import Line, join_text
+from tieout.documents.words import PageLayout, join_text
 from tieout.errors import TooLargeError
 from tieout.tables.cells import UnreadableFileError
 from tieout.tables.reader import open_table
@@ -26,7 +27,8 @@ def read_document(path: Path, file_type: FileType) -> list[list[DocumentPage]]:
     if file_type is FileType.PDF:
         readings = _build_readings(list(iterate_pdf_pages(path)))
     elif file_type.is_image:
-        readings = _build_readings([(recognize_lines(image), None) for image in iterate_image_pages(path)])
+        images = iterate_image_pages(path)
+        readings = _build_readings([PageLayout(recognize_lines(image), is_scanned=True) for image in images])
     else:
         readings = [_read_sheets(path)]
     if not any(page.text.strip() for page in readings[0]):
@@ -34,15 +36,15 @@ def read_document(path: Path, file_type: FileType) -> list[list[DocumentPage]]:
     return readings
 
 
-def _build_readings(pages: list[tuple[list[Line], Rows | None]]) -> list[list[DocumentPage]]:
-    aligned_rows = align_pages([lines for lines, _ in pages])
+def _build_readings(layouts: list[PageLayout]) -> list[list[DocumentPage]]:
+    aligned_rows = align_pages([layout.lines for layout in layouts])
     aligned_pages = [
-        DocumentPage(f"page {index + 1}", join_text(lines), aligned_rows[index])
-        for index, (lines, _) in enumerate(pages)
+        DocumentPage(f"page {index + 1}", join_text(layout.lines), aligned_rows[index], layout.is_scanned)
+        for index, layout in enumerate(layouts)
     ]
     ruled_pages = [
-        DocumentPage(page.label, page.text, ruled_rows or page.rows)
-        for page, (_, ruled_rows) in zip(aligned_pages, pages, strict=True)
+        replace(page, rows=layout.ruled_rows or page.rows)
+        for page, layout in zip(aligned_pages, layouts, strict=True)
     ]
     return [aligned_pages] if ruled_pages == aligned_pages else [ruled_pages, aligned_pages]
 

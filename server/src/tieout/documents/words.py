@@ -4,6 +4,8 @@ import re
 from collections.abc import Iterable
 from dataclasses import dataclass
 
+from tieout.documents.pages import Rows
+
 # A space is about 0.3 of the font size, and the gap between two columns is wider.
 _MAX_SPACE_RATIO = 0.5
 _DECIMAL_AMOUNT = re.compile(r"(?<![0-9.])[0-9][0-9,.']*[.,][0-9]{2}\)?-?$")
@@ -42,6 +44,14 @@ class TextBox:
 
 # Boxes from left to right. A line is never empty.
 Line = list[TextBox]
+
+
+@dataclass(frozen=True, slots=True)
+class PageLayout:
+    lines: list[Line]
+    # None unless the page has a table with ruling lines.
+    ruled_rows: Rows | None = None
+    is_scanned: bool = False
 
 
 def group_lines(words: Iterable[TextBox]) -> list[Line]:

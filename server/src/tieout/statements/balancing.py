@@ -4,7 +4,7 @@ from collections.abc import Iterator
 from dataclasses import dataclass, replace
 from datetime import date
 from decimal import Decimal
-from itertools import product
+from itertools import pairwise, product
 
 from tieout.ledger.money import ZERO
 from tieout.statements.statement import InvalidStatementError
@@ -42,13 +42,15 @@ class BalancedLines:
 
 
 def balance_by_running_balances(
-    transactions: list[Transaction], printed: PrintedBalances, *, has_unsigned_amounts: bool
+    transactions: list[Transaction], printed: PrintedBalances, *, has_unsigned_amounts: bool, is_scanned: bool
 ) -> BalancedLines:
     """Every running balance must follow from the one before it. Raises InvalidStatementError."""
     candidates = [
         _derive_opening_balance(_multiply_amounts(ordered, sign), is_negated=sign < 0)
         for sign, ordered in product((1, -1), _iterate_orders(transactions))
     ]
+    if is_scanned:
+        candidates = list(map(_drop_misread_balances, candidates))
     if has_unsigned_amounts:
         candidates += _iterate_inferred_signs(transactions, printed)
     consistent = [lines for lines in candidates if _count_consistent_lines(lines) == len(transactions)]
@@ -58,6 +60,7 @@ def balance_by_running_balances(
         if _is_printed(lines.opening_balance, printed.openings) and _is_printed(
             lines.closing_balance, printed.closings
         ):
+            _check_last_lines(lines, printed)
             return lines
     lines = consistent[0]
     name, balance, printed_balances = "closing", lines.closing_balance, printed.closings
@@ -78,9 +81,18 @@ def balance_by_printed_balances(transactions: list[Transaction], printed: Printe
             return BalancedLines(opening_sign * opening, _multiply_amounts(transactions, sign), sign < 0)
     raise InvalidStatementError(
         f"The lines total {abs(total):,}, which does not lead from the opening balance of "
-        f"{printed.openings[0]:,} to the closing balance of {printed.closings[0]:,}. "
+        f"{printed.openings[-1]:,} to the closing balance of {printed.closings[-1]:,}. "
         "A page or line may be missing or unreadable."
     )
+
+
+def _check_last_lines(lines: BalancedLines, printed: PrintedBalances) -> None:
+    """Only a printed closing balance can confirm a line after the last running balance."""
+    last = lines.transactions[-1]
+    if last.balance is None and last.amount and not printed.closings:
+        raise InvalidStatementError(
+            f"{describe_row(last.row)} has no balance, and no closing balance is printed to check it."
+        )
 
 
 def _iterate_orders(transactions: list[Transaction]) -> Iterator[list[Transaction]]:
@@ -88,7 +100,13 @@ def _iterate_orders(transactions: list[Transaction]) -> Iterator[list[Transactio
     for ordered in (transactions, transactions[::-1]):
         if ordered[0].date <= ordered[-1].date:
             yield ordered
-    yield sorted(transactions, key=lambda transaction: transaction.date)
+    by_date = sorted(transactions, key=lambda transaction: transaction.date)
+    yield by_date
+    # Others repeat the day's closing balance on each of its lines.
+    yield [
+        replace(line, balance=None) if (line.date, line.balance) == (later.date, later.balance) else line
+        for line, later in pairwise(by_date)
+    ] + by_date[-1:]
 
 
 def _derive_opening_balance(transactions: list[Transaction], *, is_negated: bool) -> BalancedLines:
@@ -98,6 +116,17 @@ def _derive_opening_balance(transactions: list[Transaction], *, is_negated: bool
         if transaction.balance is not None:
             return BalancedLines(transaction.balance - total, transactions, is_negated)
     raise ValueError("transactions must have at least one balance")
+
+
+def _drop_misread_balances(lines: BalancedLines) -> BalancedLines:
+    """Drop a wrong balance when the next one confirms the amounts. A misread amount is never corrected."""
+    transactions = list(lines.transactions)
+    balance = lines.opening_balance
+    for index, (transaction, following) in enumerate(pairwise(lines.transactions)):
+        balance += transaction.amount
+        if transaction.balance != balance and following.balance == balance + following.amount:
+            transactions[index] = replace(transaction, balance=None)
+    return replace(lines, transactions=transactions)
 
 
 def _iterate_inferred_signs(

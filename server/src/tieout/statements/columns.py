@@ -3,14 +3,19 @@
 import re
 from dataclasses import dataclass
 
+from tieout.documents.headings import DATE_HEADING
+
 _MAX_HEADING_LENGTH = 50
-_DATE = re.compile(r"date|\bdt\b")
-_SECONDARY_DATE = re.compile(r"\bval|due|cheque|chq|instrument|effective")
+_SECONDARY_DATE = re.compile(r"\bval|due|cheque|chq|instrument|effective|start")
 _BALANCE = re.compile(r"balance|\bbal\b|running total")
 _SECONDARY_BALANCE = re.compile(r"opening|available|previous")
 _SIDE = re.compile(r"^(?:dr ?cr|cr ?dr|d c|c d|debit credit|credit debit)(?: indicator| flag)?$|\btype$")
-_DEBIT = re.compile(r"debit|withdr|\bdr\b|\bout\b|outflow|spent|charges|invoiced|billed|^invoices$")
-_CREDIT = re.compile(r"credit|deposit|\bcr\b|(?:paid|money) in\b|^in$|inflow|receipts|received|lodgement")
+_DEBIT = re.compile(
+    r"debit|withdr|\bdr\b|\bout\b|outflow|spent|subtractions|charges|invoiced|billed|^invoices$"
+)
+_CREDIT = re.compile(
+    r"credit|deposit|\bcr\b|(?:paid|money) in\b|^in$|inflow|receipts|received|additions|lodgement"
+)
 _PAYMENT = re.compile(r"^(?:amount )?(?:payments?|paid)(?: amount| amt| made)?$")
 _AMOUNT = re.compile(r"amount|\bamt\b|^value$|^net$")
 _REFERENCE = re.compile(
@@ -18,9 +23,18 @@ _REFERENCE = re.compile(
     r"\b(?:invoice|inv|bill|voucher|vch|doc\w*)(?: no| num\w*| id|$)"
 )
 _DESCRIPTION = re.compile(
-    r"descr|narrat|particular|detail|remark|memo|payee|party|beneficiary|activity|^transactions?$|^name$|^mode$"
+    r"\bdesc|narrat|particular|detail|remark|memo|payee|party|beneficiary|activity|\btext|remittance"
+    r"|^(?:transactions?|name|mode)$"
 )
+# Splits camelCase too.
+_WORD = re.compile(r"[A-Z]?[a-z]+|[A-Z]+(?![a-z])")
 _IDENTIFIER = re.compile(r"\b(?:no|num|number|id|code|ref|reference)\b")
+# A column without a heading: Tally merges "Particulars" over two, and Dr or Cr follows its amount.
+_ROLE_OF_NEXT_COLUMN: dict[re.Pattern[str] | None, re.Pattern[str]] = {
+    _DESCRIPTION: _DESCRIPTION,
+    _AMOUNT: _SIDE,
+    _BALANCE: _SIDE,
+}
 
 
 @dataclass(frozen=True, slots=True)
@@ -42,12 +56,13 @@ def find_columns(cells: list[str]) -> Columns | None:
     """Return None unless `cells` names a date column and an amount column."""
     if any(len(cell) > _MAX_HEADING_LENGTH or re.search("[0-9]{3}", cell) for cell in cells):
         return None
-    headings = [" ".join(re.findall("[a-z]+", cell.lower())) for cell in cells]
+    headings = [" ".join(_WORD.findall(cell)).lower() for cell in cells]
     indexes: dict[re.Pattern[str] | None, list[int]] = {}
     for index, heading in enumerate(headings):
-        # Tally merges "Particulars" over two columns: To or By, and the account.
-        is_merged = not heading and index > 0 and _classify_heading(headings[index - 1]) is _DESCRIPTION
-        indexes.setdefault(_DESCRIPTION if is_merged else _classify_heading(heading), []).append(index)
+        role = _classify_heading(heading)
+        if not heading and index > 0:
+            role = _ROLE_OF_NEXT_COLUMN.get(_classify_heading(headings[index - 1]))
+        indexes.setdefault(role, []).append(index)
 
     def find_first(pattern: re.Pattern[str], avoided: re.Pattern[str] | None = None) -> int | None:
         candidates = indexes.get(pattern, [])
@@ -55,7 +70,7 @@ def find_columns(cells: list[str]) -> Columns | None:
             candidates, key=lambda index: bool(avoided and avoided.search(headings[index])), default=None
         )
 
-    date = find_first(_DATE, _SECONDARY_DATE)
+    date = find_first(DATE_HEADING, _SECONDARY_DATE)
     amount, debit, credit = find_first(_AMOUNT), find_first(_DEBIT), find_first(_CREDIT)
     # A bank's "Payments" are debits, beside its receipts. A vendor's are credits, beside its invoices.
     if debit is None and credit is not None:
@@ -82,11 +97,13 @@ def find_columns(cells: list[str]) -> Columns | None:
 
 def _classify_heading(heading: str) -> re.Pattern[str] | None:
     """Return the pattern of the column's role. The order resolves a heading that fits several."""
-    if _IDENTIFIER.search(heading) and not _DATE.search(heading):
+    if _IDENTIFIER.search(heading) and not DATE_HEADING.search(heading):
         return next((pattern for pattern in (_DESCRIPTION, _REFERENCE) if pattern.search(heading)), None)
-    for pattern in (_DATE, _BALANCE, _SIDE, _PAYMENT):
+    for pattern in (DATE_HEADING, _BALANCE, _SIDE, _PAYMENT):
         if pattern.search(heading):
             return pattern
+    if heading.startswith(("description", "details", "particulars")):
+        return _DESCRIPTION
     if _DEBIT.search(heading) and _CREDIT.search(heading):
         return _AMOUNT
     patterns = (_DEBIT, _CREDIT, _AMOUNT, _REFERENCE, _DESCRIPTION)

@@ -23,6 +23,7 @@ _DATE_RANGE = re.compile(
     rf"(?: date)?\W{{0,4}}({DATE_PATTERN.pattern})",
     re.IGNORECASE,
 )
+_MONTH_AND_YEAR = re.compile(rf"\b{_MONTH}[-, ]{{1,2}}20[0-9]{{2}}\b", re.IGNORECASE)
 _STATEMENT_TITLE = re.compile(
     r"statement of (?:account|bills|transactions)|(?:account|bank|card|supplier|vendor) statement",
     re.IGNORECASE,
@@ -31,19 +32,24 @@ _ACCOUNT_NUMBER = re.compile(
     r"\b(?:account|a/c|acct)\.? ?(?:no|number|num|#)?\W{0,5}((?:[0-9x*]{2,}-?){1,4}[0-9]{2})\b", re.IGNORECASE
 )
 
+_BROUGHT_FORWARD = re.compile(r"brought forward|balance forward|\bb/(?:f|d|fwd)\b", re.IGNORECASE)
+_CARRIED_FORWARD = re.compile(r"carried forward|\bc/(?:f|d|fwd)\b", re.IGNORECASE)
 _BALANCE = r"bal(?:ance)?\b"
 # Each list is in order of preference: "brought forward" may be only a page's opening balance.
 OPENING_LABELS = (
     re.compile(
-        rf"(?:opening|beginning|starting|start|previous|last month.s) (?:\w+ )?{_BALANCE}", re.IGNORECASE
+        r"\b(?:opening|beginning|starting|start|previous|prior|old|last month.s|last statement) "
+        rf"(?:\w+ )?{_BALANCE}",
+        re.IGNORECASE,
     ),
-    re.compile(r"brought forward|balance forward|\bb/(?:f|d|fwd)\b", re.IGNORECASE),
+    _BROUGHT_FORWARD,
 )
 FINAL_LABELS = (
     re.compile(rf"\b(?:closing|ending|end|new) (?:\w+ )?{_BALANCE}", re.IGNORECASE),
+    re.compile(rf"\b(?:current|this) statement {_BALANCE}", re.IGNORECASE),
     re.compile(r"(?:balance|total amount|(?<!minimum )amount|total) (?:due|outstanding)", re.IGNORECASE),
 )
-CLOSING_LABELS = (*FINAL_LABELS, re.compile(r"carried forward|\bc/(?:f|d|fwd)\b", re.IGNORECASE))
+CLOSING_LABELS = (*FINAL_LABELS, _CARRIED_FORWARD)
 # A quick test that spares most cells the patterns above.
 _LABEL_WORD = re.compile(r"bal|forward|[bc]/[fd]|due|outstanding", re.IGNORECASE)
 _LABEL_FILLER = re.compile(
@@ -62,6 +68,10 @@ def is_balance_label(text: str) -> bool:
         label.search(text) and not re.search("[a-z]{3}", _strip_filler(label.sub("", text)), re.IGNORECASE)
         for label in OPENING_LABELS + CLOSING_LABELS
     )
+
+
+def is_forwarded_balance(cells: list[str]) -> bool:
+    return any(_BROUGHT_FORWARD.search(cell) or _CARRIED_FORWARD.search(cell) for cell in cells)
 
 
 def find_labelled_amounts(rows: Rows, labels: tuple[re.Pattern[str], ...]) -> list[str]:
@@ -98,6 +108,12 @@ def _iterate_leading_amounts(cells: list[str]) -> Iterator[str]:
 
 def _strip_filler(text: str) -> str:
     return _LABEL_FILLER.sub("", _LABEL_FILLER.sub("", DATE_PATTERN.sub("", text))).strip()
+
+
+def list_printed_dates(text: str) -> list[str]:
+    """Return the whole dates or, without any, the first day of each month that is printed with its year."""
+    dates = DATE_PATTERN.findall(text) or [f"1 {month}" for month in _MONTH_AND_YEAR.findall(text)]
+    return list(filter(is_date, dates))
 
 
 def list_date_ranges(text: str) -> list[tuple[str, str]]:

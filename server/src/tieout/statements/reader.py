@@ -1,8 +1,7 @@
 """The entry point for reading a statement."""
 
 import re
-from contextlib import suppress
-from datetime import date, timedelta
+from datetime import date
 from decimal import Decimal
 from itertools import accumulate
 
@@ -16,22 +15,18 @@ from tieout.statements.balancing import (
     balance_by_printed_balances,
     balance_by_running_balances,
 )
+from tieout.statements.dates import read_dates
+from tieout.statements.sections import balance_by_sections
 from tieout.statements.statement import InvalidStatementError, Statement, StatementLine
 from tieout.statements.table import StatementTable, TransactionRow, split_table
 from tieout.statements.values import (
-    StatementDateParser,
-    describe_row,
     parse_amount,
     parse_amounts_and_balances,
-    parse_column,
 )
 from tieout.tables.amounts import AmountParser, find_side
 from tieout.tables.cells import UnreadableValueError, quote_value
 
 _MAX_HEADING_LENGTH = 2000
-# A card lists a purchase under its own date, and interest may be dated just after the range.
-_MAX_POSTING_DELAY = timedelta(days=20)
-_MAX_VALUE_DELAY = timedelta(days=3)
 _TITLE_ROW_COUNT = 15
 _MAX_TEXT_LENGTH = 300
 _DECIMAL_AMOUNT = re.compile(r"[0-9]\.[0-9]{2}(?![0-9.])")
@@ -42,7 +37,7 @@ def read_statement(pages: list[DocumentPage]) -> Statement | None:
     """Return None for a document that is not a statement. Raises InvalidStatementError."""
     table = split_table(pages)
     try:
-        statement = _read_table(table) if table.has_header else None
+        statement = _read_table(table, any(page.is_scanned for page in pages)) if table.has_header else None
     except UnreadableValueError as error:
         raise InvalidStatementError(error.message) from error
     if statement is None and printed_facts.has_statement_title(
@@ -54,14 +49,9 @@ def read_statement(pages: list[DocumentPage]) -> Statement | None:
     return statement
 
 
-def _read_table(table: StatementTable) -> Statement | None:
+def _read_table(table: StatementTable, is_scanned: bool) -> Statement | None:
     rows = table.transactions
-    surrounding_text = _join_rows(table.other_rows)
-    date_parser = StatementDateParser([row.date for row in rows], surrounding_text)
-    date_ranges = _parse_date_ranges(surrounding_text, date_parser)
-    latest_day = max((last_day for _, last_day in date_ranges), default=None)
-    dates = parse_column(rows, lambda row: date_parser.parse(row.date, latest_day))
-    first_day, last_day = _select_date_range(date_ranges, rows, dates)
+    dates, first_day, last_day = read_dates(rows, _join_rows(table.other_rows))
     opening_cells = printed_facts.find_labelled_amounts(table.other_rows, printed_facts.OPENING_LABELS)
     closing_cells = printed_facts.find_labelled_amounts(table.other_rows, printed_facts.CLOSING_LABELS)
     # A dormant account's statement has no lines, and only its printed range dates it.
@@ -77,7 +67,7 @@ def _read_table(table: StatementTable) -> Statement | None:
         _parse_printed_balances(closing_cells, amount_parser),
     )
     if rows:
-        lines, is_credit_positive = _balance_rows(rows, dates, amount_parser, printed)
+        lines, is_credit_positive = _balance_rows(rows, dates, amount_parser, printed, is_scanned)
     else:
         lines = balance_by_printed_balances([], printed)
         is_credit_positive = True if find_side(closing_cells[0]) else None
@@ -116,7 +106,11 @@ def _check_for_unread_lines(table: StatementTable) -> None:
 
 
 def _balance_rows(
-    rows: list[TransactionRow], dates: list[date], amount_parser: AmountParser, printed: PrintedBalances
+    rows: list[TransactionRow],
+    dates: list[date],
+    amount_parser: AmountParser,
+    printed: PrintedBalances,
+    is_scanned: bool,
 ) -> tuple[BalancedLines, bool | None]:
     """Return the validated lines, and whether they are credit-positive."""
     amounts, balances = parse_amounts_and_balances(rows, amount_parser)
@@ -128,9 +122,12 @@ def _balance_rows(
     has_signs = amounts.has_sides or any(transaction.amount < 0 for transaction in transactions)
     # One running balance among many lines would validate nothing.
     if balance_count > 1 or (balance_count == 1 and (printed.openings or (has_signs and len(rows) == 1))):
-        lines = balance_by_running_balances(transactions, printed, has_unsigned_amounts=not has_signs)
+        lines = balance_by_running_balances(
+            transactions, printed, has_unsigned_amounts=not has_signs, is_scanned=is_scanned
+        )
     elif printed.openings and printed.closings:
-        lines = balance_by_printed_balances(transactions, printed)
+        section_lines = None if amounts.has_sides else balance_by_sections(transactions, printed)
+        lines = section_lines or balance_by_printed_balances(transactions, printed)
     else:
         raise InvalidStatementError(
             "The file has no running balance and no opening and closing balance, so it cannot be checked "
@@ -139,43 +136,6 @@ def _balance_rows(
     if balances.has_sides:
         return lines, True
     return lines, (not lines.is_negated) if amounts.has_sides else None
-
-
-def _parse_date_ranges(text: str, date_parser: StatementDateParser) -> list[tuple[date, date]]:
-    date_ranges = []
-    for first_text, last_text in printed_facts.list_date_ranges(text):
-        # A range elsewhere in the text, such as an offer's, may be in another date order.
-        with suppress(UnreadableValueError):
-            last_day = date_parser.parse(last_text)
-            date_ranges.append((date_parser.parse(first_text, last_day), last_day))
-    if len(date_ranges) > 1:
-        # One file may hold the statements of several consecutive months.
-        date_ranges.append((min(date_ranges)[0], max(date_ranges)[1]))
-    return date_ranges
-
-
-def _select_date_range(
-    date_ranges: list[tuple[date, date]], rows: list[TransactionRow], dates: list[date]
-) -> tuple[date, date] | tuple[None, None]:
-    """Return the printed range that is the statement's own, which is one that holds its lines."""
-    stray_rows_by_range = {
-        (first_day, last_day): [
-            row
-            for row, day in zip(rows, dates, strict=True)
-            if not first_day - _MAX_POSTING_DELAY <= day <= last_day + _MAX_VALUE_DELAY
-        ]
-        for first_day, last_day in date_ranges
-        if first_day <= last_day
-    }
-    if not stray_rows_by_range:
-        return None, None
-    date_range, stray_rows = min(stray_rows_by_range.items(), key=lambda item: len(item[1]))
-    if not stray_rows:
-        return date_range
-    if len(stray_rows) * 5 > len(rows):
-        return None, None
-    # A misread date would move its line to another period, and so change the period's balance.
-    raise InvalidStatementError(f"{describe_row(stray_rows[0])} is outside the statement’s date range.")
 
 
 def _parse_printed_balances(cells: list[str], parser: AmountParser) -> list[Decimal]:

@@ -4,19 +4,27 @@ import re
 from dataclasses import dataclass, field
 from itertools import zip_longest
 
+from tieout.documents.headings import DATE_HEADING, is_section_title
 from tieout.documents.pages import DocumentPage, Rows
 from tieout.statements.columns import Columns, find_columns
-from tieout.statements.printed_facts import DATE_PATTERN, YEARLESS_DATE_PATTERN, is_balance_label
+from tieout.statements.printed_facts import (
+    DATE_PATTERN,
+    YEARLESS_DATE_PATTERN,
+    is_balance_label,
+    is_forwarded_balance,
+)
 from tieout.tables.amounts import is_amount
 from tieout.tables.cells import get_cell
 from tieout.tables.dates import is_date
 
 _TOTAL_LABEL = re.compile(
-    r"(?:(?:sub|grand|page|transactions?)[- ]?)?totals?\b(?: debits| credits)?", re.IGNORECASE
+    r"(?:(?:sub|grand|page|transactions?)[- ]?)?totals?\b(?: debits| credits| for .*)?", re.IGNORECASE
 )
+_DAILY_BALANCES_TITLE = re.compile(r"daily (?:\w+ )?balance|balances? (?:summary|by date)")
 _PLACEHOLDER = re.compile(r"[-–—\s]*|n\.?/?a\.?|nil|null", re.IGNORECASE)
+_UNPOSTED_STATUS = re.compile(r"pending|declined|failed|rejected|reverted|cancell?ed", re.IGNORECASE)
+_WEEKDAY = re.compile(r"^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*,? ", re.IGNORECASE)
 _OVERDRAWN_MARKER = re.compile(r"(?<=[0-9 ])(?:OD|DB)$")
-_GROUPED_AMOUNT = re.compile(r"[0-9]+,[0-9,]+\.[0-9]{2}")
 _SERIAL_DATE = re.compile(r"[45][0-9]{4}")
 
 
@@ -35,6 +43,8 @@ class TransactionRow:
     sides: list[str]
     reference: str
     description: str
+    # The title of its table, and its type. Amounts that have no sign take one sign for each section.
+    section: str
 
 
 @dataclass(slots=True)
@@ -48,30 +58,87 @@ class StatementTable:
 
 
 def split_table(pages: list[DocumentPage]) -> StatementTable:
-    table = StatementTable()
-    columns = None
-    # The transaction that a row without a date may continue or share its date with.
-    previous: TransactionRow | None = None
+    splitter = _TableSplitter()
     for page in pages:
-        is_after_transaction = False
+        splitter.add_page(page)
+    return splitter.table
+
+
+class _TableSplitter:
+    def __init__(self) -> None:
+        self.table = StatementTable()
+        self._columns: Columns | None = None
+        self._section_title = ""
+        # The number of columns of each of several tables that are printed side by side. 0 for one table.
+        self._repeated_width = 0
+        # The transaction that a row of text alone would continue.
+        self._open_transaction: TransactionRow | None = None
+        # The number of other rows above the last transaction.
+        self._checked_row_count = 0
+
+    def add_page(self, page: DocumentPage) -> None:
+        self._open_transaction = None
         for cells, next_cells in zip_longest(page.rows, page.rows[1:], fillvalue=[""]):
-            if header_columns := _find_header(cells, next_cells):
-                columns, table.has_header, is_after_transaction = header_columns, True, False
-                continue
-            row = _read_row(page.label, cells, columns) if columns else None
-            if row and _is_transaction(row, cells, previous):
-                row.date = row.date or (previous.date if previous else "")
-                table.transactions.append(row)
-                previous, is_after_transaction = row, True
-            elif row and previous and is_after_transaction and _is_continuation(row):
-                previous.description = f"{previous.description} {row.description}".strip()
-                previous.reference = f"{previous.reference} {row.reference}".strip()
+            repeated_width = _find_repeated_width(cells)
+            if columns := _find_header(cells[: repeated_width or None], next_cells):
+                self._start_table(columns, repeated_width)
+            elif self._repeated_width and not _find_title(cells):
+                for start in range(0, len(cells), self._repeated_width):
+                    self._add_row(page.label, cells[start : start + self._repeated_width])
             else:
-                is_after_transaction = False
-                table.other_rows.append(_condense_balance_row(row) or cells)
-                if columns is None:
-                    table.heading_rows.append(cells)
-    return table
+                self._add_row(page.label, cells, is_above_header=bool(_find_header(next_cells, [""])))
+
+    def _start_table(self, columns: Columns, repeated_width: int) -> None:
+        # A table of daily balances looks like one of transactions without descriptions.
+        is_of_balances = _DAILY_BALANCES_TITLE.match(self._section_title) and not columns.descriptions
+        self._columns = None if is_of_balances else columns
+        self._repeated_width, self._open_transaction = repeated_width, None
+        self.table.has_header = True
+
+    def _add_row(self, location: str, cells: list[str], *, is_above_header: bool = False) -> None:
+        row = _read_row(location, cells, self._columns, self._section_title) if self._columns else None
+        previous = self.table.transactions[-1] if self.table.transactions else None
+        title = _find_title(cells)
+        if row and _is_transaction(row, cells, previous):
+            row.date = row.date or (previous.date if previous else "")
+            if previous:
+                self._drop_page_balances()
+            self._checked_row_count = len(self.table.other_rows)
+            self.table.transactions.append(row)
+            self._open_transaction = row
+        elif row and self._open_transaction and _is_continuation(row) and not (title and is_above_header):
+            transaction = self._open_transaction
+            transaction.description = f"{transaction.description} {row.description}".strip()
+            transaction.reference = f"{transaction.reference} {row.reference}".strip()
+        else:
+            self._open_transaction = None
+            self._section_title = title or self._section_title
+            if _DAILY_BALANCES_TITLE.match(title) and row and row.columns.balance is None:
+                self._columns = None
+            self.table.other_rows.append(_condense_balance_row(row) or cells)
+            if not self.table.has_header:
+                self.table.heading_rows.append(cells)
+
+    def _drop_page_balances(self) -> None:
+        """A balance that is carried or brought forward between two transactions is only a page's."""
+        rows, start = self.table.other_rows, self._checked_row_count
+        rows[start:] = [cells for cells in rows[start:] if not is_forwarded_balance(cells)]
+
+
+def _find_title(cells: list[str]) -> str:
+    """Return the row's section title in lower case, or "". A table's later pages give the same title."""
+    texts = [cell for cell in cells if cell.strip()]
+    if len(texts) != 1 or not is_section_title(texts[0]):
+        return ""
+    return " ".join(word for word in re.findall("[a-z]+", texts[0].lower()) if not word.startswith("cont"))
+
+
+def _find_repeated_width(cells: list[str]) -> int:
+    """Return the number of headings that the row repeats from left to right, or 0."""
+    for width in (2, 3, 4):
+        if len(cells) > width and all(cells) and cells == cells[:width] * (len(cells) // width):
+            return width
+    return 0
 
 
 def _condense_balance_row(row: TransactionRow | None) -> list[str] | None:
@@ -82,7 +149,7 @@ def _condense_balance_row(row: TransactionRow | None) -> list[str] | None:
 
 def _find_header(cells: list[str], next_cells: list[str]) -> Columns | None:
     """A header may continue on the next row, as "Amount" does above "Debit" and "Credit"."""
-    if len(cells) < 2 or not any(re.search(r"date|\bdt\b", cell, re.IGNORECASE) for cell in cells):
+    if len(cells) < 2 or not any(DATE_HEADING.search(cell.strip()) for cell in cells):
         return None
     has_second_row = sum(bool(re.search("[a-zA-Z]", cell)) for cell in next_cells) >= 2
     if has_second_row and not any(re.search("[0-9]", cell) for cell in next_cells):
@@ -92,7 +159,7 @@ def _find_header(cells: list[str], next_cells: list[str]) -> Columns | None:
     return find_columns(cells)
 
 
-def _read_row(location: str, cells: list[str], columns: Columns) -> TransactionRow:
+def _read_row(location: str, cells: list[str], columns: Columns, section_title: str) -> TransactionRow:
     def join_cells(indexes: tuple[int, ...]) -> str:
         texts = (get_cell(cells, index) for index in indexes)
         return " ".join(word for text in texts if not _PLACEHOLDER.fullmatch(text) for word in text.split())
@@ -108,6 +175,7 @@ def _read_row(location: str, cells: list[str], columns: Columns) -> TransactionR
         sides=[get_cell(cells, index).strip().lower().rstrip(".") for index in columns.sides],
         reference=join_cells(columns.references),
         description=join_cells(columns.descriptions),
+        section=f"{section_title} {join_cells(columns.sides).lower()}",
     )
 
 
@@ -119,7 +187,7 @@ def _clean_date(cell: str) -> str:
         if is_date(text):
             return text
     match = DATE_PATTERN.match(" ".join(cell.split()))
-    return match[0] if match else cell.strip()
+    return match[0] if match else _WEEKDAY.sub("", cell.strip())
 
 
 def _clean_amount(cell: str) -> str:
@@ -128,9 +196,6 @@ def _clean_amount(cell: str) -> str:
         return ""
     if "\n" in cell or _OVERDRAWN_MARKER.search(cell):
         return _OVERDRAWN_MARKER.sub("Dr", cell.replace("\n", ""))
-    if _GROUPED_AMOUNT.fullmatch(cell) and not is_amount(cell):
-        # OCR drops commas. The running balance still checks the digits.
-        return cell.replace(",", "")
     return cell
 
 
@@ -138,6 +203,8 @@ def _is_transaction(row: TransactionRow, cells: list[str], previous: Transaction
     """Two readable cells among date, amount and balance suffice. The third is then parsed, or is an error."""
     amounts = [cell for cell in (row.amount, row.debit, row.credit) if cell]
     if any(is_balance_label(cell) for cell in cells if cell):
+        return False
+    if not row.balance and any(_UNPOSTED_STATUS.fullmatch(cell.strip()) for cell in cells):
         return False
     has_amount = any(is_amount(cell) for cell in amounts)
     if is_date(row.date) or YEARLESS_DATE_PATTERN.fullmatch(row.date) or _SERIAL_DATE.fullmatch(row.date):

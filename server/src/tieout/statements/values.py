@@ -1,24 +1,21 @@
-"""Parses the cells of a statement's transactions. One date order and one decimal separator hold for all."""
+"""Parses the amounts and balances of a statement's transactions, with their Dr and Cr markers."""
 
 from collections.abc import Callable
 from dataclasses import dataclass
-from datetime import date, timedelta
 from decimal import Decimal
 from typing import TypeVar
 
 from tieout.ledger.money import ZERO, round_half_up
-from tieout.statements.printed_facts import DATE_PATTERN, YEARLESS_DATE_PATTERN
 from tieout.statements.statement import InvalidStatementError
 from tieout.statements.table import TransactionRow
 from tieout.tables.amounts import AmountParser, Side, find_side
 from tieout.tables.cells import UnreadableValueError, get_cell, quote_value
-from tieout.tables.dates import DateParser, is_date
 
 _Value = TypeVar("_Value")
 
 _SIDE_BY_WORD = {
-    **dict.fromkeys(("dr", "d", "db", "debit", "withdrawal"), Side.DEBIT),
-    **dict.fromkeys(("cr", "c", "credit", "deposit"), Side.CREDIT),
+    **dict.fromkeys(("dr", "d", "db", "dbit", "debit", "withdrawal"), Side.DEBIT),
+    **dict.fromkeys(("cr", "c", "crdt", "credit", "deposit"), Side.CREDIT),
 }
 
 
@@ -27,41 +24,6 @@ class SignedColumn:
     values: list[Decimal | None]
     # True when headers or Dr and Cr markers gave the signs. The values are then credit-positive.
     has_sides: bool
-
-
-class StatementDateParser:
-    """Takes the year of a date such as "03 Dec" from `latest_day`, the latest date that is printed whole."""
-
-    def __init__(self, cells: list[str], surrounding_text: str) -> None:
-        printed_dates = [text for text in DATE_PATTERN.findall(surrounding_text) if is_date(text)]
-        completed_cells = [_append_year(cell, 2000) if _lacks_year(cell) else cell for cell in cells]
-        self._parser = DateParser.detect([*completed_cells, *printed_dates])
-        self._printed_dates = printed_dates
-
-    def parse(self, cell: str, latest_day: date | None = None) -> date:
-        if _lacks_year(cell):
-            # A month of slack allows for a statement that is dated before its last line.
-            limit = (latest_day or self._find_printed_day()) + timedelta(days=31)
-            day = self.parse(_append_year(cell, 2000))
-            year = limit.year - ((day.month, day.day) > (limit.month, limit.day))
-            cell = _append_year(cell, year)
-        parsed_day = self._parser.parse(cell)
-        if parsed_day is None:
-            raise UnreadableValueError("The date is missing.")
-        return parsed_day
-
-    def _find_printed_day(self) -> date:
-        if not self._printed_dates:
-            raise UnreadableValueError("The dates have no year, and the file prints none.")
-        return max(map(self.parse, self._printed_dates))
-
-
-def _lacks_year(cell: str) -> bool:
-    return bool(YEARLESS_DATE_PATTERN.fullmatch(cell))
-
-
-def _append_year(cell: str, year: int) -> str:
-    return f"{cell} {year}"
 
 
 def parse_column(rows: list[TransactionRow], parse: Callable[[TransactionRow], _Value]) -> list[_Value]:
