@@ -2,7 +2,8 @@ from decimal import Decimal
 
 import pytest
 
-from tieout.imports.account_types import AccountEvidence, suggest_types
+from tieout.imports.account_types import AccountEvidence
+from tieout.imports.code_blocks import suggest_types
 from tieout.imports.names import AccountLabel
 
 
@@ -31,6 +32,11 @@ def build_account(name, amount, headings=(), code=""):
         ("Corporation Tax", 1, "tax_expense"),
         ("Payroll Tax Expense", 1, "operating_expense"),
         ("Equipment Rental", 1, "operating_expense"),
+        ("Receivable-TDS (FY 23-24)", 1, "other_current_asset"),
+        ("Unearned Service Revenue", -1, "other_current_liability"),
+        ("Indirect Incomes", -1, "other_income"),
+        ("Current Assets", 1, "other_current_asset"),
+        ("HDFC Bank Ltd", 1, "cash_and_bank"),
     ],
 )
 def test_name_gives_the_type(name, amount, expected):
@@ -51,7 +57,7 @@ def test_heading_constrains_the_type(name, heading, expected):
     assert suggest_types([build_account(name, 1, [heading])]) == [(expected, True)]
 
 
-@pytest.mark.parametrize("name", ["Suspense", "Zephyr"])
+@pytest.mark.parametrize("name", ["Suspense", "Zephyr", "Capital Vehicle Sales Ltd"])
 def test_vague_name_is_not_typed_confidently(name):
     [suggestion] = suggest_types([build_account(name, 1)])
     assert not suggestion.is_confident
@@ -61,3 +67,20 @@ def test_neighboring_codes_type_an_unknown_expense():
     names = ["Rent", "Wages", "Travel", "Insurance", "Hydro"]
     accounts = [build_account(name, 1, code=f"60{index}0") for index, name in enumerate(names)]
     assert suggest_types(accounts)[-1] == ("operating_expense", True)
+
+
+def test_neighboring_codes_move_a_name_to_their_statement():
+    names = ["Purchases", "Freight Inward", "Customs Duty", "Direct Wages", "Closing Stock"]
+    accounts = [build_account(name, 1, code=f"50{index}0") for index, name in enumerate(names)]
+    assert suggest_types(accounts)[-1] == ("cost_of_sales", True)
+
+
+def test_name_that_contradicts_its_neighbors_is_asked_about():
+    names = ["Rent", "Wages", "Travel", "Insurance", "Petty Cash"]
+    accounts = [build_account(name, 1, code=f"60{index}0") for index, name in enumerate(names)]
+    assert suggest_types(accounts)[-1] == ("cash_and_bank", False)
+
+
+def test_inner_heading_keeps_the_statement_of_its_parent():
+    account = build_account("Surveying", 1, ["Freehold Land", "Other Costs"])
+    assert suggest_types([account]) == [("fixed_asset", True)]

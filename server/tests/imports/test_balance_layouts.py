@@ -48,6 +48,29 @@ CASH_AND_SALES = {"Cash": "500.00", "Sales": "500.00"}
             "Sales Accounts,,500\nSales,,500",
             id="subtotals without indents",
         ),
+        pytest.param("Account,Debit Amt,Credit Amt,Last FYE Bal\nCash,500,,9\nSales,,500,-9", id="last year"),
+        pytest.param(
+            "Account,AccountId,Balance\nCash,a7eb5b4c-9220-475f,500\nSales,a7eb5b4c-9220-4760,-500",
+            id="internal ids",
+        ),
+        pytest.param("Code,Account,Description,Balance\n10,10,Cash,500\n40,40,Sales,-500", id="code twice"),
+        pytest.param(
+            "Company Code,Account,Opening,Change\n1710,Cash,100,400\n1710,Sales,-100,-400", id="company code"
+        ),
+        pytest.param(
+            "Code,Name,Balance\n110,Cash,500\n,Funds,500\n400,Sales,-500\n,Turnover,-500\n,Profit,-500",
+            id="subtotals without codes",
+        ),
+        pytest.param(
+            "Rao Stores\nAccount,Debit,Credit\nCash,500,\nCarried Over,500,\n,,continued ...\n"
+            "Rao Stores,,Page 2\nBrought Forward,500,\nSales,,500",
+            id="page break",
+        ),
+        pytest.param(
+            "Code,Name,Debit,Credit\n10,Cash,500,\n40,Sales,,500\n,Total,500,500\n,Income statement\n,,Note\n"
+            "40,Sales,,500\n,Total,,500",
+            id="income statement below",
+        ),
     ],
 )
 def test_layout_gives_the_same_balances(balances, content):
@@ -177,3 +200,48 @@ def test_sheets_with_the_same_columns_need_a_choice(balances, tmp_path):
                 sheet.write_row(index, 0, row)
     assert balances.list_problem_codes(path, "2026-04") == ["ambiguous_sheet"]
     assert balances.list_problem_codes(path, "2026-04", sheet="April") == []
+
+
+def test_coded_parents_are_subtotals(balances):
+    balances.apply(
+        "Code,Name,Balance\n1000,Assets,500\n1100,Cash,200\n1200,Stock,300\n4000,Income,-500\n4100,Sales,-500",
+        "2026-04",
+    )
+    assert balances.get_balances("2026-04") == {"Cash": "200.00", "Stock": "300.00", "Sales": "500.00"}
+
+
+def test_equal_coded_neighbors_are_accounts(balances):
+    content = "Code,Name,Balance\n1000,Cash,5\n1100,Stock,5\n3000,Capital,-5\n3100,Reserves,-5"
+    assert balances.preview(content, "2026-04").account_count == 4
+
+
+def test_sums_nest_subgroups_that_share_the_indent_of_their_ledgers(balances):
+    balances.apply(
+        """
+        Particulars,Debit,Credit
+        Current Assets,500,
+          Sundry Debtors,400,
+          Rao Mills,150,
+          Iyer Mills,250,
+          Cash-in-Hand,100,
+          Cash,100,
+        Sales Accounts,,500
+          Sales,,500
+        """,
+        "2026-04",
+    )
+    assert balances.get_balances("2026-04") == {
+        "Sundry Debtors": "400.00",
+        "Cash": "100.00",
+        "Sales": "500.00",
+    }
+
+
+def test_codes_that_trail_most_names_are_the_codes(balances):
+    preview = balances.preview("Account,Balance\nA101 - Till (610),5\nA101 - Safe (620),5\nSales (200),-10")
+    assert [account.code for account in preview.new_accounts] == ["610", "620", "200"]
+
+
+def test_table_with_two_sides_is_refused(balances):
+    content = "Particulars,Debit,Particulars,Credit\nCash,500,Sales,400\nRent,100,Capital,200"
+    assert balances.list_problem_codes(content, "2026-04") == ["ambiguous_columns"]

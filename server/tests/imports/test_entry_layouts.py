@@ -88,6 +88,15 @@ LAYOUTS = {
         Rent,300,0
         Bank,0,300
     """,
+    "voucher rows above undated lines": """
+        ,,Account Number,Account Description,Debits,Credits
+        2026-04-01,J1
+        ,,1200,Bank,1000,-
+        ,,4000,Sales,-,1000
+        2026-04-02,J2
+        ,,7100,Rent,300,-
+        ,,1200,Bank,-,300
+    """,
     "named voucher totals": """
         Date,Journal ID,Account,Debit,Credit
         1 Apr 2026,388,Bank,1000,

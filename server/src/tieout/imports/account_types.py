@@ -1,7 +1,6 @@
-"""Suggests an account's type from its headings, its name and the accounts with neighboring codes."""
+"""Suggests an account's type from its headings and its name."""
 
 import re
-from collections import Counter, defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 from decimal import Decimal
@@ -9,13 +8,18 @@ from typing import Any, NamedTuple
 
 from tieout.imports.names import AccountLabel, normalize_words
 from tieout.imports.vocabulary import compile_phrases, load_vocabulary
-from tieout.ledger.group_types import TYPES_BY_CATEGORY, Category, GroupType
+from tieout.ledger.group_types import GroupType
 
 _ALL_TYPES = frozenset(GroupType)
 _TYPES_BY_WORDS = {normalize_words(group_type): group_type for group_type in GroupType}
 _PARTY_HEADING = re.compile(r"(sundry |trade )?(debtors|creditors)|trade (receivables|payables)")
-_MIN_CODE_BLOCK_SIZE = 4
-_MAJORITY_SHARE = 0.75
+# A name that is only a company's, unlike "Loan from Rao Ltd" or "Rent - Rao Ltd".
+_COMPANY_NAME = re.compile(
+    r"(?!.*( - | to | from | on | in | with |:))(m/s\b.*|.*\b(ltd|limited|llp|llc|inc|plc|corp|company|co"
+    r"|associates|enterprises?|traders|brothers|sons|agency|agencies|industries)\.?)",
+    re.IGNORECASE,
+)
+_LENDER_TYPES = frozenset({GroupType.CASH_AND_BANK, GroupType.SHORT_TERM_DEBT, GroupType.LONG_TERM_DEBT})
 
 
 class Suggestion(NamedTuple):
@@ -93,53 +97,59 @@ def find_party_heading(account: AccountEvidence) -> str | None:
     return None
 
 
-def suggest_types(accounts: Sequence[AccountEvidence]) -> list[Suggestion]:
-    """Return one suggestion for each of `accounts`."""
-    suggestions = [_suggest_type(account) for account in accounts]
-    codes = [account.label.code for account in accounts]
-    type_counts: dict[tuple[int, str], Counter[GroupType]] = defaultdict(Counter)
-    for code, (group_type, is_confident) in zip(codes, suggestions, strict=True):
-        if group_type and is_confident:
-            for block in _list_code_blocks(code):
-                type_counts[block][group_type] += 1
-    revised_suggestions = []
-    for account, suggestion in zip(accounts, suggestions, strict=True):
-        own_count = Counter([suggestion.type] if suggestion.type and suggestion.is_confident else [])
-        blocks = (type_counts[block] - own_count for block in _list_code_blocks(account.label.code))
-        neighbor_types = next((counts for counts in blocks if counts.total() >= _MIN_CODE_BLOCK_SIZE), None)
-        if neighbor_types and not any(map(is_standard_heading, account.headings)):
-            suggestion = _revise_by_neighbors(account, suggestion, neighbor_types)
-        revised_suggestions.append(suggestion)
-    return revised_suggestions
-
-
-def _list_code_blocks(code: str) -> list[tuple[int, str]]:
-    """Return the ranges that contain a numeric code, narrowest first, each as code length and prefix."""
-    return (
-        [(len(code), code[:length]) for length in range(len(code) - 1, 0, -1)] if code[:1].isdigit() else []
-    )
-
-
-def _suggest_type(account: AccountEvidence) -> Suggestion:
+def suggest_type(account: AccountEvidence) -> Suggestion:
     party_heading = find_party_heading(account)
     if party_heading and (party_rule := _find_heading_rule(party_heading)):
         return Suggestion(party_rule.default_type, is_confident=True)
-    heading_rule = None
-    for rule in filter(None, map(_find_heading_rule, account.headings)):
-        # An inner heading narrows the outer one. It cannot move the account to another statement.
-        if heading_rule is None or _get_statements(rule) & _get_statements(heading_rule):
-            heading_rule = rule
+    heading_rule = _select_heading_rule(account)
     allowed_types = heading_rule.allowed_types if heading_rule else _ALL_TYPES
-    name_rule = _find_name_rule(account, allowed_types)
-    if heading_rule and heading_rule.default_type and (name_rule is None or name_rule.is_guess):
+    by_name = suggest_type_by_name(account, allowed_types)
+    if heading_rule and heading_rule.default_type and not by_name.is_confident:
         return Suggestion(heading_rule.default_type, is_confident=True)
-    if name_rule:
-        return Suggestion(name_rule.type, is_confident=heading_rule is not None or not name_rule.is_guess)
-    return Suggestion(None, is_confident=False)
+    if heading_rule and by_name.type:
+        return Suggestion(by_name.type, is_confident=True)
+    return by_name
 
 
-def _get_statements(rule: _HeadingRule) -> set[bool]:
-    return {group_type.is_profit_and_loss for group_type in rule.allowed_types}
+def suggest_type_by_name(account: AccountEvidence, allowed_types: frozenset[GroupType]) -> Suggestion:
+    if _COMPANY_NAME.fullmatch(account.label.name) and all(map(is_standard_heading, account.headings)):
+        return _suggest_company_type(account, allowed_types)
+    rule = _find_name_rule(account, allowed_types)
+    if rule and not rule.is_guess:
+        return Suggestion(rule.type, is_confident=True)
+    # A condensed trial balance lists headings, such as "Direct Expenses", in place of their accounts.
+    own_rule = _find_heading_rule(account.label.name)
+    if own_rule and own_rule.default_type in allowed_types:
+        return Suggestion(own_rule.default_type, is_confident=True)
+    return Suggestion(rule.type if rule else None, is_confident=False)
+
+
+def _suggest_company_type(account: AccountEvidence, allowed_types: frozenset[GroupType]) -> Suggestion:
+    """The words of "Capital Vehicle Sales Ltd" say nothing about its account, unless it is a bank."""
+    if rule := _find_name_rule(account, allowed_types & _LENDER_TYPES):
+        return Suggestion(rule.type, is_confident=not rule.is_guess)
+    party_types = [type_ for type_ in (GroupType.RECEIVABLES, GroupType.PAYABLES) if type_ in allowed_types]
+    if not party_types:
+        return Suggestion(None, is_confident=False)
+    return Suggestion(party_types[0] if account.amount > 0 else party_types[-1], is_confident=False)
+
+
+def _select_heading_rule(account: AccountEvidence) -> _HeadingRule | None:
+    """Return the innermost standard heading that stays in the statement of the headings above it."""
+    statements = {True, False}
+    selected_rule = None
+    for heading in account.headings:
+        if rule := _find_heading_rule(heading):
+            rule_statements = {group_type.is_profit_and_loss for group_type in rule.allowed_types}
+            if rule_statements & statements:
+                selected_rule, statements = rule, rule_statements
+        elif selected_rule is None:
+            # "Other Costs" under "Land Held for Investment" are no expense.
+            parent = AccountEvidence(AccountLabel("", heading), [], account.amount)
+            parent_type, is_confident = suggest_type_by_name(parent, _ALL_TYPES)
+            if parent_type and is_confident and len(statements) > 1:
+                statements = {parent_type.is_profit_and_loss}
+    return selected_rule
 
 
 def _find_name_rule(account: AccountEvidence, allowed_types: frozenset[GroupType]) -> _NameRule | None:
@@ -160,34 +170,4 @@ def _find_name_rule(account: AccountEvidence, allowed_types: frozenset[GroupType
     certain_matches = [rule for rule in matches if not rule.is_guess] or matches
     return next(
         (rule for rule in certain_matches if rule.type.category is certain_matches[-1].type.category), None
-    )
-
-
-def _revise_by_neighbors(
-    account: AccountEvidence, suggestion: Suggestion, neighbor_types: Counter[GroupType]
-) -> Suggestion:
-    """Neighboring codes nearly always share a category, such as 6000 to 6999 for expenses."""
-    category, count = Counter(group_type.category for group_type in neighbor_types.elements()).most_common(1)[
-        0
-    ]
-    if count < _MAJORITY_SHARE * neighbor_types.total():
-        return suggestion
-    if suggestion.type and suggestion.type.category is category:
-        return Suggestion(suggestion.type, is_confident=True)
-    is_profit_and_loss = category in (Category.INCOME, Category.EXPENSE)
-    if (
-        suggestion.type
-        and suggestion.is_confident
-        and suggestion.type.is_profit_and_loss == is_profit_and_loss
-    ):
-        return suggestion
-    if rule := _find_name_rule(account, frozenset(TYPES_BY_CATEGORY[category])):
-        return Suggestion(rule.type, is_confident=not suggestion.is_confident or not rule.is_guess)
-    if suggestion.is_confident:
-        return Suggestion(suggestion.type, is_confident=False)
-    # Balance sheet types differ from one code to the next, so only an expense is taken on trust.
-    common_type, type_count = neighbor_types.most_common(1)[0]
-    is_plain_expense = category is Category.EXPENSE and account.amount >= 0
-    return Suggestion(
-        common_type, is_plain_expense and type_count >= _MAJORITY_SHARE * neighbor_types.total()
     )

@@ -7,9 +7,9 @@ from tieout.imports.account_types import (
     Suggestion,
     find_party_heading,
     find_stated_type,
-    suggest_types,
 )
 from tieout.imports.chart import AccountDraft, Chart
+from tieout.imports.code_blocks import suggest_types
 from tieout.imports.names import AccountLabel, normalize_key
 from tieout.imports.schemas import Problem
 from tieout.imports.trial_balance import BalanceRow

@@ -31,7 +31,7 @@ def import_balances(run: ImportRun) -> None:
     run.preview.problems += trial_balance.problems
     if not trial_balance.problems and not trial_balance.rows_by_month:
         run.add_problem("no_rows", "The file has a header, but no accounts.")
-    if run.preview.problems:
+    if not trial_balance.rows_by_month:
         return
     run.report_progress(0.4)
     rows_by_month = _select_months(run, trial_balance)

@@ -25,6 +25,7 @@ _CODE_VALUE = re.compile(r"[A-Za-z]{0,4}[-_]?[0-9][0-9A-Za-z./_-]*")
 _SIDE_VALUE = re.compile(r"(dr?|cr?|debit|credit|s|h|to|by)\.?", re.IGNORECASE)
 _DECIMAL_ENDING = re.compile(r"[0-9][.,][0-9]{2}\)?-?$")
 _YEAR = re.compile(r"\b(?:fy ?)?(20[0-9]{2})\b|\bfy ?([0-9]{2})\b")
+_MAX_CODE_LENGTH = 14
 
 ColumnIndexes = dict[ColumnRole, int]
 
@@ -153,11 +154,12 @@ def _can_hold_role(column: Column, role: ColumnRole) -> bool:
         is_period_number = len(set(column.values)) == 1 and len(column.values[0]) <= 3
         return not is_movement and not is_period_number
     if role is ColumnRole.CODE:
-        is_row_counter = column.values[:3] == ["1", "2", "3"] and normalize_words(column.header) in (
-            "no",
-            "number",
+        words = normalize_words(column.header)
+        is_row_counter = words in ("no", "number") and column.values[:3] == ["1", "2", "3"]
+        is_internal_id = words.endswith("id") and column.holds_mostly(
+            lambda value: len(value) > _MAX_CODE_LENGTH
         )
-        return not is_row_counter
+        return not is_row_counter and not is_internal_id
     return not column.holds_sides
 
 
@@ -247,8 +249,8 @@ def _assign_side_roles(kind: ImportKind, columns: list[Column], indexes: ColumnI
 def _correct_account_roles(kind: ImportKind, columns: list[Column], indexes: ColumnIndexes) -> None:
     """Use the values to settle which columns hold the account's code and name."""
     account_index = indexes.get(ColumnRole.ACCOUNT)
-    if account_index is not None and ColumnRole.CODE not in indexes and columns[account_index].holds_codes:
-        indexes[ColumnRole.CODE] = indexes.pop(ColumnRole.ACCOUNT)
+    if account_index is not None and columns[account_index].holds_codes:
+        indexes.setdefault(ColumnRole.CODE, indexes.pop(ColumnRole.ACCOUNT))
     unassigned = [column for column in columns if column.index not in indexes.values()]
     if kind is ImportKind.ENTRIES:
         # Tally can put "To" and "By" under Particulars, and the account in the next column, which has no

@@ -1,18 +1,18 @@
 """Creates the accounts that entries name and that no trial balance lists."""
 
-import re
 from collections.abc import Collection
 
-from tieout.imports.account_types import AccountEvidence, Suggestion, suggest_types
+from tieout.imports.account_types import AccountEvidence, Suggestion
 from tieout.imports.chart import AccountDraft, Chart
+from tieout.imports.code_blocks import suggest_types
 from tieout.imports.entry_writer import UnknownAccount
-from tieout.imports.names import normalize_words
 from tieout.ledger.group_types import GroupType
 
 _PURCHASE_TYPES = {GroupType.INVENTORY, GroupType.GST_INPUT, GroupType.COST_OF_SALES}
 _TRADE_NAME_TYPES = {GroupType.OPERATING_EXPENSE, GroupType.FIXED_ASSET}
+# A bank or a provision is credited with these too, so they mark a vendor only beside a company's name.
+_COMPANY_BILL_TYPES = _PURCHASE_TYPES | {GroupType.OPERATING_EXPENSE, GroupType.FIXED_ASSET}
 _PARTY_GROUP_NAMES = {GroupType.PAYABLES: "Sundry Creditors", GroupType.RECEIVABLES: "Sundry Debtors"}
-_COMPANY_NAME = re.compile(r"\b(ltd|limited|pvt|llp|llc|inc|plc|corp|co|associates|enterprises|traders)\b")
 
 
 def create_unknown_accounts(chart: Chart, accounts: Collection[UnknownAccount]) -> bool:
@@ -36,14 +36,11 @@ def _build_draft(
     is_typed_by_name = suggestion.is_confident and suggestion.type not in _TRADE_NAME_TYPES
     if account.label.code or is_typed_by_name:
         return AccountDraft(account.label, suggestion, reserved_id=account.id)
-    party_type = chart.find_chosen_type(account.label) or _infer_party_type(account, types)
+    is_company = suggestion.type in _PARTY_GROUP_NAMES
+    bill_types = _COMPANY_BILL_TYPES if is_company else _PURCHASE_TYPES
+    party_type = chart.find_chosen_type(account.label) or _infer_party_type(account, types, bill_types)
     if party_type not in (GroupType.PAYABLES, GroupType.RECEIVABLES):
-        is_company = _COMPANY_NAME.search(normalize_words(account.label.name)) is not None
-        return AccountDraft(
-            account.label,
-            Suggestion(suggestion.type, suggestion.is_confident and not is_company),
-            reserved_id=account.id,
-        )
+        return AccountDraft(account.label, suggestion, reserved_id=account.id)
     control_groups = [group for group in chart.groups.values() if group.type is party_type]
     return AccountDraft(
         account.label,
@@ -54,9 +51,11 @@ def _build_draft(
     )
 
 
-def _infer_party_type(account: UnknownAccount, types: dict[int, GroupType | None]) -> GroupType | None:
+def _infer_party_type(
+    account: UnknownAccount, types: dict[int, GroupType | None], bill_types: set[GroupType]
+) -> GroupType | None:
     """A ledger credited with a bill is a vendor, and one debited with a sale is a customer."""
-    is_vendor = any(types[account_id] in _PURCHASE_TYPES for account_id in account.debited_counterpart_ids)
+    is_vendor = any(types[account_id] in bill_types for account_id in account.debited_counterpart_ids)
     is_customer = any(
         types[account_id] is GroupType.REVENUE for account_id in account.credited_counterpart_ids
     )

@@ -5,6 +5,7 @@ import re
 from collections.abc import Iterator
 from dataclasses import dataclass, replace
 from datetime import date
+from functools import cached_property
 from itertools import islice
 
 from tieout.imports.columns import Column, ColumnIndexes, assign_roles, has_amount_words
@@ -31,7 +32,7 @@ _MOVEMENT_ROLES = {ColumnRole.MOVEMENT_AMOUNT, ColumnRole.MOVEMENT_DEBIT, Column
 _OPENING_ROLES = {ColumnRole.OPENING_AMOUNT, ColumnRole.OPENING_DEBIT, ColumnRole.OPENING_CREDIT}
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(frozen=True)
 class Layout:
     kind: ImportKind
     sheet: Sheet
@@ -51,6 +52,10 @@ class Layout:
         """Whether the sheet's name or title says that it is the kind of report being imported."""
         texts = [self.sheet.name, *(cell for cells in self.leading_rows[:-1] for cell in cells)]
         return any(_REPORT_TITLES[self.kind].search(normalize_words(text)) for text in texts)
+
+    @cached_property
+    def _leading_texts(self) -> set[str]:
+        return {cell.strip() for cells in self.leading_rows for cell in cells}
 
     def get_role(self, column_index: int) -> ColumnRole:
         roles = (role for role, index in self.indexes.items() if index == column_index)
@@ -73,8 +78,7 @@ class Layout:
     def is_repeated_header(self, cells: list[str]) -> bool:
         """Whether `cells` repeats the title or the header, as a printed report does on each page."""
         texts = {cell.strip() for cell in cells if cell.strip()}
-        leading_texts = {cell.strip() for row in self.leading_rows for cell in row}
-        return texts <= leading_texts or any(map(_PAGE_BREAK.fullmatch, texts))
+        return texts <= self._leading_texts or any(map(_PAGE_BREAK.fullmatch, texts))
 
     def list_missing_columns(self) -> list[str]:
         roles = self.indexes.keys()

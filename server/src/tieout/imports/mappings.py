@@ -1,5 +1,6 @@
 """Chooses the sheet to import, and applies the administrator's column corrections, new and remembered."""
 
+from itertools import product
 from uuid import UUID
 
 from sqlalchemy import select
@@ -119,18 +120,14 @@ def _check_columns(layout: Layout) -> Problem | None:
 
 
 def _check_repeated_headers(layout: Layout) -> Problem | None:
-    index = layout.indexes.get(ColumnRole.DEBIT, layout.indexes.get(ColumnRole.AMOUNT))
-    if index is None:
-        return None
-    chosen = layout.columns[index]
-    for column in layout.columns:
-        if normalize_key(column.header) == normalize_key(chosen.header) and column.values not in (
-            chosen.values,
-            [],
-        ):
-            letters = " and ".join(
-                format_column_letter(index) for index in sorted((chosen.index, column.index))
-            )
+    """A second such column holds another period, or the accounts of a table with two sides."""
+    roles = (ColumnRole.ACCOUNT, ColumnRole.DEBIT, ColumnRole.AMOUNT)
+    chosen_columns = [layout.columns[layout.indexes[role]] for role in roles if role in layout.indexes]
+    ignored_columns = [column for column in layout.columns if column.index not in layout.indexes.values()]
+    for chosen, other in product(chosen_columns, ignored_columns):
+        has_same_header = chosen.header and normalize_key(chosen.header) == normalize_key(other.header)
+        if has_same_header and other.values and other.values != chosen.values and not other.holds_sides:
+            letters = " and ".join(map(format_column_letter, sorted((chosen.index, other.index))))
             message = f'Columns {letters} are both headed "{chosen.header}". Choose the columns to import.'
             return Problem(code="ambiguous_columns", message=message)
     return None

@@ -1,13 +1,13 @@
-"""Separates a trial balance's accounts from its headings, subtotals and totals."""
+"""Separates a trial balance's accounts from its headings, subtotals, totals and footer."""
 
 import re
-from dataclasses import dataclass, field
-from decimal import Decimal
-from functools import cached_property
-from itertools import accumulate, combinations, pairwise
+from collections.abc import Callable
+from dataclasses import replace
+from itertools import accumulate, combinations, pairwise, takewhile
+from typing import NamedTuple
 
 from tieout.imports.account_types import is_standard_heading
-from tieout.imports.names import normalize_words
+from tieout.imports.nesting import OutlineRow, nest_by_indent, nest_by_sections, nest_by_sums, sum_amounts
 from tieout.imports.totals import is_total_label
 from tieout.ledger.money import ZERO
 
@@ -15,49 +15,34 @@ _NAMED_TOTAL = re.compile(r"(?:sub ?)?totals? (?:of )?(.+)|(.+) (?:sub ?)?totals
 _PROFIT = re.compile(
     r"net (profit|loss|income|surplus|result)\b.*|(profit|loss)( loss)? for the (year|period)"
 )
+_STATEMENT_TITLE = re.compile(r"income statement|profit and loss|balance sheet|statement of ")
 _MAX_SEARCHED_ROW_COUNT = 12
-_MAX_CHILD_COUNT = 5000
 _ROUNDING_TOLERANCE = 1
 
 
-@dataclass(eq=False)
-class OutlineRow:
-    row_number: int
-    cells: list[str]
-    # The account's cell as written, and the value of the code column or the code within that cell.
-    text: str
-    code: str
-    # Debit-positive. None when the row has no amounts at all.
-    amount: Decimal | None
-    opening_amount: Decimal
-    is_bold: bool
-    indent: int
-    children: list["OutlineRow"] = field(default_factory=list)
-    # Outermost first.
-    headings: list[str] = field(default_factory=list)
-
-    @cached_property
-    def words(self) -> str:
-        return normalize_words(self.text)
+class _Reading(NamedTuple):
+    accounts: list[OutlineRow]
+    # Subtotals that equal the sum of their children.
+    proven_subtotal_count: int
 
 
 def list_account_rows(rows: list[OutlineRow]) -> list[OutlineRow]:
-    """Return the rows of one period that are accounts, each with its headings."""
-    rows, section_ends = _remove_totals(rows)
+    """Return the rows of one period that are accounts, each with its headings.
+
+    Indents can mislead and sums can match by chance, so the readings are compared: one whose accounts
+    sum to zero is preferred, and among those the one that proves more subtotals.
+    """
+    rows = _remove_uncoded_subtotals(_remove_totals(rows))
     amount_indents = {row.indent for row in rows if row.amount is not None}
     is_indented = len(amount_indents) > 1 or any(row.indent < min(amount_indents, default=0) for row in rows)
-    roots = _nest_by_indent(rows) if is_indented else _nest_by_sums(rows)
-    # Rows without amounts are accounts only if they have a code or are indented under a heading.
-    listed_rows = {child for row in rows for child in row.children}
-    roots = _nest_sections(roots, section_ends)
-    subtotal_rows = _list_subtotal_rows(rows, section_ends)
-    _assign_headings(roots, subtotal_rows | section_ends.keys())
-    return [
-        row
-        for row in rows
-        if row not in subtotal_rows
-        and (row.amount is not None or (not row.children and (row.code or row in listed_rows)))
+    nestings = (nest_by_indent, nest_by_sums) if is_indented else (nest_by_sums, _leave_flat)
+    readings = [_build_reading(rows, nest) for nest in nestings]
+    balanced_readings = [
+        reading for reading in readings if abs(sum_amounts(reading.accounts)) < _ROUNDING_TOLERANCE
     ]
+    return max(
+        balanced_readings, key=lambda reading: reading.proven_subtotal_count, default=readings[0]
+    ).accounts
 
 
 def remove_footer(rows: list[OutlineRow]) -> list[OutlineRow]:
@@ -68,135 +53,103 @@ def remove_footer(rows: list[OutlineRow]) -> list[OutlineRow]:
     for index in total_indexes:
         is_last = index == total_indexes[-1] if last_coded_index is None else index > last_coded_index
         is_balanced = abs(running_totals[index]) < _ROUNDING_TOLERANCE and any(running_totals[:index])
-        if is_last and (is_balanced or rows[index].words.startswith("grand")):
+        is_final = is_last and (is_balanced or rows[index].words.startswith("grand"))
+        if is_final or (is_balanced and _is_statement_of(rows[:index], rows[index + 1 :])):
             return rows[: index + 1]
     return rows
 
 
-def _remove_totals(rows: list[OutlineRow]) -> tuple[list[OutlineRow], dict[OutlineRow, int]]:
-    """Also return the number of the "Total for X" row that ends each section X."""
+def _is_statement_of(account_rows: list[OutlineRow], later_rows: list[OutlineRow]) -> bool:
+    """Whether `later_rows` start with the title of a financial statement, and list the accounts again."""
+    title_rows = takewhile(lambda row: row.amount is None, later_rows)
+    account_names = {row.words for row in account_rows if row.amount}
+    return any(_STATEMENT_TITLE.match(row.words) for row in title_rows) and any(
+        row.words in account_names for row in later_rows
+    )
+
+
+def _leave_flat(rows: list[OutlineRow]) -> list[OutlineRow]:
+    return rows
+
+
+def _build_reading(
+    source_rows: list[OutlineRow], nest: Callable[[list[OutlineRow]], list[OutlineRow]]
+) -> _Reading:
+    rows = [replace(row, children=[]) for row in source_rows]
+    roots = nest(rows)
+    # Rows without amounts are accounts only if they have a code or are listed under a parent.
+    listed_rows = {child for row in rows for child in row.children}
+    roots = nest_by_sections(roots)
+    subtotal_rows = _list_subtotal_rows(rows)
+    _assign_headings(roots, subtotal_rows)
+    accounts = [
+        row
+        for row in rows
+        if row not in subtotal_rows
+        and (row.amount is not None or (not row.children and (row.code or row in listed_rows)))
+    ]
+    return _Reading(accounts, sum(row.is_sum_of_children for row in subtotal_rows))
+
+
+def _remove_totals(rows: list[OutlineRow]) -> list[OutlineRow]:
+    """Also set `total_row_number` on each section X that a "Total for X" row ends."""
     kept_rows: list[OutlineRow] = []
     rows_by_words: dict[str, OutlineRow] = {}
-    section_ends = {}
     for row in rows:
         match = _NAMED_TOTAL.fullmatch(row.words)
         subject = (match[1] or match[2]).removeprefix("for ") if match else ""
         if subject and subject in rows_by_words:
-            section_ends[rows_by_words[subject]] = row.row_number
-        elif row.code or not (is_total_label(row.text) or (match and _is_subtotal(row, subject, kept_rows))):
+            rows_by_words[subject].total_row_number = row.row_number
+        elif row.code or not _is_total(row, subject, kept_rows):
             kept_rows.append(row)
             # An account can have the name of its section, as "Sales" has under "Sales".
-            if row.words not in rows_by_words or rows_by_words[row.words] in section_ends:
+            if row.words not in rows_by_words or rows_by_words[row.words].total_row_number:
                 rows_by_words[row.words] = row
-    return kept_rows, section_ends
+    return kept_rows
 
 
-def _is_subtotal(row: OutlineRow, subject: str, previous_rows: list[OutlineRow]) -> bool:
-    """Tell "Total Assets" from a vendor named "Total Logistics"."""
+def _is_total(row: OutlineRow, subject: str, previous_rows: list[OutlineRow]) -> bool:
+    """`subject` is the rest of a name with "Total": tell "Total Assets" from a vendor, "Total Logistics"."""
+    if is_total_label(row.text) or (not row.amount and _PROFIT.fullmatch(row.words)):
+        return True
+    return bool(subject) and (
+        is_standard_heading(subject) or row.is_bold or _is_sum_of_last_rows(row, previous_rows)
+    )
+
+
+def _is_sum_of_last_rows(row: OutlineRow, previous_rows: list[OutlineRow]) -> bool:
     running_totals = accumulate(previous.amount or ZERO for previous in reversed(previous_rows))
-    return (
-        is_standard_heading(subject)
-        or row.is_bold
-        or any(total and total == row.amount for total in running_totals)
-    )
+    return any(total and total == row.amount for total in running_totals)
 
 
-def _nest_by_indent(rows: list[OutlineRow]) -> list[OutlineRow]:
-    roots: list[OutlineRow] = []
-    ancestors: list[OutlineRow] = []
+def _remove_uncoded_subtotals(rows: list[OutlineRow]) -> list[OutlineRow]:
+    """SAP's statements label a subtotal with its item alone, without a code or the word "Total"."""
+    coded_rows: list[OutlineRow] = []
+    subtotal_rows = set()
     for row in rows:
-        while ancestors and (ancestors[-1].indent >= row.indent or _is_closed_by(ancestors[-1], row)):
-            ancestors.pop()
-        (ancestors[-1].children if ancestors else roots).append(row)
-        ancestors.append(row)
-    return roots
+        if row.code:
+            coded_rows.append(row)
+        elif row.amount and _is_sum_of_last_rows(row, coded_rows):
+            subtotal_rows.add(row)
+        elif row.amount:
+            return rows
+    return [row for row in rows if row not in subtotal_rows] if len(subtotal_rows) > 2 else rows
 
 
-def _is_closed_by(parent: OutlineRow, row: OutlineRow) -> bool:
-    """Tally can indent a ledger more than a subgroup beside it, but less than that subgroup's ledgers."""
-    is_outdented = bool(parent.children) and row.indent < parent.children[-1].indent
-    return is_outdented and bool(row.amount) and parent.amount == _sum_children(parent)
-
-
-def _sum_children(row: OutlineRow) -> Decimal:
-    return sum((child.amount or ZERO for child in row.children), ZERO)
-
-
-def _nest_by_sums(rows: list[OutlineRow]) -> list[OutlineRow]:
-    """Find subtotals that precede their accounts in a file without indents, such as Tally's as CSV."""
-    candidates = [
-        row for row in rows if row.amount and not row.code and (row.is_bold or is_standard_heading(row.words))
-    ]
-    if len(candidates) < 2:
-        return rows
-    # The roots that follow the current row, nearest last.
-    roots: list[OutlineRow] = []
-    for row in reversed(rows):
-        for _ in range(_count_summed_rows(row, roots[: -_MAX_CHILD_COUNT - 1 : -1])):
-            row.children.append(roots.pop())
-        roots.append(row)
-    if sum(bool(row.children) for row in candidates) >= 2:
-        return roots[::-1]
-    for row in rows:
-        row.children.clear()
-    return rows
-
-
-def _count_summed_rows(row: OutlineRow, following_rows: list[OutlineRow]) -> int:
-    if not row.amount or row.code:
-        return 0
-    # Equal neighbors, such as CGST and SGST, are common, so one row alone proves no subtotal.
-    is_heading = row.is_bold or is_standard_heading(row.words)
-    total, nonzero_count, matched_count = ZERO, 0, 0
-    for count, following_row in enumerate(following_rows, start=1):
-        if matched_count and following_row.amount:
-            break
-        total += following_row.amount or ZERO
-        nonzero_count += bool(following_row.amount)
-        if total == row.amount and (is_heading or nonzero_count > 1):
-            matched_count = count
-    if matched_count or not row.is_bold:
-        return matched_count
-    # A bold subtotal that is out of date heads the rows up to the next bold one.
-    return next((index for index, other in enumerate(following_rows) if other.is_bold), len(following_rows))
-
-
-def _nest_sections(rows: list[OutlineRow], section_ends: dict[OutlineRow, int]) -> list[OutlineRow]:
-    """Nest rows under section rows that have no amounts. Without a total, a section ends at the next."""
-    headings = [row for row in rows if not row.code and (row.is_bold or is_standard_heading(row.words))]
-    named_sections = {row for row in headings if row.amount is None}
-    # Among headings that already have their accounts, one without amounts is merely empty.
-    has_sections = len(named_sections) > 1 and sum(bool(row.children) for row in headings) < len(
-        named_sections
-    )
-    open_ended_sections = named_sections - section_ends.keys() if has_sections else set()
-    roots: list[OutlineRow] = []
-    ancestors: list[OutlineRow] = []
-    for row in rows:
-        while any(section_ends.get(ancestor, row.row_number) < row.row_number for ancestor in ancestors):
-            ancestors.pop()
-        if row in open_ended_sections and ancestors and ancestors[-1] in open_ended_sections:
-            ancestors.pop()
-        (ancestors[-1].children if ancestors else roots).append(row)
-        if row in section_ends or row in open_ended_sections:
-            ancestors.append(row)
-    return roots
-
-
-def _assign_headings(roots: list[OutlineRow], totalled_rows: set[OutlineRow]) -> None:
+def _assign_headings(roots: list[OutlineRow], subtotal_rows: set[OutlineRow]) -> None:
     """A row with a balance of its own and no total is not a heading, whatever is indented below it."""
     pending: list[tuple[OutlineRow, list[str]]] = [(row, []) for row in roots]
     while pending:
         row, headings = pending.pop()
         row.headings = headings
-        child_headings = [*headings, row.text] if row.amount is None or row in totalled_rows else headings
-        pending.extend((child, child_headings) for child in row.children)
+        is_heading = row.amount is None or row.total_row_number or row in subtotal_rows
+        pending.extend((child, [*headings, row.text] if is_heading else headings) for child in row.children)
 
 
-def _list_subtotal_rows(rows: list[OutlineRow], section_ends: dict[OutlineRow, int]) -> set[OutlineRow]:
+def _list_subtotal_rows(rows: list[OutlineRow]) -> set[OutlineRow]:
     """A parent's amount is a subtotal, or its own balance when the section's total follows."""
-    parents = [row for row in rows if row.children and row.amount is not None and row not in section_ends]
-    proven = {row for row in parents if row.amount == _sum_children(row)}
+    parents = [row for row in rows if row.children and row.amount is not None and not row.total_row_number]
+    proven = {row for row in parents if row.is_sum_of_children}
     unproven = [row for row in parents if row not in proven]
     subtotals = proven | {row for row in unproven if proven or (row.is_bold and not row.code)}
     doubtful_rows = unproven + [row for row in rows if not row.code and _PROFIT.fullmatch(row.words)]
@@ -207,9 +160,9 @@ def _list_subtotal_rows(rows: list[OutlineRow], section_ends: dict[OutlineRow, i
             for row, below in pairwise(rows)
             if row.amount and row.amount == below.amount and not row.children and not row.code
         ]
-    elif proven:
+    else:
         doubtful_rows += proven
-    gap = sum(row.amount or ZERO for row in rows if row not in subtotals)
+    gap = sum_amounts([row for row in rows if row not in subtotals])
     if len(doubtful_rows) > _MAX_SEARCHED_ROW_COUNT:
         return subtotals
     # A trial balance sums to zero, which settles the rows that the layout leaves in doubt.

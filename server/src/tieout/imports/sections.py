@@ -69,18 +69,16 @@ def _flatten_voucher_sections(layout: Layout) -> Layout:
 
 
 def _flatten_account_sections(layout: Layout) -> Layout:
-    is_line = partial(_is_ledger_line, layout)
-    sample = (cells for _, cells in islice(layout.iterate_data_rows(), SAMPLE_ROW_COUNT))
     read_heading: _HeadingReader
     if _has_captioned_headings(layout):
         read_heading = _read_captioned_heading
-    elif not any(is_line(cells) and _has_text(layout, _ACCOUNT_ROLES, cells) for cells in sample):
+    elif _lacks_accounts(layout):
         read_heading = partial(_read_account_heading, layout)
     else:
         return layout
     # The file's own account column, if it has one, names the other side of the voucher.
     indexes = {role: index for role, index in layout.indexes.items() if role not in _ACCOUNT_ROLES}
-    sheet = _FlattenedSheet(layout, read_heading, is_line)
+    sheet = _FlattenedSheet(layout, read_heading, partial(_is_ledger_line, layout))
     flattened = _add_columns(replace(layout, indexes=indexes), sheet, [ColumnRole.ACCOUNT])
     # The title is no heading: at least one must follow the header.
     has_headings = any(read_heading(cells) for _, cells in layout.iterate_data_rows())
@@ -100,6 +98,21 @@ def _add_columns(layout: Layout, sheet: _FlattenedSheet, roles: list[ColumnRole]
 
 def _has_text(layout: Layout, roles: tuple[ColumnRole, ...], cells: list[str]) -> bool:
     return any(get_cell(cells, layout.indexes.get(role)).strip() for role in roles)
+
+
+def _lacks_accounts(layout: Layout) -> bool:
+    """Whether the sample has lines, and none of its amounts stands beside an account."""
+    sample = [cells for _, cells in islice(layout.iterate_data_rows(), SAMPLE_ROW_COUNT)]
+    amount_rows = [
+        cells
+        for cells in sample
+        if _has_text(layout, _AMOUNT_ROLES, cells)
+        and not starts_with_total(cells)
+        and not any(map(is_summary_label, cells))
+    ]
+    return any(_is_ledger_line(layout, cells) for cells in amount_rows) and not any(
+        _has_text(layout, _ACCOUNT_ROLES, cells) for cells in amount_rows
+    )
 
 
 def _is_ledger_line(layout: Layout, cells: list[str]) -> bool:

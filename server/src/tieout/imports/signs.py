@@ -3,8 +3,9 @@
 from collections import defaultdict
 from decimal import Decimal
 
-from tieout.imports.account_types import AccountEvidence, find_stated_type, suggest_types
+from tieout.imports.account_types import AccountEvidence, find_stated_type
 from tieout.imports.chart import Chart
+from tieout.imports.code_blocks import suggest_types
 from tieout.imports.schemas import Problem
 from tieout.imports.trial_balance import BalanceRow
 from tieout.ledger.group_types import Category, GroupType, convert_to_natural_sign

@@ -16,9 +16,11 @@ from tieout.imports.names import (
     clean_text,
     normalize_key,
     normalize_words,
+    select_label_splitter,
     split_account_label,
 )
-from tieout.imports.outline import OutlineRow, list_account_rows, remove_footer
+from tieout.imports.nesting import OutlineRow
+from tieout.imports.outline import list_account_rows, remove_footer
 from tieout.imports.problems import MAX_ROW_PROBLEM_COUNT, CellError, describe_cell_error
 from tieout.imports.schemas import ColumnRole, Problem
 from tieout.imports.totals import is_total_label
@@ -71,7 +73,11 @@ class _TrialBalanceReader:
         self._movement_columns = AmountColumns(layout, parser, "movement_")
         self._date_parser = DateParser.detect(layout.iterate_cells([ColumnRole.PERIOD]))
         self._name_indexes = _list_name_indexes(layout)
-        self._has_codes_in_names = _has_codes_in_names(layout)
+        self._split_label = (
+            None
+            if ColumnRole.CODE in layout.indexes
+            else select_label_splitter(layout.columns[layout.indexes[ColumnRole.ACCOUNT]].values)
+        )
         self._problems: list[Problem] = []
 
     def read(self) -> TrialBalance:
@@ -114,29 +120,22 @@ class _TrialBalanceReader:
         problems: dict[OutlineRow, Problem] = {}
         month = None
         for row_number, cells in self._layout.iterate_data_rows():
+            if self._layout.is_repeated_header(cells):
+                continue
             cells += [""] * (len(self._layout.columns) - len(cells))
             try:
                 if row := self._read_row(row_number, cells):
                     month = self._read_month(row, month)
                     outlines[month].append(row)
             except CellError as error:
-                if not self._layout.is_repeated_header(cells):
-                    code = clean_code(self._get_cell(cells, ColumnRole.CODE))
-                    row = OutlineRow(
-                        row_number,
-                        cells,
-                        "",
-                        code if _is_code(code) else "",
-                        None,
-                        ZERO,
-                        is_bold=False,
-                        indent=0,
-                    )
-                    outlines[month].append(row)
-                    problems[row] = describe_cell_error(self._layout, row_number, error)
+                code = clean_code(self._get_cell(cells, ColumnRole.CODE))
+                row = OutlineRow(row_number, cells, text="", code=code if _is_code(code) else "")
+                outlines[month].append(row)
+                problems[row] = describe_cell_error(self._layout, row_number, error)
         bodies = {month: remove_footer(rows) for month, rows in outlines.items()}
-        self._problems += [problems[row] for rows in bodies.values() for row in rows if row in problems]
-        return {} if self._problems else bodies
+        body_problems = [problems[row] for rows in bodies.values() for row in rows if row in problems]
+        self._problems += body_problems
+        return {} if body_problems else bodies
 
     def _read_month(self, row: OutlineRow, previous_month: date | None) -> date | None:
         """A row with an empty Period cell continues the period above it, as under a merged cell."""
@@ -171,8 +170,8 @@ class _TrialBalanceReader:
         if len(text) + len(code) > MAX_NAME_LENGTH and amount is not None:
             role = ColumnRole.ACCOUNT if name_index is not None else ColumnRole.CODE
             raise CellError(role, f"{quote_value(code + text)} has more than {MAX_NAME_LENGTH} characters.")
-        if self._has_codes_in_names and not is_total:
-            code = split_account_label(text).code
+        if self._split_label and not is_total:
+            code = self._split_label(text).code
         indent = get_indent(name_cell) + _INDENT_PER_COLUMN * (name_index or 0)
         if name_index is None and code:
             indent = _INDENT_PER_COLUMN * self._layout.indexes.get(ColumnRole.ACCOUNT, 0)
@@ -219,9 +218,7 @@ class _TrialBalanceReader:
         return rows
 
     def _build_row(self, row: OutlineRow) -> BalanceRow:
-        label = (
-            split_account_label(row.text) if self._has_codes_in_names else AccountLabel(row.code, row.text)
-        )
+        label = self._split_label(row.text) if self._split_label else AccountLabel(row.code, row.text)
         path = [split_account_label(parent).name for parent in row.text.split(":")[:-1]]
         column_heading = clean_text(self._get_cell(row.cells, ColumnRole.HEADING))
         return BalanceRow(
@@ -255,15 +252,6 @@ class _TrialBalanceReader:
 
 def _is_code(text: str) -> bool:
     return " " not in text and any(character.isdigit() for character in text)
-
-
-def _has_codes_in_names(layout: Layout) -> bool:
-    """A number in only a few names, as in "Citi Bank (528828019)", is not a code."""
-    if ColumnRole.CODE in layout.indexes:
-        return False
-    names = layout.columns[layout.indexes[ColumnRole.ACCOUNT]].values
-    coded_count = sum(bool(split_account_label(name).code) for name in names)
-    return coded_count * 3 > len(names) or any(" · " in name for name in names)
 
 
 def _list_name_indexes(layout: Layout) -> list[int]:
