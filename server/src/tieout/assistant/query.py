@@ -102,6 +102,8 @@ class Query:
     dimension: Dimension | None = None
     order: Order = Order.LARGEST
     limit: int | None = None
+    # The number of leading ranks to skip: 1 for "the second largest".
+    rank_offset: int = 0
     # Whether a change is asked for as a percentage.
     is_percent: bool = False
     close_filter: CloseFilter = CloseFilter.STATUS

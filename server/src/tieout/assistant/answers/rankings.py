@@ -32,7 +32,9 @@ def answer_ranking(writer: AnswerWriter, query: Query) -> MessageContent:
     ranked = [part for part in parts if part.label != UNALLOCATED_LABEL]
     if query.order is Order.SMALLEST:
         ranked.reverse()
-    shown = ranked[: query.limit or MAX_TABLE_ROW_COUNT]
+    shown = ranked[query.rank_offset :][: query.limit or MAX_TABLE_ROW_COUNT]
+    if not shown:
+        raise MetricUnavailableError(f"{measure.label} has only {count_nouns(len(ranked), 'part')}.")
     unallocated = [part for part in parts if part.label == UNALLOCATED_LABEL]
     rows = [*shown, *(unallocated if len(shown) == len(ranked) else [])]
     figures = [build_figure(part.label, part.amount) for part in rows]
@@ -42,7 +44,7 @@ def answer_ranking(writer: AnswerWriter, query: Query) -> MessageContent:
         if _has_shares(total, parts)
     ]
     sentences = _describe_ranking(writer, query, months, total, shown)
-    if len(ranked) > len(shown) and query.limit is None:
+    if len(ranked) > len(shown) == MAX_TABLE_ROW_COUNT:
         sentences.append(f"These are {len(shown)} of {len(ranked)}.")
     return writer.build_answer(
         [*sentences, *total.notes],
@@ -85,10 +87,10 @@ def _describe_ranking(
     ]
     if not total.parts:
         first, *others = (f"{part.label} at {writer.format_value(part.amount)}" for part in shown[:3])
+        superlative = "smallest" if query.order is Order.SMALLEST else "largest"
+        ordinal = ("", "second ", "third ")[query.rank_offset]
         following = f", followed by {join_words(others)}" if others else ""
-        sentences.append(
-            f"The {'smallest' if query.order is Order.SMALLEST else 'largest'} is {first}{following}."
-        )
+        sentences.append(f"The {ordinal}{superlative} is {first}{following}.")
     return sentences
 
 

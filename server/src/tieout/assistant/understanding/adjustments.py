@@ -6,6 +6,7 @@ from dataclasses import replace
 from tieout.assistant.query import Measure, Metric
 from tieout.assistant.refusals import UnanswerableError
 from tieout.assistant.schemas import Outcome
+from tieout.assistant.understanding.asides import NETTING
 from tieout.assistant.understanding.ledger_names import match_ledgers
 from tieout.assistant.understanding.scope import Scope
 from tieout.assistant.understanding.terms import TAX_KINDS, Kind, Term, has_term, select_terms
@@ -78,14 +79,14 @@ def _adjust_accounts(measure: Measure, subjects: list[Term], scope: Scope, *, is
         if (not account_ids <= own_ids if is_included else account_ids & own_ids)
     }
     if not parts:
+        # Revenue has no expenses to exclude, but "revenue after expenses" is another figure.
+        if not is_included and has_term(scope.frame.excluded, Kind.CONNECTIVE, NETTING):
+            raise _build_refusal(measure, subjects)
         return measure
     part_ids = frozenset(key for account_ids in parts.values() for key in account_ids)
     account_ids = own_ids | part_ids if is_included else own_ids - part_ids
     categories = {scope.ledger.snapshot.accounts[key].type.category for key in account_ids}
     if len(categories) != 1:
-        is_net_of_depreciation = categories == {Category.ASSET, Category.EXPENSE}
-        if is_net_of_depreciation and measure.metric is Total.FIXED_ASSETS:
-            return measure
         raise _build_refusal(measure, subjects)
     label = f"{measure.label} {'including' if is_included else 'excluding'} {join_words(list(parts))}"
     return Measure(Metric.ACCOUNTS, label, measure.is_balance, account_ids)

@@ -14,6 +14,11 @@ from tieout.assistant.understanding.terms import (
 )
 from tieout.ledger.metrics.totals import DERIVED_TOTALS
 
+# The value of the CONNECTIVE term that marks an exclusion as "net of" or "after".
+NETTING = "netting"
+
+_NETTING_WORDS = ("net of", "after")
+_NETTED_TOPICS = ("returns", "discount")
 _REQUEST_WORDS = frozenset(
     {"what", "how", "which", "who", "why", "where", "show", "give", "tell", "need", "needs", "want", "wants"}
     | {"can", "could", "please", "kindly", "list", "pull"}
@@ -32,6 +37,7 @@ _STATEMENT_WORDS |= {
     "just",
     "got",
 }
+_STATEMENT_WORDS |= {"raised", "sent", "gave", "told", "claims", "went"}
 _SCOPE_END_WORDS = _REQUEST_WORDS | {"but", "only", "just", "i", "so", "is", "was", "did", "do", "does"}
 _SETTLING_ACTIONS = {
     "paid": "outstanding",
@@ -47,6 +53,7 @@ _BACKGROUND_KINDS = (
     Kind.DIMENSION,
     Kind.NUMBER,
     Kind.CONNECTIVE,
+    Kind.REFERENCE,
 )
 
 
@@ -75,10 +82,13 @@ def separate_asides(terms: list[Term]) -> Focus:
             focus.terms.append(unsettled)
             index = terms.index(next(other for other in scope if other.start == unsettled.start)) + 1
             continue
+        index += len(scope) + 1
+        if term.text in _NETTING_WORDS:
+            # Revenue and spend are already net of returns and discounts.
+            scope = [replace(term, value=NETTING), *(row for row in scope if row.value not in _NETTED_TOPICS)]
         {"negation": negated, "excluding": focus.excluded, "including": focus.included}[term.value].extend(
             scope
         )
-        index += len(scope) + 1
     return replace(focus, terms=[_remove_candidates(term, negated) for term in focus.terms])
 
 
@@ -110,9 +120,11 @@ def _remove_background(terms: list[Term]) -> list[Term]:
     """In "Sales looked low, what was the profit?", the statement gives only what the request lacks."""
     clauses = _split_clauses(terms)
     request = [term for clause in clauses if not _is_statement(clause) for term in clause]
-    if not any(map(is_measure_term, request)):
-        return terms
     has_party = has_term(terms, Kind.PARTY)
+    if not any(map(is_measure_term, request)):
+        # In "Prime says we owe them 2 lakh, is that right?", the statement is the question.
+        ignored_kinds = (Kind.NUMBER, Kind.UNKNOWN) if request and has_party else ()
+        return [term for term in terms if term.kind not in ignored_kinds or _is_beside_party(term, terms)]
     has_subject = any(map(is_subject_term, request))
     has_pronoun = has_term(request, Kind.REFERENCE, "party", "subject")
     request_kinds = {term.kind for term in request}
@@ -123,7 +135,26 @@ def _remove_background(terms: list[Term]) -> list[Term]:
         removed_kinds.add(Kind.UNKNOWN)
     if has_party:
         removed_kinds.discard(Kind.PROVIDER)
-    return [term for term in terms if term in request or term.kind not in removed_kinds]
+    return [
+        term
+        for term in terms
+        if term in request or term.kind not in removed_kinds or _is_beside_party(term, terms)
+    ]
+
+
+def _is_beside_party(term: Term, terms: list[Term]) -> bool:
+    """The "Hardware" of "Patel Hardware" is never background: it makes the name another party's."""
+    is_verb = term.text.endswith(("ed", "ing"))
+    return (
+        term.kind is Kind.UNKNOWN
+        and not is_verb
+        and any(
+            other.kind is Kind.PARTY
+            and len(other.words) == 1
+            and (other.end == term.start or term.end == other.start)
+            for other in terms
+        )
+    )
 
 
 def _apply_correction(terms: list[Term]) -> list[Term]:

@@ -37,6 +37,9 @@ def build_clarification(tokens: list[Token], gap: Sequence[Term], choices: Seque
 def complete_question(clarification: Clarification, reply: list[Term]) -> str | None:
     """Return the earlier question with its gap filled, or None when `reply` is a question of its own."""
     filling = _find_filling(clarification.choices, [term for term in reply if term.kind is not Kind.TIME])
+    times = [term.text for term in select_terms(reply, Kind.TIME)]
+    if filling is None and times and " ".join(times).capitalize() in clarification.choices:
+        filling = ""
     if filling is None:
         return None
     first_index = min(clarification.gap_indexes, default=len(clarification.words))
@@ -45,7 +48,6 @@ def complete_question(clarification: Clarification, reply: list[Term]) -> str | 
         for index, word in enumerate(clarification.words)
         if index > first_index and index not in clarification.gap_indexes
     ]
-    times = [term.text for term in select_terms(reply, Kind.TIME)]
     correction = ["i meant", *times] if times else []
     return " ".join([*clarification.words[:first_index], filling, *later_words, *correction])
 

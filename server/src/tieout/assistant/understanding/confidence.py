@@ -1,5 +1,6 @@
 """Refuses a question that asks for something unsupported or has words that could change its meaning."""
 
+from itertools import pairwise
 from math import prod
 
 from rapidfuzz import fuzz, process, utils
@@ -7,7 +8,7 @@ from rapidfuzz import fuzz, process, utils
 from tieout.assistant.refusals import UnanswerableError, ask_for_name
 from tieout.assistant.schemas import Outcome
 from tieout.assistant.understanding.names import NameIndex
-from tieout.assistant.understanding.party_names import GUESSED
+from tieout.assistant.understanding.party_names import GUESSED, describes_party
 from tieout.assistant.understanding.terms import (
     OPTIONAL_NAME_WORD,
     Kind,
@@ -15,7 +16,7 @@ from tieout.assistant.understanding.terms import (
     has_term,
     is_measure_term,
 )
-from tieout.assistant.understanding.vocabulary import COMMAND_WORDS, MEANINGS
+from tieout.assistant.understanding.vocabulary import COMMAND_WORDS, MEANINGS, NAME_ENDINGS
 
 MIN_CONFIDENCE = 0.5
 # The factor for an unknown word that stands apart from what is measured. One such word passes.
@@ -61,6 +62,18 @@ _POLITE_WORDS = frozenset(
         "lets",
     }
 )
+_PERIOD_QUALIFIERS = (
+    "first",
+    "second",
+    "third",
+    "few",
+    "several",
+    "recent",
+    "earlier",
+    "other",
+    "last",
+    "previous",
+)
 _UNSUPPORTED_MESSAGES = {
     "forecast": "I report what is in the books, and I do not forecast.",
     "budget": "Budgets and benchmarks are not in the books, so I cannot compare with them.",
@@ -72,6 +85,7 @@ _UNSUPPORTED_MESSAGES = {
     "portal": "I can see only the books, not returns, portals or statements that are not attached.",
     "days": "I work in whole months, not days or weeks.",
     "cash_flow": "I cannot work that out from the trial balance. I can show how cash and bank changed.",
+    "classification": "The books do not classify amounts that way.",
     "threshold": "I cannot filter by amount. I can rank ledgers, parties or entries by size.",
 }
 _COMMAND_MESSAGE = "I can only read the books. I cannot post, change, send or approve anything."
@@ -94,7 +108,10 @@ def validate_support(terms: list[Term]) -> None:
 
 def validate_confidence(terms: list[Term], names: NameIndex, *, is_follow_up: bool) -> None:
     """Raise unless the words that were not understood are few and stand apart from the measure."""
-    factors = {term: _get_factor(terms, index) for index, term in enumerate(terms)}
+    factors = {
+        term: 0 if index and _is_foreign_ending(terms[index - 1], term, names) else _get_factor(terms, index)
+        for index, term in enumerate(terms)
+    }
     if prod(factors.values()) >= MIN_CONFIDENCE:
         return
     is_about_books = any(is_measure_term(term) and term.value != "any" for term in terms)
@@ -104,6 +121,20 @@ def validate_confidence(terms: list[Term], names: NameIndex, *, is_follow_up: bo
     text = " ".join(term.text for term in gap)
     message = f"I could not find “{text}” among this company's ledgers, vendors or customers."
     raise ask_for_name(Outcome.NO_DATA, message, gap, list_similar_names(text, names))
+
+
+def validate_periods(terms: list[Term]) -> None:
+    """Ask about a period word that no range took, as in "the first month of Q2", instead of ignoring it."""
+    has_range = has_term(terms, Kind.TIME)
+    is_series = has_term(terms, Kind.OPERATION, "top", "bottom", "trend", "average", "breakdown")
+    for previous, term in pairwise([None, *terms]):
+        if term is None or term.kind is not Kind.WORD or term.stems[0] not in ("month", "quarter", "year"):
+            continue
+        is_counted = previous is not None and previous.text in _PERIOD_QUALIFIERS
+        if is_counted or not (has_range or is_series or term.stems[0] == "month"):
+            gap = [previous, term] if previous and is_counted else [term]
+            choices = ["This month", "This quarter", "This year"]
+            raise ask_for_name(Outcome.NEEDS_CLARIFICATION, "Which period do you mean?", gap, choices)
 
 
 def validate_exclusions(excluded: list[Term]) -> None:
@@ -138,11 +169,26 @@ def _get_factor(terms: list[Term], index: int) -> float:
     precedes_measure = following is not None and is_measure_term(following)
     if term.value == "name" or is_object or not any(map(is_measure_term, terms)):
         return 0
-    if term.text.endswith("ly") or (term.text.endswith(("ed", "ing")) and not precedes_measure):
-        return _INFLECTED_WORD_FACTOR
     follows_measure = previous is not None and is_measure_term(previous)
+    if term.text.endswith("ly") or (
+        term.text.endswith("ing") and not precedes_measure and not follows_measure
+    ):
+        return _INFLECTED_WORD_FACTOR
     is_specific = any(other.kind in (Kind.PARTY, Kind.TOPIC, Kind.RATIO) for other in terms)
     return _DETACHED_WORD_FACTOR if is_specific and not precedes_measure and not follows_measure else 0
+
+
+def _is_foreign_ending(previous: Term, term: Term, names: NameIndex) -> bool:
+    """Whether "Sunrise Exports" is asked about where the books have only "Sunrise Furnishings"."""
+    if (
+        not _is_adjacent(previous, term, Kind.PARTY)
+        or len(previous.words) > 1
+        or term.stems[0] not in NAME_ENDINGS
+    ):
+        return False
+    return term.kind is not Kind.ROLE and not any(
+        describes_party(term, name, names) for name in previous.candidates
+    )
 
 
 def _is_adjacent(first: Term | None, second: Term, kind: Kind) -> bool:

@@ -2,6 +2,8 @@
 
 from dataclasses import replace
 
+from tieout.assistant.refusals import ask_for_name
+from tieout.assistant.schemas import Outcome
 from tieout.assistant.understanding.frames import Frame, Segment, inherit_terms
 from tieout.assistant.understanding.ranges import TimeReference
 from tieout.assistant.understanding.terms import (
@@ -16,8 +18,11 @@ from tieout.assistant.understanding.terms import (
 )
 from tieout.assistant.understanding.time_phrases import TimeUnit
 from tieout.assistant.understanding.vocabulary import MEANINGS
+from tieout.ledger.periods import MonthRange
 
 _SENTENCE_WORDS = frozenset({"what", "how", "which", "who", "why", "show", "give", "tell", "list", "compare"})
+_WHOLE_WORDS = ("whole", "full", "entire", "all", "complete")
+_PAST_WORDS = ("was", "were", "did")
 _COMPARISON_OPERATIONS = ("compare", "change", "increase", "decrease", "difference", "explain")
 _RANKING_OPERATIONS = ("top", "bottom", "breakdown")
 _NEUTRAL_OPERATIONS = ("sum", "greeting", "list", "separate")
@@ -71,18 +76,25 @@ def complete_modifiers(terms: list[Term], previous: Frame) -> list[Term]:
 
 def inherit_frame(frame: Frame, terms: list[Term], previous: Frame) -> Frame:
     """Return `frame`, which was built from `terms`, with what it leaves out taken from `previous`."""
-    has_measure = any(map(is_measure_term, terms))
     is_standalone = has_term(terms, Kind.CLOSE) or has_term(terms, Kind.OPERATION, *_STANDALONE_OPERATIONS)
     has_own_subject = any(map(is_subject_term, terms))
     return Frame(
         segments=frame.segments if is_standalone else _inherit_segments(frame, terms, previous),
         controls=frame.controls if is_standalone else _inherit_controls(frame, terms, previous),
-        times=frame.times
-        if _asks_for_present_balance(terms)
-        else _inherit_times(frame, previous, has_measure),
+        times=frame.times if _asks_for_present_balance(terms) else _inherit_times(frame, terms, previous),
         included=frame.included or (() if has_own_subject or frame.excluded else previous.included),
         excluded=frame.excluded or (() if has_own_subject or frame.included else previous.excluded),
     )
+
+
+def validate_pronouns(terms: list[Term], frame: Frame) -> None:
+    """Without a party to point to, "what do we owe them?" must not become the total of all parties."""
+    pronouns = [term for term in terms if term.matches(Kind.REFERENCE, "party")]
+    measured = [term for segment in frame.segments for term in segment if is_measure_term(term)]
+    is_possessive = any(term.text in ("their", "his", "her") for term in pronouns)
+    has_referent = select_terms(measured, Kind.PARTY, Kind.ROLE, *(() if is_possessive else SUBJECT_KINDS))
+    if pronouns and measured and not has_referent:
+        raise ask_for_name(Outcome.NEEDS_CLARIFICATION, "Which vendor or customer do you mean?", pronouns, [])
 
 
 def _asks_for_present_balance(terms: list[Term]) -> bool:
@@ -91,6 +103,16 @@ def _asks_for_present_balance(terms: list[Term]) -> bool:
     is_present = not words.isdisjoint(("do", "does", "still", "currently", "current")) and "then" not in words
     is_owed = has_term(terms, Kind.ACTION, "payable", "receivable", "outstanding")
     return is_present and is_owed and not has_term(terms, Kind.TIME)
+
+
+def inherit_range(frame: Frame, terms: list[Term], previous: Frame) -> Frame:
+    """After "sales in Q2", a new question in the past tense, "what were the expenses?", stays in Q2."""
+    is_past = any(word in _PAST_WORDS for term in terms for word in term.words)
+    return (
+        replace(frame, times=previous.times)
+        if is_past and not frame.times and len(previous.times) == 1
+        else frame
+    )
 
 
 def _inherit_segments(frame: Frame, terms: list[Term], previous: Frame) -> tuple[Segment, ...]:
@@ -104,6 +126,9 @@ def _inherit_segments(frame: Frame, terms: list[Term], previous: Frame) -> tuple
         inherit_terms(segment, previous.segments[-1], should_keep_party=_should_keep_party(segment, terms))
         for segment in segments
     )
+    if _builds_on_subject(segments[0], terms):
+        subjects = select_terms(previous.segments[-1], Kind.TOTAL, Kind.TOPIC)
+        inherited = ((*inherited[0], *subjects), *inherited[1:])
     # "Compare that with Orion" and "as a percentage of revenue" add a second measure.
     first_start = min(term.start for term in frame.segments[0])
     is_second_measure = any(
@@ -113,6 +138,14 @@ def _inherit_segments(frame: Frame, terms: list[Term], previous: Frame) -> tuple
         if term.start < first_start
     )
     return (previous.segments[0], *inherited) if is_second_measure and len(inherited) == 1 else inherited
+
+
+def _builds_on_subject(segment: Segment, terms: list[Term]) -> bool:
+    """Whether the question is "GST on that?" or, after a profit, "and the margin?"."""
+    if len(segment) > 1:
+        return False
+    is_tax_on_it = segment[0].kind is Kind.TAX and has_term(terms, Kind.REFERENCE, "subject")
+    return is_tax_on_it or segment[0].matches(Kind.GENERIC, "margin")
 
 
 def _is_widening(terms: list[Term]) -> bool:
@@ -165,7 +198,7 @@ def _is_subject_modifier(control: Term, terms: list[Term]) -> bool:
     return control.matches(Kind.OPERATION, "percent", "opening") and any(map(is_subject_term, terms))
 
 
-def _inherit_times(frame: Frame, previous: Frame, has_measure: bool) -> tuple[TimeReference, ...]:
+def _inherit_times(frame: Frame, terms: list[Term], previous: Frame) -> tuple[TimeReference, ...]:
     times = [time for time in frame.times if time.unit is not TimeUnit.SAME or time.step_month_count]
     if not times:
         return previous.times
@@ -173,7 +206,13 @@ def _inherit_times(frame: Frame, previous: Frame, has_measure: bool) -> tuple[Ti
     if len(times) > 1 or base is None:
         return tuple(times)
     (time,) = times
-    if any(map(_is_comparison, frame.controls)) and time.is_base and not has_measure:
+    words = {word for term in terms for word in term.words}
+    is_part_of_year = base.unit in (TimeUnit.MONTH, TimeUnit.QUARTER, TimeUnit.HALF)
+    if time.unit is TimeUnit.YEAR and is_part_of_year and "same" in words and words.isdisjoint(_WHOLE_WORDS):
+        # After July, "the same for last year" is last year's July.
+        year_count = (MonthRange(base.months.first, time.months.first).month_count + 10) // 12
+        return (replace(base, months=base.months.shift(12 * year_count)),)
+    if any(map(_is_comparison, frame.controls)) and time.is_base and not any(map(is_measure_term, terms)):
         return (replace(base, is_base=False), time)
     is_same_unit = (
         time.unit in (base.unit, TimeUnit.SAME) or time.step_month_count == 12 > time.months.month_count

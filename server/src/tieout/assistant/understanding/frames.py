@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from itertools import pairwise
 
-from tieout.assistant.understanding.asides import Focus
+from tieout.assistant.understanding.asides import NETTING, Focus
 from tieout.assistant.understanding.ledger_names import list_candidates, match_ledgers
 from tieout.assistant.understanding.names import NameIndex
 from tieout.assistant.understanding.ranges import TimeReference
@@ -55,7 +55,9 @@ def build_frame(focus: Focus, times: Sequence[TimeReference], names: NameIndex) 
     controls = [
         term
         for term in select_terms(terms, *_CONTROL_KINDS)
-        if term.kind is not Kind.CONNECTIVE or term in connectives or term.value in ("versus", "divided")
+        if term.kind is not Kind.CONNECTIVE
+        or term in connectives
+        or term.value in ("versus", "divided", "plus")
     ]
     time_starts = {term.start for term in select_terms(terms, Kind.TIME)}
     return Frame(
@@ -63,7 +65,7 @@ def build_frame(focus: Focus, times: Sequence[TimeReference], names: NameIndex) 
         controls=tuple(controls),
         times=tuple(time for time in times if time.start in time_starts),
         included=tuple(filter(is_measure_term, focus.included)),
-        excluded=tuple(filter(is_measure_term, focus.excluded)),
+        excluded=tuple(term for term in focus.excluded if is_measure_term(term) or term.value == NETTING),
     )
 
 

@@ -52,12 +52,21 @@ def select_ledgers(segment: Sequence[Term], scope: Scope) -> list[LedgerName]:
     """Return one ledger, or several of one category when the question asks for their total or ranking."""
     topics = [term for term in select_terms(segment, Kind.TOPIC) if term.value != OPTIONAL_NAME_WORD]
     ledgers = match_ledgers(segment, scope.names) if has_term(segment, Kind.TOPIC) else []
+    if not ledgers and has_term(topics, Kind.TOPIC, "interest"):
+        ledgers = match_ledgers(_remove_lender(segment, scope), scope.names)
     if topics and not ledgers:
         raise _report_missing_ledger(segment, topics, scope)
     is_total = scope.has_operation("sum", "top", "bottom", "breakdown")
     if len(ledgers) > 1 and not (is_total and len({ledger.type.category for ledger in ledgers}) == 1):
         raise ask_to_choose(select_terms(segment, *SUBJECT_KINDS), [ledger.name for ledger in ledgers])
     return ledgers
+
+
+def _remove_lender(segment: Sequence[Term], scope: Scope) -> list[Term]:
+    """With a single loan, "interest on the Axis loan" is the interest on loans."""
+    loans = [ledger for ledger in scope.names.ledgers if "debt" in ledger.type]
+    lender_stems = loans[0].stems - {"loan"} if len(loans) == 1 else frozenset()
+    return [term for term in segment if not lender_stems.issuperset(term.stems)]
 
 
 def build_account_measure(

@@ -68,6 +68,8 @@ _NATURE_STEMS = frozenset(
     }
     | {"inventory", "recovered", "recovery"}
 )
+# Phrases whose words do not count singly: "Professional Tax" is not a professional fee.
+_COMPOUND_TOPICS = {"profession_tax", "bank_charges", "state_insurance", "director_pay"}
 # Words that add nothing to a name, so that "travel" is all of "Travel Expenses".
 _GENERIC_STEMS = frozenset(
     {"expense", "cost", "charge", "fee", "income", "revenue", "sale", "bill", "paid", "received", "earned"}
@@ -132,6 +134,13 @@ def _is_literal(ledger: LedgerName, term: Term) -> bool:
 
 
 def _is_in_name(ledger: LedgerName, term: Term) -> bool:
+    for topic in _COMPOUND_TOPICS & ledger.topics.keys():
+        if (
+            term.stems in TOPICS
+            and topic not in TOPICS[term.stems]
+            and set(term.stems) < ledger.topics[topic]
+        ):
+            return False
     if _is_literal(ledger, term) or not TOPICS.get(term.stems, set()).isdisjoint(ledger.topics):
         return True
     return term.kind is not Kind.TOPIC and bool(_list_synonymous_stems(ledger, term))

@@ -24,6 +24,7 @@ MAX_VALUE_COUNT = 12
 
 _CHANGE_OPERATIONS = ("change", "increase", "decrease", "difference")
 _PERIOD_DIMENSIONS = {"trend": Dimension.MONTH, "quarterly": Dimension.QUARTER, "yearly": Dimension.YEAR}
+_RANK_OFFSETS = {"second": 1, "2nd": 1, "third": 2, "3rd": 2}
 _DOCUMENT_STEMS = {"bill", "invoice", "payment", "receipt"}
 
 
@@ -34,7 +35,12 @@ def build_query(scope: Scope, clock: Clock) -> Query:
     measures = [apply_adjustments(resolve_measure(segment, scope), scope) for segment in frame.segments]
     measures = _apply_percent(list(dict.fromkeys(measures)), scope)
     ranges = list_ranges(frame.times, clock, is_balance=measures[0].is_balance)
-    if scope.has_operation("opening") and measures[0].is_balance:
+    # What is "brought forward from last year" is that year's closing balance.
+    if (
+        scope.has_operation("opening")
+        and measures[0].is_balance
+        and not any(time.is_base for time in frame.times)
+    ):
         starts = [months.first for months in ranges] or [clock.calendar.get_year_start(clock.month)]
         ranges = [MonthRange(month, month).shift(-1) for month in starts]
     if len(measures) * len(ranges) > MAX_VALUE_COUNT or len(measures) > MAX_VALUE_COUNT:
@@ -147,13 +153,12 @@ def _build_series(query: Query, scope: Scope, clock: Clock) -> Query | None:
     """Build a trend, an average, a ranking or a list of entries."""
     is_ranking = scope.has_operation("top", "bottom")
     dimension = _find_dimension(query.measures[0], scope)
-    query = replace(query, order=get_order(scope), limit=get_limit(scope))
+    rank_offset = max((_RANK_OFFSETS.get(term.words[0], 0) for term in scope.frame.controls), default=0)
+    if rank_offset and dimension not in (Dimension.PARTY, Dimension.LEDGER):
+        raise UnanswerableError(Outcome.UNSUPPORTED, "Ask for the top few instead.")
+    query = replace(query, order=get_order(scope), limit=get_limit(scope), rank_offset=rank_offset)
     if scope.has_operation("count"):
-        if dimension is Dimension.PARTY:
-            return replace(query, operation=Operation.COUNT_PARTIES, dimension=dimension)
-        if not scope.has_operation("entries") and not _names_document(scope):
-            raise UnanswerableError(Outcome.UNSUPPORTED, "I can count vouchers, vendors and customers only.")
-        return replace(query, operation=Operation.COUNT_ENTRIES)
+        return _build_count(query, dimension, scope)
     if _is_about_entries(scope):
         return replace(query, operation=Operation.ENTRIES, order=query.order if is_ranking else Order.LATEST)
     if scope.has_operation("average"):
@@ -175,6 +180,14 @@ def _build_series(query: Query, scope: Scope, clock: Clock) -> Query | None:
         if scope.has_operation("explain")
         else replace(query, operation=Operation.RANK, dimension=dimension)
     )
+
+
+def _build_count(query: Query, dimension: Dimension | None, scope: Scope) -> Query:
+    if dimension is Dimension.PARTY:
+        return replace(query, operation=Operation.COUNT_PARTIES, dimension=dimension)
+    if not scope.has_operation("entries") and not _names_document(scope):
+        raise UnanswerableError(Outcome.UNSUPPORTED, "I can count vouchers, vendors and customers only.")
+    return replace(query, operation=Operation.COUNT_ENTRIES)
 
 
 def _build_movers(query: Query, dimension: Dimension, scope: Scope, clock: Clock) -> Query:
@@ -272,7 +285,7 @@ def _combine_ranges(query: Query, scope: Scope) -> Query:
         len(ranges) > 1
         and is_additive
         and is_disjoint
-        and scope.has_operation("sum")
+        and (scope.has_operation("sum") or has_term(scope.frame.controls, Kind.CONNECTIVE, "plus"))
         and not scope.has_operation("separate")
     ):
         return replace(query, operation=Operation.SUM)

@@ -78,7 +78,7 @@ def _find_close_filter(terms: list[Term], scope: Scope) -> CloseFilter | None:
     filters = {CloseFilter(value) for value in list_values(scope.frame.controls, Kind.CLOSE)}
     is_pending = any(term.text in _CLOSE_WORDS or (filters and term.value == "outstanding") for term in terms)
     is_bare = all(term.kind is Kind.ACTION for term in terms)
-    if scope.has_operation("difference") and (filters or (is_bare and not scope.frame.times[1:])):
+    if scope.has_operation("difference") and (filters or not (terms or scope.frame.times[1:])):
         filters.add(CloseFilter.DIFFERENCES)
     if is_pending and (filters or (is_bare and len(terms) == 1)):
         filters.add(CloseFilter.OPEN)
@@ -105,6 +105,10 @@ def _list_close_measures(terms: list[Term], scope: Scope) -> tuple[Measure, ...]
         has_term(subjects, Kind.PARTY)
         or has_term(subjects, Kind.RATIO)
         or has_term(terms, Kind.ACTION, "deducted")
+    ):
+        return None
+    if not has_term(scope.frame.controls, Kind.CLOSE, "status", "differences") or has_term(
+        terms, Kind.ACTION, "balance"
     ):
         return None
     if has_term(subjects, Kind.TAX):

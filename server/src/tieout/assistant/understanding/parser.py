@@ -14,9 +14,16 @@ from tieout.assistant.understanding.clarifications import build_clarification, c
 from tieout.assistant.understanding.confidence import (
     validate_confidence,
     validate_exclusions,
+    validate_periods,
     validate_support,
 )
-from tieout.assistant.understanding.follow_ups import complete_modifiers, inherit_frame, is_follow_up
+from tieout.assistant.understanding.follow_ups import (
+    complete_modifiers,
+    inherit_frame,
+    inherit_range,
+    is_follow_up,
+    validate_pronouns,
+)
 from tieout.assistant.understanding.frames import Frame, build_frame
 from tieout.assistant.understanding.names import get_name_index
 from tieout.assistant.understanding.operations import build_query
@@ -71,8 +78,12 @@ def _parse_tokens(tokens: list[Token], previous: Frame | None, ledger: LedgerRea
     is_continued = previous is not None and is_follow_up(terms)
     validate_support(focus.terms)
     validate_confidence(focus.terms, names, is_follow_up=is_continued)
+    validate_periods(focus.terms)
     validate_exclusions(focus.excluded)
     frame = build_frame(focus, times, names)
     if previous is not None and is_continued:
         frame = inherit_frame(frame, focus.terms, previous)
+    elif previous is not None:
+        frame = inherit_range(frame, focus.terms, previous)
+    validate_pronouns(focus.terms, frame)
     return build_query(Scope(ledger, names, frame), clock)

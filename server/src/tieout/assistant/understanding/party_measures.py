@@ -8,7 +8,7 @@ from tieout.assistant.schemas import Outcome
 from tieout.assistant.understanding.frames import Segment
 from tieout.assistant.understanding.ledger_measures import select_ledgers
 from tieout.assistant.understanding.names import NameIndex
-from tieout.assistant.understanding.party_names import GUESSED
+from tieout.assistant.understanding.party_names import GUESSED, describes_party
 from tieout.assistant.understanding.scope import Scope
 from tieout.assistant.understanding.terms import (
     Kind,
@@ -18,7 +18,7 @@ from tieout.assistant.understanding.terms import (
     list_values,
     select_terms,
 )
-from tieout.assistant.understanding.vocabulary import TOPICS, find_topics
+from tieout.assistant.understanding.vocabulary import TOPICS
 from tieout.ledger.metrics.parties import PartyRole, list_party_roles
 from tieout.ledger.metrics.vouchers import Flow
 
@@ -68,7 +68,9 @@ def select_party(segment: Segment, names: NameIndex) -> tuple[str | None, Segmen
             mentions, list(dict.fromkeys(name for term in mentions for name in term.candidates))
         )
     descriptions = select_terms(segment, Kind.PROVIDER, Kind.TOPIC)
-    described = [name for name in candidates if any(_describes(term, name, names) for term in descriptions)]
+    described = [
+        name for name in candidates if any(describes_party(term, name, names) for term in descriptions)
+    ]
     candidates = described or candidates
     if len(candidates) > 1 or (all(term.value == GUESSED for term in mentions) and not described):
         raise ask_to_choose(mentions, candidates)
@@ -78,7 +80,7 @@ def select_party(segment: Segment, names: NameIndex) -> tuple[str | None, Segmen
         term
         for term in segment
         if term.kind not in (Kind.PARTY, Kind.PROVIDER)
-        and not (term.kind is Kind.TOPIC and (is_tax or _describes(term, name, names)))
+        and not (term.kind is Kind.TOPIC and (is_tax or describes_party(term, name, names)))
     )
 
 
@@ -131,11 +133,6 @@ def list_party_questions(party_name: str, scope: Scope) -> list[str]:
     }
     roles = list_party_roles(scope.ledger, scope.ledger.snapshot.parties[party_name])
     return [template.format(party_name) for role in roles for template in templates[role]]
-
-
-def _describes(term: Term, party_name: str, names: NameIndex) -> bool:
-    phrase = names.party_phrases[party_name]
-    return set(term.stems) <= set(phrase) or not TOPICS.get(term.stems, set()).isdisjoint(find_topics(phrase))
 
 
 def _find_request(segment: Segment, party_name: str, scope: Scope) -> tuple[str, PartyRole | None]:

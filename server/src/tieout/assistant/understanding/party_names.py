@@ -2,7 +2,7 @@
 
 from tieout.assistant.understanding.names import LEGAL_FORM_STEMS, NameIndex
 from tieout.assistant.understanding.terms import Kind, Term, Token
-from tieout.assistant.understanding.vocabulary import MEANINGS, STOP_STEMS, Phrase
+from tieout.assistant.understanding.vocabulary import MEANINGS, STOP_STEMS, TOPICS, Phrase, find_topics
 from tieout.ledger.group_types import GroupType
 
 # The values of a PARTY term. A GUESSED name is only an inner word, as "steel" is of "Deccan Steel".
@@ -46,6 +46,12 @@ def match_party_word(tokens: list[Token], start: int, names: NameIndex, *, must_
     if not candidates or (must_lead and not is_leading):
         return None
     return _build_party_term(tokens, start, start + 1, NAMED if is_leading else GUESSED, candidates)
+
+
+def describes_party(term: Term, party_name: str, names: NameIndex) -> bool:
+    """Whether `term` is in the name or shares a topic with it, as "transporter" does with "Roadways"."""
+    phrase = names.party_phrases[party_name]
+    return set(term.stems) <= set(phrase) or not TOPICS.get(term.stems, set()).isdisjoint(find_topics(phrase))
 
 
 def _is_leading_stem(stem: str, phrase: Phrase) -> bool:

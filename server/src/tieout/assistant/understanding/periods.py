@@ -76,7 +76,7 @@ def _list_named_times(times: Sequence[TimeReference]) -> list[TimeReference]:
 
 
 def _get_range(time: TimeReference, clock: Clock, is_balance: bool) -> MonthRange:
-    if time.is_cumulative and time.unit is TimeUnit.MONTH and not is_balance:
+    if time.is_cumulative and time.unit in (TimeUnit.MONTH, TimeUnit.QUARTER) and not is_balance:
         return clock.get_year_to_date(time.months.last)
     return time.months
 

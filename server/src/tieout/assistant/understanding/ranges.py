@@ -38,7 +38,8 @@ _YEAR_UNITS = (TimeUnit.YEAR, TimeUnit.YEAR_TO_DATE)
 _ATTACHING_GAP = re.compile(r"((month|end|quarter) ?)?((of|in|for) ?)?(the)?")
 _SPAN_GAP = re.compile(r"((month )?end |onwards )?(to|till|until|through|up to|up till|se)( the)?( end of)?")
 _ENDED_PREFIX = re.compile(
-    r"(?:(?P<count>\d\d?) months?|(?P<unit>quarter|half year|year|fy)) end(?:ed|ing)( on| in)?$"
+    r"(?:(?P<count>\d\d?) months?|(?P<unit>quarter|half year|year|fy)) "
+    r"(ended|ending|(?<=months )to)( on| in)?$"
 )
 _OPENING_PREFIX = re.compile(r"(start|beginning) of( the)?$")
 _SINCE_PREFIX = re.compile(
@@ -123,6 +124,9 @@ def _attach_year(first: TimePhrase, second: TimePhrase, gap: str, clock: Clock) 
         )
     if not _ATTACHING_GAP.fullmatch(gap):
         return None
+    if gap == "of" and first.unit is TimeUnit.MONTH and first.has_year and second.months.month_count > 1:
+        # "The last month of Q2".
+        return TimePhrase(TimeUnit.MONTH, MonthRange(second.months.last, second.months.last))
     if TimeUnit.YEAR_TO_DATE in units and len(units) == 2:
         other = first if second.unit is TimeUnit.YEAR_TO_DATE else second
         return _build_year_to_date(other, clock)

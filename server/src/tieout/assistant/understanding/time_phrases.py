@@ -119,13 +119,16 @@ def _expand_year(digits: str) -> int:
 
 
 def _read_numeric_date(match: _Match, clock: Clock) -> TimePhrase | None:
-    month_number, day = int(match["month"]), match.groupdict().get("day")
+    fields = match.groupdict()
+    month_number, day, year = int(fields["month"]), fields.get("day"), fields.get("year")
     if day and month_number > 12:
-        month_number, day = int(day), match["month"]
-    year = _expand_year(match["year"])
+        month_number, day = int(day), fields["month"]
     if not 1 <= month_number <= 12:
         return None
-    return _build_month(date(year, month_number, 1), day=int(day) if day else None)
+    month = (
+        date(_expand_year(year), month_number, 1) if year else find_latest_month(month_number, clock.month)
+    )
+    return _build_month(month, has_year=bool(year), day=int(day) if day else None)
 
 
 def _read_named_month(match: _Match, clock: Clock) -> TimePhrase:
@@ -210,6 +213,11 @@ def _read_earlier_unit(match: _Match, clock: Clock) -> TimePhrase:
     )
 
 
+def _read_following_unit(match: _Match, clock: Clock) -> TimePhrase:
+    length = 3 if "quarter" in match[0] else 1
+    return TimePhrase(_UNITS_BY_LENGTH[length], clock.get_unit_range(length, 1), step_month_count=-length)
+
+
 def _read_year_ago(match: _Match, clock: Clock) -> TimePhrase:
     unit = match.groupdict().get("unit")
     is_specific = unit in ("month", "quarter", "half")
@@ -248,6 +256,7 @@ _READERS: list[tuple[str, Callable[[_Match, Clock], TimePhrase | None]]] = [
     (r"(?P<day>\d\d?)[-/.](?P<month>\d\d?)[-/.](?P<year>(?:19|20)?\d\d)", _read_numeric_date),
     (rf"{_YEAR}[-/](?P<month>\d\d?)(?:[-/](?P<day>\d\d?))?", _read_numeric_date),
     (r"(?P<month>\d\d?)[-/.](?P<year>20\d\d|2\d)", _read_numeric_date),
+    (r"(?P<day>2[89]|3[01])[-/.](?P<month>\d\d?)", _read_numeric_date),
     (r"fy (?P<year>(?:19|20)?\d\d)", _read_year_by_end),
     (r"(?:cy|calendar year|calendar) (?P<year>(?:20)?\d\d)", _read_calendar_year),
     (r"(?:this|current|last|previous) calendar year", _read_calendar_year),
@@ -269,13 +278,15 @@ _READERS: list[tuple[str, Callable[[_Match, Clock], TimePhrase | None]]] = [
     (rf"(?:this )?{_MONTH}", _read_named_month),
     (rf"(?:last to last|last last) {_UNIT}", _read_earlier_unit),
     (rf"{_UNIT} before last", _read_earlier_unit),
+    (rf"{_UNIT} (?:gone by|before this(?: one)?)", _read_earlier_unit),
     (rf"{_EARLIER} (?:full |complete |completed |fy )?{_UNIT}s?", _read_earlier_unit),
     (rf"(?:a |one )?{_UNIT} (?:before|earlier|ago|prior)(?: that| it|$)", _read_earlier_unit),
+    (r"following (?:month|quarter)|(?:month|quarter) after(?: that)?$", _read_following_unit),
     (r"[yqm]td|(?:year|fy|quarter|month) (?:to|till) date", _read_to_date),
     (rf"{_CURRENT} (?:whole |entire |full |fy )?{_UNIT}s?", _read_current_unit),
     (rf"(?:that|same|those|said) (?:same )?(?:{_UNIT}|time|date|range|duration)s?", _read_same),
     (r"(?:till|to|up to|until|as of|as on|as at) (?:date|now|today|present)", _read_now),
-    (r"(?:so|thus) far|right now|(?<!^)now|today", _read_now),
+    (r"(?:so|thus) far|right now|(?<!^)now|now$|today", _read_now),
     (r"(?:year )?(?P<year>19[89]\d|20[0-4]\d)", _read_calendar_year),
 ]  # fmt: skip
 # Tried last and only when no other phrase was found, because "year end" in "last year end" adds nothing.

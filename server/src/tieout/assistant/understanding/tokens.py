@@ -27,6 +27,8 @@ _SUBSTITUTIONS = [
         (rf"\b(fy|cy|ay|top|sec|section|last|{_MONTH})(?=\d)", r"\1 "),
         (rf"(?<=\d)(?={_MONTH})", " "),
         (r"\b(19[46])[- ]?\(?([a-z])\)?(?: ?\([ab]\))?(?![a-z])", r"\1\2"),
+        (r"\bquarter too?\W*$", "quarter 2"),
+        (r"\bthis (month|quarter|year)\b(.* last)(?=\W*$|,)", r"this \1\2 \1"),
         (r"&", " and "),
         (r"%", " percent "),
         (r"\+", " plus "),

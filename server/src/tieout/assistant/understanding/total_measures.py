@@ -24,6 +24,8 @@ from tieout.ledger.metrics.vouchers import Flow
 
 MARGINS = {definition.numerator: ratio for ratio, definition in RATIOS.items() if "margin" in ratio}
 
+_PROFIT_AND_LOSS_TOTALS = [total for total in Total if not is_balance_total(total)]
+
 VENDOR_SPEND = Measure(Flow.SPEND, "Billed by vendors")
 CUSTOMER_SALES = Measure(Flow.SALES, "Sales to customers")
 _VENDOR_PAYMENTS = Measure(Flow.PAID, "Paid to vendors")
@@ -44,6 +46,8 @@ def resolve_total_measure(segment: Segment, scope: Scope) -> Measure:
     _validate_qualifiers(segment)
     generics = list_values(segment, Kind.GENERIC)
     total = _select_total(segment)
+    if total in _PROFIT_AND_LOSS_TOTALS and _has_account_qualifier(segment):
+        raise UnanswerableError(Outcome.UNSUPPORTED, "The books do not split that figure by cash and bank.")
     if "margin" in generics:
         if total in MARGINS:
             return build_ratio_measure(MARGINS[total])
@@ -76,6 +80,13 @@ def _validate_qualifiers(segment: Segment) -> None:
         )
         if term.kind is Kind.PROVIDER or is_person:
             raise ask_for_name(Outcome.NEEDS_CLARIFICATION, f"Which {term.text} do you mean?", [term], [])
+
+
+def _has_account_qualifier(segment: Segment) -> bool:
+    """Whether the question says "bank income" or "sales in cash", and not "the bank wants our sales"."""
+    generics = [term for term in segment if term.matches(Kind.GENERIC, "bank", "cash")]
+    totals = select_terms(segment, Kind.TOTAL)
+    return any(term.value == "cash" or term.end == total.start for term in generics for total in totals)
 
 
 def _select_total(segment: Segment) -> Total | None:

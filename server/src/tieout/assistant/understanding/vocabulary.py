@@ -42,12 +42,13 @@ ENTRIES = [
 
 
 def _index_entries() -> tuple[dict[Phrase, tuple[Kind, str]], dict[Phrase, set[str]]]:
-    """A phrase keeps its first meaning, except that a topic outranks a command."""
+    """A phrase keeps its first meaning. A command has the lowest rank, and a name ending is no meaning."""
     meanings: dict[Phrase, tuple[Kind, str]] = {}
     topics: dict[Phrase, set[str]] = defaultdict(set)
     for phrase, kind, value in sorted(ENTRIES, key=lambda entry: entry[1] is Kind.COMMAND):
         stems = tuple(map(get_stem, phrase))
-        meanings.setdefault(stems, (kind, value))
+        if value != "name_ending":
+            meanings.setdefault(stems, (kind, value))
         if kind in (Kind.TOPIC, Kind.PROVIDER):
             topics[stems].add(value)
     return meanings, dict(topics)
@@ -56,6 +57,7 @@ def _index_entries() -> tuple[dict[Phrase, tuple[Kind, str]], dict[Phrase, set[s
 MEANINGS, TOPICS = _index_entries()
 MAX_PHRASE_LENGTH = max(map(len, MEANINGS))
 STOP_STEMS = frozenset(stems[0] for stems, meaning in MEANINGS.items() if meaning == (Kind.WORD, "stop"))
+NAME_ENDINGS = frozenset(phrase[0] for phrase, _, value in ENTRIES if value == "name_ending")
 COMMAND_WORDS = frozenset(phrase[0] for phrase, kind, _ in ENTRIES if kind is Kind.COMMAND and not phrase[1:])
 
 _VERB_ENDINGS = (("ing", ""), ("ing", "e"), ("ed", ""), ("ed", "e"), ("ied", "y"), ("ly", ""))
@@ -76,7 +78,9 @@ def is_inflected_filler(word: str) -> bool:
     ]
     bases += [base[:-1] for base in bases if len(base) > 3 and base[-1] == base[-2]]
     meanings = [MEANINGS.get((base,)) for base in bases if len(base) > 1]
-    return any(meaning and meaning[0] in (Kind.WORD, Kind.COMMAND) for meaning in meanings)
+    # "Reversing" describes the user's work, whereas "reversed" qualifies an amount.
+    harmless_kinds = (Kind.WORD, Kind.COMMAND) if word.endswith("ing") else (Kind.WORD,)
+    return any(meaning and meaning[0] in harmless_kinds for meaning in meanings)
 
 
 def find_topics(stems: Sequence[str]) -> dict[str, set[str]]:
