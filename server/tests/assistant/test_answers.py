@@ -181,6 +181,7 @@ def test_ambiguous_name_offers_the_candidates_as_chips(ask):
         "why did electricity change",
         "summarise december",
         "patel outstanding",
+        "revenue for march 2023",
         "prime cartons",
         "gst for november",
         "what margin are we making",

@@ -75,3 +75,22 @@ def test_conversation_is_titled_after_its_first_query(bank, maker, company):
 
 def test_company_without_books_says_what_to_import(maker, company):
     assert "has not been imported" in ConversationClient(maker, company).ask("net profit")["text"]
+
+
+def test_party_whose_name_is_a_word_of_the_vocabulary_is_recognised(books, maker, company):
+    books.add_account("Debtors", "receivables")
+    books.add_account("Sales", "revenue")
+    books.add_voucher("2026-12-10", "SI-1", {"Debtors": 700, "Sales": -700}, "Delta Pumps")
+
+    answer = ConversationClient(maker, company).ask("sales to delta in december")
+
+    assert answer["headline"]["label"] == "Sales to Delta Pumps · Dec 2026"
+
+
+def test_summary_of_a_single_trial_balance_covers_the_year_to_date(bank, maker, company):
+    answer = ConversationClient(maker, company).ask("Summarise December")
+
+    assert (answer["headline"]["label"], answer["headline"]["value"]) == (
+        "Net profit · Apr–Dec 2026",
+        "-90.00",
+    )

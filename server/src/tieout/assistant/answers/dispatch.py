@@ -42,7 +42,13 @@ def answer_query(query: Query, ledger: LedgerReader, user: User, month: date) ->
         else:
             content = _ANSWERERS[query.operation](writer, query)
     except MissingPeriodError as error:
-        raise UnanswerableError(Outcome.NO_DATA, f"{error.message} {_describe_books(ledger)}") from error
+        can_show_year = (
+            query.operation is Operation.VALUE and month in ledger.snapshot.history.imported_months
+        )
+        message = f"{error.message} {_describe_books(ledger)}"
+        raise UnanswerableError(
+            Outcome.NO_DATA, message, ["And this year?"] if can_show_year else []
+        ) from error
     except MetricUnavailableError as error:
         raise UnanswerableError(Outcome.NO_DATA, error.message) from error
     content.suggestions = list_suggestions(writer, query)

@@ -4,12 +4,18 @@ from collections.abc import Sequence
 from decimal import Decimal
 from typing import NamedTuple
 
-from tieout.assistant.answers.evaluation import evaluate_measure
+from tieout.assistant.answers.evaluation import evaluate_measure, get_default_range
 from tieout.assistant.answers.writer import AnswerWriter, build_figure, build_table
 from tieout.assistant.query import Order, Query
 from tieout.assistant.schemas import MessageContent
 from tieout.ledger.comparisons import Variance
-from tieout.ledger.metrics.results import MetricUnavailableError, MissingPeriodError, Source, join_words
+from tieout.ledger.metrics.results import (
+    MetricUnavailableError,
+    MissingPeriodError,
+    Source,
+    format_months,
+    join_words,
+)
 from tieout.ledger.metrics.snapshot import LedgerSnapshot
 from tieout.ledger.metrics.totals import Total, calculate_total, get_total_label, sum_groups
 from tieout.ledger.money import format_percent, format_short_money
@@ -78,6 +84,10 @@ def answer_movers(writer: AnswerWriter, query: Query) -> MessageContent:
 def answer_summary(writer: AnswerWriter, query: Query) -> MessageContent:
     snapshot = writer.ledger.snapshot
     months = query.ranges[0] if query.ranges else MonthRange(writer.month, writer.month)
+    missing_months = snapshot.history.list_missing_activity_months(months)
+    if missing_months and months.month_count == 1:
+        # One trial balance is enough for the year to date.
+        months = get_default_range(writer.ledger, months.last)
     values = {total: calculate_total(snapshot, total, months) for total in _SUMMARY_TOTALS}
     revenue, profit = values[Total.REVENUE].value, values[Total.NET_PROFIT].value
     currency = writer.ledger.company.currency
@@ -87,6 +97,8 @@ def answer_summary(writer: AnswerWriter, query: Query) -> MessageContent:
         f"{'loss' if profit < 0 else 'profit'} {format_short_money(abs(profit), currency)}.",
         *_compare_with_previous(writer, months, revenue),
     ]
+    if missing_months:
+        sentences.append(f"The month alone needs the trial balance for {format_months(missing_months)}.")
     figures = [build_figure(get_total_label(total), value.value) for total, value in values.items()]
     return writer.build_answer(
         [*sentences, *values[Total.NET_PROFIT].notes],

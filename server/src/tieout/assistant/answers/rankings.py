@@ -3,6 +3,7 @@
 from decimal import Decimal
 
 from tieout.assistant.answers.evaluation import evaluate_measure
+from tieout.assistant.answers.sentences import state_value
 from tieout.assistant.answers.splits import UNALLOCATED_LABEL, Part, split_measure
 from tieout.assistant.answers.trends import PERIOD_LENGTHS, list_period_values
 from tieout.assistant.answers.values import get_single_range
@@ -82,9 +83,7 @@ def _describe_ranking(
     writer: AnswerWriter, query: Query, months: MonthRange, total: MetricValue, shown: list[Part]
 ) -> list[str]:
     measure = query.measures[0]
-    sentences = [
-        f"{measure.label}: {writer.format_value(total.value, total.unit)} {describe_range(measure, months)}."
-    ]
+    sentences = [state_value(writer, measure, months, total)]
     if not total.parts:
         first, *others = (f"{part.label} at {writer.format_value(part.amount)}" for part in shown[:3])
         superlative = "smallest" if query.order is Order.SMALLEST else "largest"

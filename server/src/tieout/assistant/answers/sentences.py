@@ -10,6 +10,8 @@ from tieout.ledger.periods import MonthRange
 
 _PARTY_TEMPLATES: dict[Total | Ratio | Flow | Metric, str] = {
     Flow.SPEND: "{party} billed you {amount} {range}, net of debit notes and before GST and TDS.",
+    Metric.SPEND_WITH_GST: "{party} billed you {amount} {range}, including GST and before TDS.",
+    Metric.SALES_WITH_GST: "You invoiced {party} {amount} {range}, including GST.",
     Flow.PAID: "You paid {party} {amount} {range}.",
     Flow.SALES: "You sold {amount} to {party} {range}, net of credit notes and before GST.",
     Flow.RECEIVED: "You received {amount} from {party} {range}.",
@@ -19,6 +21,8 @@ _PARTY_TEMPLATES: dict[Total | Ratio | Flow | Metric, str] = {
 }
 _COMPANY_TEMPLATES: dict[Total | Ratio | Flow | Metric, str] = {
     Flow.SPEND: "Vendors billed you {amount} {range}, net of debit notes and before GST and TDS.",
+    Metric.SPEND_WITH_GST: "Vendors billed you {amount} {range}, including GST and before TDS.",
+    Metric.SALES_WITH_GST: "You invoiced {amount} {range}, including GST.",
     Flow.PAID: "You paid vendors {amount} {range}.",
     Flow.RECEIVED: "You received {amount} from customers {range}.",
     Flow.TDS_DEDUCTED: "You deducted {amount} of TDS{section} {range}.",

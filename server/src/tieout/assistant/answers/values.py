@@ -59,7 +59,7 @@ def answer_sum(writer: AnswerWriter, query: Query) -> MessageContent:
     ranges = join_words([format_range(query.measures[0], months) for months in writer.list_ranges(query)])
     headline = build_figure(f"{labels} · {ranges}", total)
     when = describe_range(*items[0][:2]) if len(query.ranges) <= 1 else f"in {ranges}"
-    sentence = f"{labels} came to {writer.format_value(total)} in all {when}."
+    sentence = f"{labels} came to a total of {writer.format_value(total)} {when}."
     return _build_combined_answer(writer, items, [sentence], [headline, *_list_figures(items)], headline)
 
 

@@ -8,7 +8,6 @@ from tieout.assistant.understanding.frames import Frame, Segment, inherit_terms
 from tieout.assistant.understanding.ranges import TimeReference
 from tieout.assistant.understanding.terms import (
     SUBJECT_KINDS,
-    TAX_KINDS,
     Kind,
     Term,
     has_term,
@@ -156,11 +155,15 @@ def _is_widening(terms: list[Term]) -> bool:
 
 
 def _should_keep_party(segment: Segment, terms: list[Term]) -> bool:
+    """After a vendor's bills, "and TDS?" is about that vendor, but "TDS this year" is about all."""
     if has_term(terms, Kind.REFERENCE, "party"):
         return True
-    is_overall = any(term.text in ("overall", "all", "total", "company", "our") for term in terms)
-    is_about_party = not select_terms(segment, *SUBJECT_KINDS) or bool(select_terms(segment, *TAX_KINDS))
-    return is_about_party and not is_overall
+    if any(term.text in ("overall", "all", "total", "company", "our") for term in terms):
+        return False
+    if has_term(segment, Kind.TAX) or has_term(segment, Kind.DIRECTION):
+        is_linked = has_term(terms, Kind.REFERENCE) or has_term(terms, Kind.CONNECTIVE)
+        return is_linked or not has_term(terms, Kind.TIME)
+    return not select_terms(segment, *SUBJECT_KINDS) or has_term(segment, Kind.SECTION)
 
 
 def _inherit_controls(frame: Frame, terms: list[Term], previous: Frame) -> tuple[Term, ...]:

@@ -7,12 +7,12 @@ from datetime import date
 
 from tieout.assistant.refusals import UnanswerableError
 from tieout.assistant.schemas import Outcome
+from tieout.assistant.understanding.time_patterns import find_time_phrases
 from tieout.assistant.understanding.time_phrases import (
     Clock,
     TimePhrase,
     TimeUnit,
     find_latest_month,
-    find_time_phrases,
 )
 from tieout.ledger.periods import MonthRange, add_months, get_last_day
 

@@ -9,7 +9,7 @@ from rapidfuzz.distance import OSA
 from tieout.assistant.understanding.names import NameIndex
 from tieout.assistant.understanding.numbers import NUMBER_WORDS
 from tieout.assistant.understanding.terms import Kind, Token, get_stem
-from tieout.assistant.understanding.time_phrases import TIME_WORDS
+from tieout.assistant.understanding.time_patterns import TIME_WORDS
 from tieout.assistant.understanding.vocabulary import ENTRIES, MEANINGS, is_inflected_filler
 
 _HARMLESS_KINDS = (Kind.WORD, Kind.COMMAND, Kind.UNSUPPORTED, Kind.REFERENCE)

@@ -17,7 +17,8 @@ from tieout.assistant.understanding.terms import (
     has_term,
     select_terms,
 )
-from tieout.assistant.understanding.time_phrases import TIME_WORDS, Clock
+from tieout.assistant.understanding.time_patterns import TIME_WORDS
+from tieout.assistant.understanding.time_phrases import Clock
 from tieout.assistant.understanding.vocabulary import (
     MEANINGS,
     STOP_STEMS,
@@ -33,6 +34,22 @@ _TAX_TYPES = (GroupType.GST_INPUT, GroupType.GST_OUTPUT, GroupType.TDS_PAYABLE)
 _CONTROL_TYPES = (GroupType.PAYABLES, GroupType.RECEIVABLES)
 _MAX_NAME_LENGTH = 9
 _SECTION_PATTERN = re.compile(r"19[2-6][a-z]{0,3}")
+_NAME_LIKE_KINDS = (Kind.OPERATION, Kind.UNSUPPORTED, Kind.TOPIC, Kind.PROVIDER)
+_PARTY_INTRODUCERS = (
+    "to",
+    "from",
+    "with",
+    "on",
+    "for",
+    "by",
+    "about",
+    "pay",
+    "paid",
+    "owe",
+    "did",
+    "does",
+    "has",
+)
 _CODE_INTRODUCERS = ("gl", "account", "ledger", "code", "group")
 
 _Matcher = Callable[[list[Token], int, NameIndex], Term | None]
@@ -191,7 +208,21 @@ def _match_phrase(tokens: list[Token], start: int, names: NameIndex) -> Term | N
         return None
     term = _build_term(tokens, start, start + len(phrase), *MEANINGS[phrase])
     is_harmless = term.kind in (Kind.WORD, Kind.COMMAND) and len(phrase) == 1 and phrase[0] not in STOP_STEMS
-    return (is_harmless and match_party_word(tokens, start, names, must_lead=True)) or term
+    can_be_party = is_harmless or (len(phrase) == 1 and _is_used_as_name(tokens, term, names))
+    return (can_be_party and match_party_word(tokens, start, names, must_lead=True)) or term
+
+
+def _is_used_as_name(tokens: list[Token], term: Term, names: NameIndex) -> bool:
+    """Whether a word of the vocabulary stands where a party would, as in "sales to Delta"."""
+    has_ledger = not TOPICS.get(term.stems, set()).isdisjoint(names.ledgers_by_topic)
+    if term.kind not in _NAME_LIKE_KINDS or has_ledger:
+        return False
+    following_kind = MEANINGS.get(tuple(token.stem for token in tokens[term.end : term.end + 1]), (None,))[0]
+    is_introduced = term.start > 0 and tokens[term.start - 1].text in _PARTY_INTRODUCERS
+    is_ranking = term.value in ("top", "bottom") and following_kind is not None
+    return tokens[term.start].is_capitalized or (
+        not is_ranking and (is_introduced or following_kind in (Kind.ACTION, Kind.TAX))
+    )
 
 
 def _match_word(tokens: list[Token], start: int, names: NameIndex) -> Term:

@@ -215,6 +215,8 @@ def _resolve_gst(segment: Segment, party_name: str | None, scope: Scope) -> Meas
     metric, template = _GST_FLOWS[kind]
     label = template.format(component or "GST")
     if party_name is not None:
+        if kind in ("input", "output"):
+            select_role(party_name, PartyRole.VENDOR if kind == "input" else PartyRole.CUSTOMER, scope)
         return Measure(metric, f"{label} for {party_name}", party_name=party_name, gst_component=component)
     if not _is_gst_balance(segment, kind, scope):
         return _narrow_to_bills(Measure(metric, label, gst_component=component), segment, scope)
