@@ -3,6 +3,8 @@ from datetime import date
 import pytest
 import xlsxwriter
 
+from tests.support.imports import SAMPLE_DIRECTORY
+
 CASH_AND_SALES = {"Cash": "500.00", "Sales": "500.00"}
 
 
@@ -245,3 +247,8 @@ def test_codes_that_trail_most_names_are_the_codes(balances):
 def test_table_with_two_sides_is_refused(balances):
     content = "Particulars,Debit,Particulars,Credit\nCash,500,Sales,400\nRent,100,Capital,200"
     assert balances.list_problem_codes(content, "2026-04") == ["ambiguous_columns"]
+
+
+def test_xls_gives_its_period_and_the_sides_in_its_number_formats(balances):
+    balances.apply(SAMPLE_DIRECTORY / "small-trial-balance.xls")
+    assert balances.get_balances("2026-04") == {"Cash": "500.10", "Sales": "500.10"}

@@ -8,6 +8,7 @@ import xlsxwriter
 from hypothesis import given
 from hypothesis import strategies as st
 
+from tests.support.imports import SAMPLE_DIRECTORY
 from tieout.errors import TooLargeError
 from tieout.tables import limits
 from tieout.tables.cells import UnreadableFileError, get_indent, is_bold
@@ -103,3 +104,14 @@ def test_written_rows_read_back(path, data_rows, delimiter):
 def test_any_bytes_give_storable_cells_or_are_refused(path, signature, content):
     with suppress(UnreadableFileError):
         assert not any("\0" in cell for cells in read_rows(path, signature + content) for cell in cells)
+
+
+def test_xls_cells_keep_their_values_and_styles():
+    [title, _, heading, account, *_] = read_rows(SAMPLE_DIRECTORY / "small-trial-balance.xls")
+    assert (title[1], account[1]) == ("2026-04-30", "500.1")
+    assert (is_bold(heading[0]), get_indent(account[0])) == (True, 2)
+
+
+def test_truncated_xls_is_refused(path):
+    with pytest.raises(UnreadableFileError, match="damaged"):
+        read_rows(path, (SAMPLE_DIRECTORY / "small-trial-balance.xls").read_bytes()[:600])

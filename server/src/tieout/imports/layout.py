@@ -61,6 +61,10 @@ class Layout:
         roles = (role for role, index in self.indexes.items() if index == column_index)
         return next(roles, ColumnRole.IGNORED)
 
+    def get_role_cell(self, cells: list[str], role: ColumnRole) -> str:
+        """Return "" when no column has `role`."""
+        return get_cell(cells, self.indexes.get(role))
+
     def correct_roles(self, corrections: dict[int, ColumnRole]) -> "Layout":
         indexes = {role: index for role, index in self.indexes.items() if index not in corrections}
         indexes |= {role: index for index, role in corrections.items() if role is not ColumnRole.IGNORED}

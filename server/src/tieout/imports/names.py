@@ -33,6 +33,9 @@ class AccountLabel(NamedTuple):
         return f"{self.code} {self.name}".strip()
 
 
+LabelSplitter = Callable[[str], AccountLabel]
+
+
 def clean_text(text: str) -> str:
     return " ".join(unicodedata.normalize("NFC", _INVISIBLE_CHARACTERS.sub("", text)).split())
 
@@ -74,7 +77,7 @@ def _split_trailing_code(text: str) -> AccountLabel:
     return AccountLabel(match["code"], match["name"]) if match else AccountLabel("", text)
 
 
-def select_label_splitter(sample_labels: list[str]) -> Callable[[str], AccountLabel] | None:
+def select_label_splitter(sample_labels: list[str]) -> LabelSplitter | None:
     """Return the function that splits a file's labels, or None when they hold no codes.
 
     A number in only a few labels, as in "Citi Bank (528828019)", is not a code.

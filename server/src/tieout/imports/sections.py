@@ -97,7 +97,7 @@ def _add_columns(layout: Layout, sheet: _FlattenedSheet, roles: list[ColumnRole]
 
 
 def _has_text(layout: Layout, roles: tuple[ColumnRole, ...], cells: list[str]) -> bool:
-    return any(get_cell(cells, layout.indexes.get(role)).strip() for role in roles)
+    return any(layout.get_role_cell(cells, role).strip() for role in roles)
 
 
 def _lacks_accounts(layout: Layout) -> bool:
