@@ -3,6 +3,7 @@ from sqlalchemy import text
 from sqlalchemy.exc import DatabaseError
 
 from tests.support.admin_site import get_text
+from tests.support.imports import PLAIN_BALANCES
 from tieout.audit.log import record_action
 
 
@@ -30,6 +31,12 @@ def test_cli_command_is_logged(browser, run_cli):
     run_cli("create-company", "Nilgiri Tea", "--currency", "INR", "--fiscal-year-start-month", "4")
 
     assert "Fiscal year starts: April Command line" in get_text(browser.get("/audit-log"))
+
+
+def test_cli_import_is_logged(browser, run_cli, company):
+    run_cli("import-balances", PLAIN_BALANCES, "--company", company.name)
+
+    assert "Imported trial balance · Kaveri Works" in get_text(browser.get("/audit-log"))
 
 
 def test_full_page_links_to_older_entries(browser, session):

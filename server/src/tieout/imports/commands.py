@@ -14,6 +14,7 @@ from sqlalchemy.orm import Session
 from tieout.companies.models import Company
 from tieout.companies.service import get_company_by_name
 from tieout.console import exit_with_error, open_command_session
+from tieout.imports.audit import record_import
 from tieout.imports.console_report import format_problem, print_preview
 from tieout.imports.months import find_month
 from tieout.imports.schemas import ColumnRole, Confirmation, ImportKind, ImportOptions, ImportPreview
@@ -208,7 +209,7 @@ def _import_file(
         if is_dry_run:
             return preview_import(session, company, kind, file, options, report_progress)
         try:
-            return apply_import(
+            result = apply_import(
                 session,
                 company,
                 kind,
@@ -220,6 +221,8 @@ def _import_file(
             )
         except ImportRefusedError as error:
             return error.preview
+    record_import(session, None, company, file.name, result)
+    return result
 
 
 def _ask_for_types(preview: ImportPreview, options: ImportOptions) -> bool:
