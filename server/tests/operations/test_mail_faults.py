@@ -1,4 +1,4 @@
-"""Faults while a reset code is mailed. jobs/test_runner.py kills the worker during the SMTP exchange."""
+"""Faults while a reset code is mailed."""
 
 import socket
 
@@ -39,6 +39,19 @@ def test_acknowledged_request_is_mailed_after_the_api_is_killed(device, start_ap
 
     run_jobs()
 
+    assert device.confirm_reset(smtp_server.get_latest_code()).status_code == 204
+
+
+def test_mail_of_a_killed_worker_is_sent_by_the_next(device, start_process, smtp_server):
+    device.request_reset()
+    smtp_server.greeting_event.clear()
+    first_worker = start_process("run-worker")
+    first_worker.wait_until(smtp_server.connection_event.is_set)
+
+    first_worker.kill()
+    smtp_server.greeting_event.set()
+
+    start_process("run-worker").wait_until(lambda: smtp_server.messages)
     assert device.confirm_reset(smtp_server.get_latest_code()).status_code == 204
 
 

@@ -1,8 +1,6 @@
-"""The API as `tieout serve` runs it."""
+"""The API and the worker as `tieout serve` and `tieout run-worker` run them."""
 
 import json
-import os
-import signal
 from contextlib import contextmanager
 
 import pytest
@@ -80,7 +78,16 @@ def test_several_processes_serve_and_stop_on_sigterm(start_api):
     api = start_api("--workers", 2)
     assert api.create_client().get("/health").status_code == 200
 
-    os.kill(api.popen.pid, signal.SIGTERM)
+    api.popen.terminate()
 
     assert api.popen.wait(TIMEOUT_SECONDS) == 0
     assert len(api.list_log_entries("request_finished")) == 1
+
+
+def test_worker_stops_on_sigterm(start_process):
+    worker = start_process("run-worker")
+    worker.wait_for_log_entry("worker_started")
+
+    worker.popen.terminate()
+
+    assert worker.popen.wait(TIMEOUT_SECONDS) == 0
