@@ -46,6 +46,12 @@ def test_different_cheque_numbers_are_no_match():
     )
 
 
+def test_other_transfer_number_in_the_description_is_no_match():
+    entry = build_line(1, "-500", reference="N519189492430", party="Orion Alloys")
+
+    assert match_lines([entry], [build_line(2, "-500", "IMPS/N280833275047/ORION ALLOYS")]) == []
+
+
 def test_party_decides_between_equal_amounts():
     entries = [
         build_line(3, "-500", party="Sharma Transport"),
@@ -101,6 +107,16 @@ def test_several_lines_match_one_entry():
     lines = [build_line(10, "-590", "SMS CHARGES"), build_line(10, "-106.20", "GST")]
 
     assert list_matched_indexes([build_line(10, "-696.20", "Fees")], lines) == [([0], [0, 1])]
+
+
+def test_entry_matches_its_parts_when_only_some_name_the_party():
+    lines = [
+        build_line(10, "-300", "ORION ALLOYS"),
+        build_line(10, "-45", "FEE"),
+        build_line(10, "-200", "NEFT"),
+    ]
+
+    assert list_matched_indexes([build_line(9, "-500", party="Orion Alloys")], lines) == [([0], [0, 2])]
 
 
 def test_two_fitting_combinations_stay_unmatched():

@@ -4,6 +4,7 @@ from bisect import bisect_left, bisect_right
 from collections import Counter
 from collections.abc import Callable, Hashable, Iterable, Iterator
 from functools import partial
+from itertools import product
 
 from tieout.matching.combinations import find_only_combination
 from tieout.matching.lines import (
@@ -92,6 +93,23 @@ def match_party_combinations(pool: LinePool, window: Window) -> None:
     _add_combinations(pool, lambda line: sorted(pool.names[line] - {""}), lambda line: True, window)
 
 
+def match_partly_named_splits(pool: LinePool, window: Window) -> None:
+    """One entry against a few lines of one day, of which some name its party and the others nobody."""
+    lines_by_name = pool.group_lines(lambda line: sorted(pool.names[line] - {""}))
+    lines_by_day = pool.group_lines(lambda line: [] if pool.names[line] else [(line.date, line.amount > 0)])
+    matches = []
+    for book_lines, named_lines in filter(all, lines_by_name.values()):
+        for entry, day in product(book_lines, sorted({line.date for line in named_lines})):
+            if not window.includes(entry.date, day):
+                continue
+            candidates = [line for line in named_lines if line.date == day]
+            candidates += lines_by_day[day, entry.amount > 0][1]
+            lines = find_only_combination(entry.amount, candidates)
+            if lines and lines[0] in named_lines:
+                matches.append(Match(MatchRule.COMBINATION, (entry,), lines))
+    _add_disjoint_matches(pool, matches)
+
+
 def match_anonymous_combinations(pool: LinePool) -> None:
     """A few lines of one sign against one line that names no party, such as a deposit of several cheques."""
     _add_combinations(
@@ -107,6 +125,10 @@ def _add_combinations(
         for group in filter(all, pool.group_lines(list_keys).values())
         for match in _iterate_combination_matches(group, is_target, window)
     ]
+    _add_disjoint_matches(pool, matches)
+
+
+def _add_disjoint_matches(pool: LinePool, matches: list[Match]) -> None:
     use_counts = Counter(line for match in matches for line in match.book_lines + match.statement_lines)
     for match in matches:
         if all(use_counts[line] == 1 for line in match.book_lines + match.statement_lines):
@@ -145,6 +167,7 @@ ALL_PASSES: tuple[MatchPass, ...] = (
     partial(match_by_party, window=USUAL_WINDOW),
     partial(match_by_amount, window=USUAL_WINDOW),
     partial(match_party_combinations, window=USUAL_WINDOW),
+    partial(match_partly_named_splits, window=USUAL_WINDOW),
     match_anonymous_combinations,
     # With fewer rivals left, the likeliest delay decides between the remaining candidates.
     partial(match_by_party, window=TIGHT_WINDOW),

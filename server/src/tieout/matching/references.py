@@ -33,12 +33,18 @@ def list_reference_tokens(line: MatchLine) -> set[str]:
 def have_conflicting_references(book_line: MatchLine, statement_line: MatchLine) -> bool:
     """Whether the lines carry different numbers of one series, such as two cheque numbers."""
     book_reference = _remove_separators(book_line.reference.upper())
-    statement_reference = _remove_separators(statement_line.reference.upper())
+    if len(book_reference) < MIN_DISTINCTIVE_LENGTH:
+        return False
+    # Digits alone in a description may be an account or a telephone number.
+    numbers = [
+        word for word in _NUMBERED_WORD.findall(statement_line.description.upper()) if not word.isdigit()
+    ]
+    numbers.append(_remove_separators(statement_line.reference.upper()))
+    series = book_reference.translate(_DIGITS_TO_NINES)
     return (
-        len(book_reference) >= MIN_DISTINCTIVE_LENGTH
-        and book_reference.translate(_DIGITS_TO_NINES) == statement_reference.translate(_DIGITS_TO_NINES)
-        and bool(statement_reference.strip("0"))
-        and book_reference.lstrip("0") not in list_reference_tokens(statement_line) | {statement_reference}
+        any(number.strip("0") and number.translate(_DIGITS_TO_NINES) == series for number in numbers)
+        and book_reference not in numbers
+        and book_reference.lstrip("0") not in list_reference_tokens(statement_line)
     )
 
 
