@@ -1,10 +1,11 @@
 """Loads what explains one group's variance. The number of queries is bounded."""
 
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, field
 from datetime import date
 from decimal import Decimal
+from itertools import product
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, func, select
@@ -89,6 +90,18 @@ def analyze_variance(
         return _analyze(session, company, gl_group.create_transient_copy(), comparison, history)
 
     return _analyses.get_value((gl_group.id, comparison), analyze, company.ledger_revision)
+
+
+def analyze_groups(
+    session: Session, company: Company, gl_groups: Sequence[GlGroup], month: date
+) -> Iterator[tuple[ComparisonMode, VarianceAnalysis]]:
+    """Analyze each group in each mode. It bypasses the cache, which so many results would empty."""
+    history_months = MonthRange(add_months(month, -_HISTORY_MONTH_COUNT), month)
+    history = load_balance_history(session, company, history_months.list_months())
+    for gl_group, mode in product(gl_groups, ComparisonMode):
+        is_profit_and_loss = gl_group.type.is_profit_and_loss
+        comparison = select_comparison(history, month, mode, is_profit_and_loss=is_profit_and_loss)
+        yield mode, _analyze(session, company, gl_group, comparison, history)
 
 
 def _load_group_history(

@@ -9,7 +9,6 @@ from sqlalchemy.orm import Session
 
 from tieout.attachments.models import Attachment
 from tieout.database import get_current_time
-from tieout.ledger.comparisons import ComparisonMode
 from tieout.ledger.context import LedgerContext
 from tieout.ledger.money import ZERO
 from tieout.ledger.periods import format_month
@@ -23,7 +22,7 @@ from tieout.matching.items import (
 from tieout.matching.models import ClearedBy
 from tieout.matching.presentation import ITEM_KIND_LABELS
 from tieout.reconciliations.models import Reconciliation, ReconciliationEvent, ReconciliationNote
-from tieout.variances.analysis import analyze_mode
+from tieout.variances.analysis import analyze_groups
 from tieout.variances.explanation import write_explanation
 from tieout.workpapers.spreadsheet import Cell, Column, SpreadsheetWriter
 
@@ -212,23 +211,21 @@ def _add_variances(
     reconciliations: Sequence[Reconciliation],
 ) -> None:
     def iterate_rows() -> _Rows:
-        for reconciliation in reconciliations:
-            for mode in ComparisonMode:
-                analysis = analyze_mode(
-                    session, context.company, reconciliation.gl_group, context.month, mode
-                )
-                comparison, variance = analysis.facts.comparison, analysis.variance
-                yield [
-                    *_list_group_cells(reconciliation),
-                    mode.value,
-                    comparison.format_range(comparison.current),
-                    comparison.format_range(comparison.prior),
-                    variance.current,
-                    variance.prior,
-                    variance.change,
-                    "new" if variance.prior == 0 and variance.change else variance.change_percent,
-                    write_explanation(analysis),
-                ]
+        gl_groups = [reconciliation.gl_group for reconciliation in reconciliations]
+        for mode, analysis in analyze_groups(session, context.company, gl_groups, context.month):
+            comparison, variance = analysis.facts.comparison, analysis.variance
+            yield [
+                analysis.facts.gl_group.code,
+                analysis.facts.gl_group.name,
+                mode.value,
+                comparison.format_range(comparison.current),
+                comparison.format_range(comparison.prior),
+                variance.current,
+                variance.prior,
+                variance.change,
+                "new" if variance.prior == 0 and variance.change else variance.change_percent,
+                write_explanation(analysis),
+            ]
 
     columns = [*_GROUP_COLUMNS, ("Mode", 8), ("Current range", 20), ("Prior range", 20)]
     columns += [*_list_amount_columns("Current", "Prior", "Change"), ("Change %", 11), ("Explanation", 90)]
