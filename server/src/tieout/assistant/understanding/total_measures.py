@@ -27,7 +27,6 @@ MARGINS = {definition.numerator: ratio for ratio, definition in RATIOS.items() i
 _PROFIT_AND_LOSS_TOTALS = [total for total in Total if not is_balance_total(total)]
 
 VENDOR_SPEND = Measure(Flow.SPEND, "Billed by vendors")
-CUSTOMER_SALES = Measure(Flow.SALES, "Sales to customers")
 _VENDOR_PAYMENTS = Measure(Flow.PAID, "Paid to vendors")
 _CUSTOMER_RECEIPTS = Measure(Flow.RECEIVED, "Received from customers")
 
