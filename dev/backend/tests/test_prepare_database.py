@@ -78,5 +78,5 @@ def test_a_failed_seed_leaves_the_database_empty(tmp_path):
         with pytest.raises(NotADirectoryError):
             prepare_database(regular_file)
 
-        with open_command_session() as session:
+        with open_command_session(allow_outdated_schema=True) as session:
             assert inspect(session.connection()).get_table_names() == []
