@@ -46,6 +46,9 @@ export function mountControlPanel(controls: DeviceControls): void {
     createCheckbox('App in background', false, isOn =>
       controls.setInForeground(!isOn),
     ),
+    createCheckbox('200% font scale', false, isOn =>
+      controls.setFontScale(isOn ? 2 : 1),
+    ),
     createBiometricsSelect(controls),
   );
   panel.style.cssText = `${PANEL_STYLE} position: fixed; top: 8px; right: 8px; z-index: 10000; display: grid; gap: 12px; padding: 12px;`;

@@ -1,5 +1,6 @@
 import type { BiometricsAvailability } from '../../../src/services/deviceServices';
 import { Emitter } from '../device/emitter';
+import { installFontScale } from './fontScale';
 
 const AIRPLANE_MODE_KEY = 'stand-in/airplaneMode';
 const BIOMETRICS_KEY = 'stand-in/biometrics';
@@ -10,10 +11,11 @@ declare global {
   }
 }
 
-/** The simulated device's state, for the control panel and for Playwright. It survives a reload. */
+/** The simulated device's state, for the control panel and for Playwright. Airplane mode and biometrics survive a reload. */
 export class DeviceControls {
   readonly appStateChanges = new Emitter<boolean>();
   readonly connectionChanges = new Emitter<boolean>();
+  readonly setFontScale = installFontScale();
 
   constructor() {
     document.addEventListener('visibilitychange', () =>

@@ -1,0 +1,19 @@
+import { test as base, type TestUser } from '../../../e2e/support/fixtures';
+import logins from '../../demo-logins.json';
+import { Camera } from './camera';
+import { Network } from './network';
+
+export const test = base.extend<{ network: Network; camera: Camera }>({
+  network: ({ page }, provide) => provide(new Network(page)),
+
+  camera: async ({ page, context, network }, provide) =>
+    provide(new Camera(page, await context.newCDPSession(page), network)),
+});
+
+export function getDemoUser(
+  mailbox: 'maker' | 'checker' | 'viewer' | 'admin' | 'newcomer',
+): TestUser {
+  const email = `${mailbox}@example.com`;
+  const { name } = logins.users.find(user => user.email === email)!;
+  return { email, name, password: logins.password };
+}
