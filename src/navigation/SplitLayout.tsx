@@ -5,7 +5,7 @@ import {
   type RouteProp,
 } from '@react-navigation/native';
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
-import { useEffect, type ComponentType, type ReactNode } from 'react';
+import { useEffect, useMemo, type ComponentType, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ActiveScope } from '../hooks/useActiveScope';
@@ -54,19 +54,22 @@ export function SplitLayout({
     }
   }, [isFocused, isSplit, navigation, openDetail, selectedId]);
 
+  // Typing in the list's search field renders this component, and must not render the detail.
+  const detail = useMemo(
+    () =>
+      selectedId && (
+        <Detail key={selectedId} id={selectedId} company={company} />
+      ),
+    [Detail, company, selectedId],
+  );
+
   return (
     <View style={styles.panes}>
       <View style={isSplit ? styles.listPane : styles.flexiblePane}>
         {renderList(isSplit ? selectedId : undefined)}
       </View>
       {isSplit && (
-        <View style={styles.flexiblePane}>
-          {selectedId === undefined ? (
-            placeholder
-          ) : (
-            <Detail key={selectedId} id={selectedId} company={company} />
-          )}
-        </View>
+        <View style={styles.flexiblePane}>{detail ?? placeholder}</View>
       )}
     </View>
   );

@@ -1,4 +1,5 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 
 export interface CacheEntry {
   data: unknown;
@@ -21,7 +22,11 @@ export const cacheSlice = createSlice({
       state,
       action: PayloadAction<{ key: string; entry: CacheEntry }>,
     ) {
-      state[action.payload.key] = action.payload.entry;
+      const { key, entry } = action.payload;
+      // Unchanged parts keep their identity, so a reload renders only the rows that changed.
+      const previousData = original(state)?.[key]?.data;
+      const data = copyWithStructuralSharing(previousData, entry.data);
+      state[key] = { ...entry, data };
     },
     cacheEntriesRemoved(state, action: PayloadAction<string[]>) {
       for (const key of action.payload) {
