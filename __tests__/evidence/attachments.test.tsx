@@ -98,6 +98,15 @@ describe('uploading', () => {
     expect(screen.getByText('Reading…')).toBeOnTheScreen();
   });
 
+  test('the action bar reports a failed upload', async () => {
+    const environment = await openBank();
+    environment.api.failRequests('POST /attachments', 500);
+
+    await attachFile(environment, 'scan.pdf');
+
+    expect(screen.getByText(/^A file didn’t upload/)).toBeOnTheScreen();
+  });
+
   test('a running upload shows its progress', async () => {
     const environment = await openBank();
     environment.api.delayResponses('POST /attachments');

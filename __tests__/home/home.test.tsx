@@ -3,7 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { USERS } from '../../dev/stand-ins/api/fixtures';
 import {
   createEnvironment,
+  fillField,
   launchSignedIn,
+  openTab,
   pressButton,
   simulateEvent,
 } from '../support/app';
@@ -104,4 +106,16 @@ test('Retry loads the list after a server error', async () => {
   await pressButton('Retry');
 
   expect(screen.getByText('December close')).toBeOnTheScreen();
+});
+
+test('a count opens its list without the search that was left open', async () => {
+  await launchSignedIn();
+  await openTab('Reconciliations');
+  await pressButton('Search');
+  await fillField('Search reconciliations', 'HDFC');
+  await openTab('Home');
+
+  await pressButton('Approved: 1');
+
+  expect(screen.getByText('Cash in Hand')).toBeOnTheScreen();
 });

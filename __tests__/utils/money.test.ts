@@ -58,5 +58,9 @@ test.each([
   ['-9.64', '−9.6%'],
   ['-0.04', '0.0%'],
 ])('formats the percentage %s as %s', (percent, expected) => {
-  expect(formatPercent(percent)).toBe(expected);
+  expect(formatPercent(percent, 'INR')).toBe(expected);
+});
+
+test('a large percentage is grouped like the amounts beside it', () => {
+  expect(formatPercent('123456.78', 'INR')).toBe('1,23,456.8%');
 });

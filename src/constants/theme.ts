@@ -114,5 +114,5 @@ export const CONTROL_HEIGHT = 48;
 /** From this window width, in dp, a list and its detail appear side by side. */
 export const SPLIT_LAYOUT_MIN_WIDTH = 768;
 export const MAX_CONTENT_WIDTH = 720;
-/** Limits the font scale of headers and the tab bar, which do not scroll. */
+/** Limits the font scale of bars, which do not scroll, and of icons and chart labels. */
 export const MAX_BAR_FONT_SCALE = 1.4;

@@ -3,8 +3,6 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { createStackNavigator } from '@react-navigation/stack';
-import { StyleSheet } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import {
   AssistantScreen,
@@ -25,6 +23,7 @@ import {
 } from '../screens/VariancesScreen';
 import { TabBar } from './TabBar';
 import type { MainStackParamList, MainTabParamList } from './types';
+import { useStackOptions } from './useStackOptions';
 
 const Tab = createBottomTabNavigator<MainTabParamList>();
 const Stack = createStackNavigator<MainStackParamList>();
@@ -46,15 +45,9 @@ function TabNavigator() {
 }
 
 export function MainNavigator() {
-  const isMotionReduced = useReducedMotion();
+  const screenOptions = useStackOptions();
   return (
-    <Stack.Navigator
-      screenOptions={{
-        headerShown: false,
-        animation: isMotionReduced ? 'none' : undefined,
-        cardStyle: styles.card,
-      }}
-    >
+    <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen
         name="ReconciliationDetail"
@@ -71,5 +64,3 @@ export function MainNavigator() {
     </Stack.Navigator>
   );
 }
-
-const styles = StyleSheet.create({ card: { flex: 1 } });

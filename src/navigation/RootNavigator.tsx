@@ -1,7 +1,10 @@
 import { NavigationContainer } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 
 import { LockGate } from '../components/lock/LockGate';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { AdministratorScreen } from '../screens/AdministratorScreen';
+import { selectIsOffline } from '../store/connectivity/selectors';
 import { useAppSelector } from '../store/hooks';
 import { selectUser } from '../store/session/selectors';
 import { AuthNavigator } from './AuthNavigator';
@@ -9,8 +12,12 @@ import { MainNavigator } from './MainNavigator';
 import { useNavigationTheme } from './useNavigationTheme';
 
 export function RootNavigator() {
+  const { t } = useTranslation();
   const theme = useNavigationTheme();
   const user = useAppSelector(selectUser);
+  // Announced here, because every mounted screen has an Offline banner of its own.
+  const isOffline = useAppSelector(selectIsOffline);
+  useAnnouncement(isOffline ? t('offline.announcement') : undefined);
   const signedInContent =
     user?.role === 'admin' ? <AdministratorScreen /> : <MainNavigator />;
   return (

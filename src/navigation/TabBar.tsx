@@ -4,12 +4,18 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { Icon, type IconName } from '../components/common/Icon';
 import { Text } from '../components/common/Text';
-import { MAX_BAR_FONT_SCALE, radii, spacing } from '../constants/theme';
+import {
+  MAX_BAR_FONT_SCALE,
+  MIN_TOUCH_TARGET,
+  radii,
+  spacing,
+} from '../constants/theme';
 import { createThemedStyles } from '../hooks/useTheme';
+import { useWindowClass } from '../hooks/useWindowClass';
 
 const TAB_ICONS = {
   Home: { focused: 'home-variant', unfocused: 'home-variant-outline' },
@@ -22,11 +28,20 @@ const TAB_ICONS = {
   Settings: { focused: 'cog', unfocused: 'cog-outline' },
 } satisfies Record<string, { focused: IconName; unfocused: IconName }>;
 
+// The five labels need this width at a font scale of 1.
+const LABELS_WIDTH = 320;
+
 /** Sizes each tab by its label. The library's equal widths truncate "Reconciliations" on phones. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const { width } = useWindowDimensions();
+  const { isShort } = useWindowClass();
+  const maxFontScale = Math.min(
+    Math.max(width / LABELS_WIDTH, 1),
+    MAX_BAR_FONT_SCALE,
+  );
   const insetStyle = {
     paddingBottom: insets.bottom,
     paddingLeft: insets.left,
@@ -57,8 +72,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             role="tab"
             aria-label={t(`tabs.${name}`)}
             aria-selected={isFocused}
+            // On iOS, a long press shows the label at the user's text size.
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={t(`tabs.${name}`)}
             onPress={selectTab}
-            style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
+            style={({ pressed }) => [
+              styles.tab,
+              isShort && styles.inlineTab,
+              pressed && styles.pressed,
+            ]}
           >
             <Icon
               name={TAB_ICONS[name][isFocused ? 'focused' : 'unfocused']}
@@ -69,7 +91,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               color={color}
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              maxFontSizeMultiplier={maxFontScale}
             >
               {t(`tabs.${name}`)}
             </Text>
@@ -90,11 +112,17 @@ const useStyles = createThemedStyles(({ colors }) => ({
   tab: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: 44,
+    minWidth: MIN_TOUCH_TARGET,
+    minHeight: MIN_TOUCH_TARGET,
     alignItems: 'center',
     gap: 2,
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
+  },
+  inlineTab: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: spacing.sm,
   },
   pressed: { backgroundColor: colors.surfaceMuted },
 }));

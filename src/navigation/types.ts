@@ -19,11 +19,12 @@ export interface DetailProps {
   onBack?: () => void;
 }
 
+type ListParams = { selection?: Selection; isSearchOpen?: boolean };
+
 export type MainTabParamList = {
   Home: undefined;
-  Reconciliations:
-    { selection?: Selection; filter?: ReconciliationFilter } | undefined;
-  Variances: { selection?: Selection; mode?: ComparisonMode } | undefined;
+  Reconciliations: (ListParams & { filter?: ReconciliationFilter }) | undefined;
+  Variances: (ListParams & { mode?: ComparisonMode }) | undefined;
   Assistant: { selection?: Selection } | undefined;
   Settings: undefined;
 };

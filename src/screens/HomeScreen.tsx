@@ -1,7 +1,11 @@
 import { HomeAskCard } from '../components/assistant/AskShortcuts';
 import { LoadingState } from '../components/common/LoadingState';
 import { ScreenContent } from '../components/common/ScreenContent';
-import { SkeletonBlock, SkeletonRows } from '../components/common/Skeleton';
+import {
+  SkeletonBlock,
+  SkeletonCard,
+  SkeletonRows,
+} from '../components/common/Skeleton';
 import { ContextScreen } from '../components/context/ContextScreen';
 import { EmptyPeriod } from '../components/context/EmptyPeriod';
 import { AuditExportSection } from '../components/evidence/AuditExportSection';
@@ -9,6 +13,7 @@ import {
   CloseProgressCard,
   CloseProgressSkeleton,
 } from '../components/home/CloseProgressCard';
+import { HomeColumns, MAX_HOME_WIDTH } from '../components/home/HomeColumns';
 import { WaitingSection } from '../components/home/WaitingSection';
 import { TopVariancesSection } from '../components/variances/TopVariancesSection';
 import type { ActiveScope } from '../hooks/useActiveScope';
@@ -38,25 +43,57 @@ function HomeContent(scope: ActiveScope) {
 
   if (items === undefined) {
     return (
-      <LoadingState error={error} onRetry={refreshAll}>
-        <CloseProgressSkeleton />
-        <SkeletonBlock width={80} />
-        <SkeletonRows rowCount={3} />
+      <LoadingState
+        error={error}
+        onRetry={refreshAll}
+        maxWidth={MAX_HOME_WIDTH}
+      >
+        <HomeColumns
+          first={
+            <>
+              <CloseProgressSkeleton />
+              <SkeletonBlock width={80} />
+              <SkeletonRows rowCount={2} />
+            </>
+          }
+          second={
+            <>
+              <SkeletonBlock width={120} />
+              <SkeletonRows rowCount={3} />
+              <SkeletonCard height={72} />
+            </>
+          }
+        />
       </LoadingState>
     );
   }
   return (
-    <ScreenContent onRefresh={refreshAll} isRefreshing={isRefreshing}>
+    <ScreenContent
+      onRefresh={refreshAll}
+      isRefreshing={isRefreshing}
+      maxWidth={MAX_HOME_WIDTH}
+    >
       {items.length === 0 ? (
         <EmptyPeriod {...scope} />
       ) : (
-        <>
-          <CloseProgressCard {...scope} items={items} />
-          <WaitingSection items={items} currency={scope.company.currency} />
-          <TopVariancesSection {...scope} />
-          <HomeAskCard context={scope.context} />
-          <AuditExportSection key={JSON.stringify(scope.context)} {...scope} />
-        </>
+        <HomeColumns
+          first={
+            <>
+              <CloseProgressCard {...scope} items={items} />
+              <WaitingSection items={items} currency={scope.company.currency} />
+            </>
+          }
+          second={
+            <>
+              <TopVariancesSection {...scope} />
+              <HomeAskCard context={scope.context} />
+              <AuditExportSection
+                key={JSON.stringify(scope.context)}
+                {...scope}
+              />
+            </>
+          }
+        />
       )}
     </ScreenContent>
   );

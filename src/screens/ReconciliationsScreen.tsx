@@ -1,5 +1,4 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ScreenContent } from '../components/common/ScreenContent';
@@ -13,6 +12,7 @@ import { useQuery } from '../hooks/useQuery';
 import { createDetailScreen } from '../navigation/createDetailScreen';
 import { SplitLayout } from '../navigation/SplitLayout';
 import type { MainTabParamList } from '../navigation/types';
+import { useListSearch } from '../navigation/useListSearch';
 import { selectActiveContext } from '../store/context/selectors';
 import { useAppSelector } from '../store/hooks';
 import { reconciliationListQuery } from '../store/reconciliations/queries';
@@ -22,7 +22,7 @@ export function ReconciliationsScreen({
   navigation,
 }: BottomTabScreenProps<MainTabParamList, 'Reconciliations'>) {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState<string | null>(null);
+  const [searchText, setSearchText] = useListSearch();
   const context = useAppSelector(selectActiveContext);
   const queryResult = useQuery(context && reconciliationListQuery(context));
 

@@ -100,13 +100,17 @@ export function formatMoney(
   return unit ? t(`common.compactUnits.${unit.name}`, { amount: text }) : text;
 }
 
-/** Formats a value that is already in percent, to one decimal place: "4.46" is 4.5%. */
+/** Formats a value that is already in percent, to one decimal place: "4.46" is 4.5%. `currency` selects the grouping. */
 export function formatPercent(
   percent: Big.BigSource,
-  { isSigned = false }: Pick<MoneyFormat, 'isSigned'> = {},
+  currency: string,
 ): string {
   const rounded = Big(percent).round(1, Big.roundHalfUp);
-  return `${getSignPrefix(rounded, isSigned)}${rounded.abs().toFixed(1)}%`;
+  const [integerDigits = '', decimalDigit] = rounded
+    .abs()
+    .toFixed(1)
+    .split('.');
+  return `${getSignPrefix(rounded, false)}${groupDigits(integerDigits, currency)}.${decimalDigit}%`;
 }
 
 export function isZeroAmount(amount: Big.BigSource): boolean {

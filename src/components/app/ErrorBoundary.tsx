@@ -1,7 +1,9 @@
 import { t } from 'i18next';
 import { Component, type PropsWithChildren, type ReactNode } from 'react';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Screen } from '../common/Screen';
+import { ScreenContent } from '../common/ScreenContent';
 import { StateMessage } from '../common/StateMessage';
 import { ThemeProvider } from '../common/ThemeProvider';
 
@@ -11,6 +13,22 @@ type ErrorBoundaryProps = PropsWithChildren<{
 
 interface ErrorBoundaryState {
   hasCrashed: boolean;
+}
+
+function CrashMessage({ onRestart }: { onRestart: () => void }) {
+  useAnnouncement(t('errors.crash.title'));
+  return (
+    <Screen>
+      <ScreenContent>
+        <StateMessage
+          icon="alert-circle-outline"
+          title={t('errors.crash.title')}
+          message={t('errors.crash.message')}
+          action={{ label: t('errors.crash.restart'), onPress: onRestart }}
+        />
+      </ScreenContent>
+    </Screen>
+  );
 }
 
 /** Replaces a crashed tree with a Restart button, which mounts `children` from scratch. */
@@ -38,17 +56,7 @@ export class ErrorBoundary extends Component<
     }
     return (
       <ThemeProvider preference="system">
-        <Screen>
-          <StateMessage
-            icon="alert-circle-outline"
-            title={t('errors.crash.title')}
-            message={t('errors.crash.message')}
-            action={{
-              label: t('errors.crash.restart'),
-              onPress: this.restartApp,
-            }}
-          />
-        </Screen>
+        <CrashMessage onRestart={this.restartApp} />
       </ThemeProvider>
     );
   }

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, spacing, type TextVariant } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/useTheme';
+import { useWindowClass } from '../../hooks/useWindowClass';
 import { Card } from '../common/Card';
 import { Icon, type IconName } from '../common/Icon';
 import { Screen } from '../common/Screen';
@@ -34,6 +35,9 @@ export function AuthLayout({
 }: PropsWithChildren<AuthLayoutProps>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const paddingHorizontal = useWindowClass().isCompact
+    ? spacing.lg
+    : spacing.xl;
   return (
     <Screen>
       <KeyboardAwareScrollView
@@ -42,7 +46,7 @@ export function AuthLayout({
         style={{ marginTop: insets.top }}
         contentContainerStyle={[
           styles.content,
-          { paddingBottom: insets.bottom + spacing.xl },
+          { paddingHorizontal, paddingBottom: insets.bottom + spacing.xl },
         ]}
       >
         <View style={styles.header}>
@@ -56,7 +60,7 @@ export function AuthLayout({
             {subtitle}
           </Text>
         </View>
-        <Card style={styles.card}>{children}</Card>
+        <Card style={[styles.card, { paddingHorizontal }]}>{children}</Card>
         {footer}
       </KeyboardAwareScrollView>
     </Screen>
@@ -71,7 +75,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     width: '100%',
     maxWidth: MAX_COLUMN_WIDTH,
     gap: spacing.xl,
-    padding: spacing.xl,
+    paddingTop: spacing.xl,
   },
   header: { alignItems: 'center', gap: spacing.xs, marginBottom: spacing.sm },
   emblem: {
@@ -84,5 +88,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.primary,
   },
   subtitle: { alignSelf: 'stretch' },
-  card: { gap: spacing.lg, padding: spacing.xl },
+  card: { gap: spacing.lg, paddingVertical: spacing.xl },
 }));

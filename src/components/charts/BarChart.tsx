@@ -1,8 +1,10 @@
 import { Pressable, useWindowDimensions, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import Svg, { Line, Rect } from 'react-native-svg';
 
 import { MIN_TOUCH_TARGET, radii, spacing } from '../../constants/theme';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
+import { useWindowClass } from '../../hooks/useWindowClass';
 import { Text } from '../common/Text';
 import {
   createScale,
@@ -11,6 +13,7 @@ import {
   formatFraction,
   type ChartBar,
 } from './scale';
+import { useGrowthStyle } from './useGrowthStyle';
 
 interface BarChartProps {
   bars: ChartBar[];
@@ -37,6 +40,8 @@ export function BarChart({
   const styles = useStyles();
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
+  const { isLargeText } = useWindowClass();
+  const growthStyle = useGrowthStyle('horizontal');
   const scale = createScale(bars);
   const formatValue = createValueFormatter(bars, currency, isSigned);
   // One width for all value labels keeps the zero line straight across the rows.
@@ -45,9 +50,11 @@ export function BarChart({
       CAPTION_DIGIT_WIDTH *
       fontScale +
     spacing.xs;
+  // With large text, the label takes a line of its own above the bar.
   const rowHeight =
-    (onPressBar ? MIN_TOUCH_TARGET : STATIC_ROW_HEIGHT) *
-    Math.max(fontScale, 1);
+    (onPressBar && !isLargeText ? MIN_TOUCH_TARGET : STATIC_ROW_HEIGHT) *
+    (isLargeText ? 1 : Math.max(fontScale, 1));
+  const rowStyle = [styles.row, isLargeText && styles.stackedRow];
   const zeroOffset = formatFraction(scale.zeroPosition);
 
   return (
@@ -61,11 +68,17 @@ export function BarChart({
               variant="caption"
               color="textSecondary"
               numberOfLines={2}
-              style={styles.label}
+              style={isLargeText ? styles.stackedLabel : styles.label}
             >
               {bar.label}
             </Text>
-            <View style={styles.plot}>
+            <Animated.View
+              style={[
+                styles.plot,
+                { transformOrigin: [zeroOffset, '50%', 0] },
+                growthStyle,
+              ]}
+            >
               <Svg width="100%" height={rowHeight}>
                 <Line
                   x1={zeroOffset}
@@ -83,7 +96,7 @@ export function BarChart({
                   fill={colors[bar.color ?? 'primary']}
                 />
               </Svg>
-            </View>
+            </Animated.View>
             <Text
               variant="captionStrong"
               align="right"
@@ -101,7 +114,7 @@ export function BarChart({
             aria-selected={bar.key === selectedKey}
             onPress={() => onPressBar(bar.key)}
             style={({ pressed }) => [
-              styles.row,
+              rowStyle,
               bar.key === selectedKey && styles.selected,
               pressed && styles.pressed,
             ]}
@@ -114,7 +127,7 @@ export function BarChart({
             accessible
             role="img"
             aria-label={label}
-            style={styles.row}
+            style={rowStyle}
           >
             {content}
           </View>
@@ -129,13 +142,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     paddingHorizontal: spacing.sm,
     borderRadius: radii.control,
   },
   selected: { backgroundColor: colors.primaryTint },
   pressed: { backgroundColor: colors.surfaceMuted },
-  label: { flex: 4 },
+  stackedRow: { flexWrap: 'wrap', paddingVertical: spacing.xs },
+  label: { flex: 4, minWidth: 0 },
+  stackedLabel: { width: '100%' },
   plot: { flex: 5, pointerEvents: 'none' },
   value: { fontVariant: ['tabular-nums'] },
 }));

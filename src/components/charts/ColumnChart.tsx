@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import Svg, { Line, Rect } from 'react-native-svg';
 
 import {
@@ -15,6 +16,7 @@ import {
   describeBar,
   type ChartBar,
 } from './scale';
+import { useGrowthStyle } from './useGrowthStyle';
 
 interface ColumnChartProps {
   /** Oldest first. */
@@ -28,6 +30,7 @@ const VALUE_LABEL_HEIGHT = typography.caption.lineHeight * MAX_BAR_FONT_SCALE;
 /** Vertical bars over time. Its caller shows the unit, from formatChartUnit. */
 export function ColumnChart({ bars, currency }: ColumnChartProps) {
   const { colors } = useTheme();
+  const growthStyle = useGrowthStyle('vertical');
   const scale = createScale(bars);
   const formatValue = createValueFormatter(bars, currency, false);
   const zeroOffset = (1 - scale.zeroPosition) * PLOT_HEIGHT;
@@ -45,23 +48,27 @@ export function ColumnChart({ bars, currency }: ColumnChartProps) {
             aria-label={describeBar(bar, currency, false)}
             style={styles.column}
           >
-            <Svg width="100%" height={PLOT_HEIGHT + 1}>
-              <Line
-                x1="0%"
-                x2="100%"
-                y1={zeroOffset + 0.5}
-                y2={zeroOffset + 0.5}
-                stroke={colors.border}
-              />
-              <Rect
-                x="17%"
-                y={top}
-                width="66%"
-                height={length * PLOT_HEIGHT}
-                rx={radii.chip}
-                fill={colors[bar.color ?? 'primary']}
-              />
-            </Svg>
+            <Animated.View
+              style={[{ transformOrigin: ['50%', zeroOffset, 0] }, growthStyle]}
+            >
+              <Svg width="100%" height={PLOT_HEIGHT + 1}>
+                <Line
+                  x1="0%"
+                  x2="100%"
+                  y1={zeroOffset + 0.5}
+                  y2={zeroOffset + 0.5}
+                  stroke={colors.border}
+                />
+                <Rect
+                  x="17%"
+                  y={top}
+                  width="66%"
+                  height={length * PLOT_HEIGHT}
+                  rx={radii.chip}
+                  fill={colors[bar.color ?? 'primary']}
+                />
+              </Svg>
+            </Animated.View>
             <View style={[styles.value, { top }]}>
               <Text
                 variant="captionStrong"

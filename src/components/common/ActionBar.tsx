@@ -3,8 +3,13 @@ import { useContext, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_CONTENT_WIDTH, spacing } from '../../constants/theme';
+import {
+  MAX_BAR_FONT_SCALE,
+  MAX_CONTENT_WIDTH,
+  spacing,
+} from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/useTheme';
+import { useWindowClass } from '../../hooks/useWindowClass';
 import { ButtonRow } from './ButtonRow';
 import { Notice } from './Notice';
 import { Text } from './Text';
@@ -25,13 +30,19 @@ export function ActionBar({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  const paddingBottom = spacing.md + (isAboveTabBar ? 0 : insets.bottom);
+  const paddingTop = useWindowClass().isShort ? spacing.xs : spacing.md;
+  const paddingBottom = paddingTop + (isAboveTabBar ? 0 : insets.bottom);
   return (
-    <View style={[styles.bar, { paddingBottom }]}>
+    <View style={[styles.bar, { paddingTop, paddingBottom }]}>
       <View style={styles.column}>
         {error ? <Notice tone="negative" message={error} /> : null}
         {hint ? (
-          <Text variant="bodySmall" color="textSecondary" align="center">
+          <Text
+            variant="bodySmall"
+            color="textSecondary"
+            align="center"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {hint}
           </Text>
         ) : null}
@@ -44,7 +55,6 @@ export function ActionBar({
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
     alignItems: 'center',
-    paddingTop: spacing.md,
     borderTopWidth: 1,
     borderTopColor: colors.border,
     backgroundColor: colors.surface,

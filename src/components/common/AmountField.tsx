@@ -17,6 +17,9 @@ interface AmountFieldProps extends Pick<
   onChangeText: (text: string) => void;
 }
 
+// Up to this font scale, -99,99,99,99,999.99 fits the field at 320 dp.
+const MAX_FONT_SCALE = 1.25;
+
 /** Groups digits as they are typed. It has a sign button because iOS's decimal pad has no minus key. */
 export function AmountField({
   currency,
@@ -43,9 +46,14 @@ export function AmountField({
       value={value}
       onChangeText={handleChangeText}
       inputMode="decimal"
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       autoCorrect={false}
       autoComplete="off"
-      leading={<Text color="textSecondary">{getCurrencySymbol(currency)}</Text>}
+      leading={
+        <Text color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {getCurrencySymbol(currency)}
+        </Text>
+      }
       trailing={
         <IconButton
           icon="plus-minus-variant"

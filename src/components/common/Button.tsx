@@ -73,6 +73,7 @@ export function Button({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   button: {
+    minWidth: CONTROL_HEIGHT,
     minHeight: CONTROL_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',

@@ -36,6 +36,7 @@ export function Chip({ label, onPress, isSelected }: ChipProps) {
 const useStyles = createThemedStyles(({ colors }) => ({
   chip: {
     minHeight: MIN_TOUCH_TARGET,
+    minWidth: MIN_TOUCH_TARGET,
     maxWidth: '100%',
     justifyContent: 'center',
     paddingHorizontal: spacing.md,

@@ -7,6 +7,7 @@ import {
   MIN_TOUCH_TARGET,
   spacing,
 } from '../../constants/theme';
+import { useWindowClass } from '../../hooks/useWindowClass';
 import { HeaderBar } from './HeaderBar';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -27,13 +28,19 @@ export function DetailHeader({
   action,
 }: DetailHeaderProps) {
   const { t } = useTranslation();
+  const { isShort } = useWindowClass();
   const textProps = {
     align: onBack && ('center' as const),
     maxFontSizeMultiplier: MAX_BAR_FONT_SCALE,
   };
   const heading = (
     <View style={styles.heading}>
-      <Text {...textProps} role="heading" variant="title" numberOfLines={2}>
+      <Text
+        {...textProps}
+        role="heading"
+        variant="title"
+        numberOfLines={isShort ? 1 : 2}
+      >
         {title}
       </Text>
       {subtitle ? (
@@ -51,7 +58,7 @@ export function DetailHeader({
 
   if (!onBack) {
     return (
-      <View style={styles.paneHeader}>
+      <View style={[styles.paneHeader, isShort && styles.shortPaneHeader]}>
         {heading}
         {action}
       </View>
@@ -77,4 +84,5 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
   },
+  shortPaneHeader: { paddingTop: spacing.xs, paddingBottom: 0 },
 });

@@ -4,19 +4,27 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/useTheme';
+import { useWindowClass } from '../../hooks/useWindowClass';
 import { OfflineBanner } from '../connectivity/OfflineBanner';
 
-/** The bar at the top of a screen, extended under the status bar, and the Offline banner below it. */
+/** The bar at the top of a screen, extended to the window's edges, and the Offline banner below it. */
 export function HeaderBar({ children }: PropsWithChildren) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const verticalPadding = useWindowClass().isShort ? 0 : spacing.sm;
+  // The negative margins undo the side padding of <Screen>.
+  const edgeStyle = { marginLeft: -insets.left, marginRight: -insets.right };
+  const paddingStyle = {
+    paddingTop: insets.top + verticalPadding,
+    paddingBottom: verticalPadding,
+    paddingLeft: insets.left + spacing.sm,
+    paddingRight: insets.right + spacing.sm,
+  };
   return (
-    <>
-      <View style={[styles.bar, { paddingTop: insets.top + spacing.sm }]}>
-        {children}
-      </View>
+    <View style={edgeStyle}>
+      <View style={[styles.bar, paddingStyle]}>{children}</View>
       <OfflineBanner />
-    </>
+    </View>
   );
 }
 
@@ -24,8 +32,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: spacing.sm,
-    paddingBottom: spacing.sm,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
     backgroundColor: colors.surface,

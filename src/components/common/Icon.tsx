@@ -3,7 +3,7 @@ import {
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
 
-import type { ColorName } from '../../constants/theme';
+import { MAX_BAR_FONT_SCALE, type ColorName } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 
 export type IconName = MaterialDesignIconsIconName;
@@ -20,6 +20,8 @@ export function Icon({ name, size = 24, color = 'text' }: IconProps) {
   return (
     <MaterialDesignIcons
       aria-hidden
+      allowFontScaling
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       name={name}
       size={size}
       color={colors[color]}

@@ -31,17 +31,26 @@ export function ListRow({
 }: ListRowProps) {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
+  const lineFactor = Math.ceil(fontScale);
   const content = (
     <>
       {isSelected && <View style={styles.selectionMarker} />}
       {leading}
       <View style={styles.columns}>
         <View style={[styles.text, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
-          <Text variant="bodyStrong" color={titleColor} numberOfLines={2}>
+          <Text
+            variant="bodyStrong"
+            color={titleColor}
+            numberOfLines={2 * lineFactor}
+          >
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="caption" color="textSecondary" numberOfLines={3}>
+            <Text
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={3 * lineFactor}
+            >
               {subtitle}
             </Text>
           ) : null}

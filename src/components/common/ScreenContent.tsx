@@ -9,6 +9,8 @@ interface ScreenContentProps {
   /** Enables pull to refresh. */
   onRefresh?: () => void;
   isRefreshing?: boolean;
+  /** For content with more than one column. */
+  maxWidth?: number;
   ref?: Ref<ScrollView>;
 }
 
@@ -16,6 +18,7 @@ interface ScreenContentProps {
 export function ScreenContent({
   onRefresh,
   isRefreshing = false,
+  maxWidth = MAX_CONTENT_WIDTH,
   ref,
   children,
 }: PropsWithChildren<ScreenContentProps>) {
@@ -31,7 +34,7 @@ export function ScreenContent({
       }
       contentContainerStyle={[
         styles.content,
-        { paddingBottom: spacing.lg + insets.bottom },
+        { maxWidth, paddingBottom: spacing.lg + insets.bottom },
       ]}
     >
       {children}
@@ -44,7 +47,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignSelf: 'center',
     width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
     gap: spacing.md,
     paddingTop: spacing.lg,
     paddingHorizontal: spacing.lg,

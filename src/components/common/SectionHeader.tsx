@@ -2,6 +2,7 @@ import { Pressable, View } from 'react-native';
 
 import { MIN_TOUCH_TARGET, radii, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/useTheme';
+import { useWindowClass } from '../../hooks/useWindowClass';
 import { Text } from './Text';
 
 interface SectionAction {
@@ -25,6 +26,7 @@ export function SectionHeader({
   action,
 }: SectionHeaderProps) {
   const styles = useStyles();
+  const { isLargeText } = useWindowClass();
   return (
     <View style={styles.header}>
       <Text
@@ -35,7 +37,7 @@ export function SectionHeader({
       >
         {title}
       </Text>
-      {columnTitle ? (
+      {columnTitle && !isLargeText ? (
         <Text variant="overline" color="textSecondary">
           {columnTitle}
         </Text>
@@ -67,7 +69,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   action: {
     minWidth: MIN_TOUCH_TARGET,
     minHeight: MIN_TOUCH_TARGET,

@@ -1,6 +1,11 @@
 import { Pressable, View } from 'react-native';
 
-import { MIN_TOUCH_TARGET, radii, spacing } from '../../constants/theme';
+import {
+  MAX_BAR_FONT_SCALE,
+  MIN_TOUCH_TARGET,
+  radii,
+  spacing,
+} from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { Text } from './Text';
 
@@ -28,7 +33,6 @@ export function SegmentedControl<Value extends string>({
             key={option.value}
             role="radio"
             aria-checked={isSelected}
-            hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
             onPress={() => onChange(option.value)}
             style={({ pressed }) => [
               styles.segment,
@@ -40,6 +44,9 @@ export function SegmentedControl<Value extends string>({
               variant="label"
               color={isSelected ? 'onPrimary' : 'text'}
               align="center"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             >
               {option.label}
             </Text>
@@ -53,16 +60,18 @@ export function SegmentedControl<Value extends string>({
 const useStyles = createThemedStyles(({ colors }) => ({
   track: {
     flexDirection: 'row',
-    padding: spacing.xs,
     borderRadius: radii.card,
     backgroundColor: colors.surfaceMuted,
   },
   segment: {
     flex: 1,
-    minHeight: MIN_TOUCH_TARGET - 2 * spacing.xs,
+    minHeight: MIN_TOUCH_TARGET,
     justifyContent: 'center',
     padding: spacing.xs,
-    borderRadius: radii.control,
+    // A border in the track's color insets the fill and stays part of the touch target.
+    borderWidth: spacing.xs,
+    borderColor: colors.surfaceMuted,
+    borderRadius: radii.card,
   },
   pressed: { backgroundColor: colors.border },
   selected: { backgroundColor: colors.primary },

@@ -24,6 +24,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_BAR_FONT_SCALE, radii, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/useTheme';
+import { useWindowClass } from '../../hooks/useWindowClass';
 import { IconButton } from './IconButton';
 import { SHEET_ANIMATION_MS, useSheetVisibility } from './SheetProvider';
 import { Text } from './Text';
@@ -33,7 +34,7 @@ interface SheetProps {
   title: string;
   /** Called by the close button, the backdrop, a downward drag and Android's back button. */
   onClose: () => void;
-  /** Stays visible below the scrolling content and above the keyboard. */
+  /** Stays below the scrolling content and above the keyboard. In a short window, it scrolls too. */
   footer?: ReactNode;
 }
 
@@ -76,6 +77,8 @@ function SheetPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
+  // A rotated phone's keyboard leaves no room for both a field and a fixed footer.
+  const { isShort } = useWindowClass();
   const offset = useSharedValue(windowHeight);
 
   useEffect(() => {
@@ -104,11 +107,20 @@ function SheetPanel({
     transform: [{ translateY: offset.get() }],
   }));
 
+  const footerView = footer && <View style={styles.footer}>{footer}</View>;
+
   return (
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={-insets.bottom}
-      style={[styles.container, { paddingTop: insets.top + spacing.lg }]}
+      style={[
+        styles.container,
+        {
+          paddingTop: insets.top + spacing.lg,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
     >
       <Animated.View aria-hidden style={[styles.backdrop, backdropStyle]}>
         <Pressable tabIndex={-1} onPress={onClose} style={styles.fill} />
@@ -143,11 +155,11 @@ function SheetPanel({
         <ScrollView
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
-          contentContainerStyle={styles.content}
         >
-          {children}
+          <View style={styles.content}>{children}</View>
+          {isShort && footerView}
         </ScrollView>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {!isShort && footerView}
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -190,7 +202,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: spacing.xs,
   },
   footer: {
-    gap: spacing.sm,
+    gap: spacing.md,
     paddingTop: spacing.md,
     paddingHorizontal: spacing.lg,
   },

@@ -9,8 +9,9 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { radii, spacing } from '../../constants/theme';
+import { MIN_TOUCH_TARGET, radii, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/useTheme';
+import { Card } from './Card';
 import { RowGroup } from './RowGroup';
 
 /** Pulses its placeholder blocks together. Screen readers get one "Loading" element. */
@@ -52,6 +53,25 @@ export function SkeletonBlock({
   return <View style={[styles.block, { width, height }]} />;
 }
 
+/** The shape of a tinted Card. */
+export function SkeletonCard({ height }: { height: number }) {
+  return <Card variant="tinted" style={{ height }} />;
+}
+
+const CHIP_WIDTHS = [64, 104, 104];
+
+/** The shape of a ChipGroup. */
+export function SkeletonChips() {
+  const styles = useStyles();
+  return (
+    <View style={styles.chips}>
+      {CHIP_WIDTHS.map((width, index) => (
+        <View key={index} style={[styles.block, styles.chip, { width }]} />
+      ))}
+    </View>
+  );
+}
+
 /** The shape of a RowGroup of ListRows. */
 export function SkeletonRows({ rowCount }: { rowCount: number }) {
   const styles = useStyles();
@@ -73,6 +93,8 @@ export function SkeletonRows({ rowCount }: { rowCount: number }) {
 const useStyles = createThemedStyles(({ colors }) => ({
   skeleton: { gap: spacing.md },
   block: { borderRadius: radii.chip, backgroundColor: colors.border },
+  chips: { flexDirection: 'row', gap: spacing.sm },
+  chip: { height: MIN_TOUCH_TARGET, borderRadius: radii.card },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -51,6 +51,7 @@ export function TextField({
         {leading && <View style={styles.leading}>{leading}</View>}
         <TextInput
           aria-label={label}
+          accessibilityHint={error ?? hint}
           keyboardAppearance={scheme}
           placeholderTextColor={colors.textSecondary}
           {...inputProps}

@@ -2,26 +2,35 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
-import { radii, spacing, type ColorName } from '../../constants/theme';
+import { MAX_BAR_FONT_SCALE, radii, spacing } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createThemedStyles } from '../../hooks/useTheme';
 import type { ToastKind } from '../../utils/toast';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-const TOAST_ICONS: Record<ToastKind, { name: IconName; color: ColorName }> = {
-  success: { name: 'check-circle', color: 'positive' },
-  error: { name: 'alert-circle', color: 'negative' },
-  info: { name: 'information', color: 'primary' },
+const TOAST_ICONS: Record<ToastKind, IconName> = {
+  success: 'check-circle',
+  error: 'alert-circle',
+  info: 'information',
 };
 
 function ToastMessage({ kind, text }: { kind: ToastKind; text?: string }) {
   const styles = useStyles();
   useAnnouncement(text);
   return (
-    <View accessible role="alert" style={styles.toast}>
-      <Icon {...TOAST_ICONS[kind]} size={20} />
-      <Text variant="label" style={styles.text}>
+    <View
+      accessible
+      role="alert"
+      style={[styles.toast, kind === 'error' && styles.error]}
+    >
+      <Icon name={TOAST_ICONS[kind]} size={20} color="onPrimary" />
+      <Text
+        variant="label"
+        color="onPrimary"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.text}
+      >
         {text}
       </Text>
     </View>
@@ -40,15 +49,10 @@ const toastConfig: Record<ToastKind, ToastConfig[string]> = {
   info: createRenderer('info'),
 };
 
-// Keeps the header's back button and context switcher reachable under a toast.
-const HEADER_CLEARANCE = 68;
-
-/** Displays the messages of `showToast`. */
+/** Displays the messages of `showToast` over the header, where they hide no figure. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return (
-    <Toast config={toastConfig} topOffset={insets.top + HEADER_CLEARANCE} />
-  );
+  return <Toast config={toastConfig} topOffset={insets.top + spacing.sm} />;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
@@ -60,11 +64,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     marginHorizontal: spacing.lg,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
-    borderWidth: 1,
-    borderColor: colors.border,
     borderRadius: radii.card,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.text,
+    // The header's buttons stay usable under it.
+    pointerEvents: 'none',
     boxShadow: '0 6px 20px rgba(15, 19, 28, 0.22)',
   },
+  error: { backgroundColor: colors.negative },
   text: { flexShrink: 1 },
 }));

@@ -1,6 +1,7 @@
 import { differenceInMinutes, formatDistanceStrict } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_BAR_FONT_SCALE, spacing } from '../../constants/theme';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
@@ -30,12 +31,17 @@ function Banner() {
   const { t } = useTranslation();
   const styles = useStyles();
   const ageText = useDataAgeText();
+  const insets = useSafeAreaInsets();
+  const paddingStyle = {
+    paddingLeft: insets.left + spacing.lg,
+    paddingRight: insets.right + spacing.lg,
+  };
   const textProps = {
     color: 'warningText',
     maxFontSizeMultiplier: MAX_BAR_FONT_SCALE,
   } as const;
   return (
-    <View accessible role="status" aria-live="polite" style={styles.banner}>
+    <View accessible role="status" style={[styles.banner, paddingStyle]}>
       <Icon name="cloud-off-outline" size={18} color="warningText" />
       <Text {...textProps} variant="label">
         {t('offline.title')}
@@ -57,7 +63,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     backgroundColor: colors.warningFill,
   },

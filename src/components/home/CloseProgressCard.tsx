@@ -7,13 +7,14 @@ import type {
 } from '../../api/services/reconciliations';
 import { STATUS_STYLES } from '../../constants/reconciliations';
 import {
+  MAX_BAR_FONT_SCALE,
   MIN_TOUCH_TARGET,
   radii,
   spacing,
   typography,
 } from '../../constants/theme';
 import type { ActiveScope } from '../../hooks/useActiveScope';
-import { useIsCompactWidth } from '../../hooks/useIsCompactWidth';
+import { useWindowClass } from '../../hooks/useWindowClass';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { filterReconciliations } from '../../utils/reconciliations';
 import { Card } from '../common/Card';
@@ -50,8 +51,13 @@ export function CloseProgressCard({ items, ...scope }: CloseProgressCardProps) {
   return (
     <Card style={styles.card}>
       <PeriodStepper {...scope} />
-      <Text variant="bodyStrong" color="textSecondary" style={styles.summary}>
-        <Text variant="display">
+      <Text
+        variant="bodyStrong"
+        color="textSecondary"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.summary}
+      >
+        <Text variant="display" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {filterReconciliations(items, 'approved').length}
         </Text>{' '}
         {t('home.approvedOfTotal', { total: items.length })}
@@ -93,7 +99,7 @@ function ProgressBar({ counts }: { counts: StatusCount[] }) {
 function CountButton({ status, count }: StatusCount) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isCompact = useIsCompactWidth();
+  const { isCompact } = useWindowClass();
   const openList = useOpenFilteredList();
   const statusName = t(`reconciliations.statuses.${status}`);
   return (
@@ -121,10 +127,16 @@ export function CloseProgressSkeleton() {
   const styles = useStyles();
   return (
     <Card style={styles.skeleton}>
-      <SkeletonBlock width="45%" height={18} />
-      <SkeletonBlock width="60%" height={32} />
+      <View style={styles.skeletonTitle}>
+        <SkeletonBlock width="45%" height={18} />
+      </View>
+      <SkeletonBlock width="50%" height={28} />
       <SkeletonBlock height={8} />
-      <SkeletonBlock height={36} />
+      <View style={styles.skeletonCounts}>
+        {PROGRESS_ORDER.map(status => (
+          <SkeletonBlock key={status} width="16%" height={36} />
+        ))}
+      </View>
     </Card>
   );
 }
@@ -144,6 +156,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   counts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    justifyContent: 'center',
+    rowGap: spacing.xs,
     marginHorizontal: -spacing.sm,
   },
   count: {
@@ -154,7 +168,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.control,
   },
   // Wraps the five counts as three and two, where they would not fit on one line.
-  compactCount: { minWidth: '30%' },
+  compactCount: { flexGrow: 0, minWidth: '33%', paddingHorizontal: spacing.sm },
   pressed: { backgroundColor: colors.surfaceMuted },
-  skeleton: { gap: spacing.lg },
+  skeleton: { gap: spacing.md },
+  skeletonTitle: { alignItems: 'center', marginBottom: spacing.sm },
+  skeletonCounts: { flexDirection: 'row', justifyContent: 'space-between' },
 }));

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 
 import type { ReconciliationSummary } from '../../api/services/reconciliations';
 import { GROUP_TYPE_ICONS } from '../../constants/glGroups';
-import { useIsCompactWidth } from '../../hooks/useIsCompactWidth';
+import { useWindowClass } from '../../hooks/useWindowClass';
 import { useOpenDetail } from '../../navigation/useOpenDetail';
 import { useAppSelector } from '../../store/hooks';
 import { selectUser } from '../../store/session/selectors';
@@ -29,7 +29,7 @@ export function WaitingSection({ items, currency }: WaitingSectionProps) {
   const role = useAppSelector(selectUser)?.role;
   const openDetail = useOpenDetail('Reconciliations');
   const openList = useOpenFilteredList();
-  const isCompact = useIsCompactWidth();
+  const { isCompact } = useWindowClass();
   if (role === 'viewer') {
     return null;
   }

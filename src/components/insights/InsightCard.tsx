@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import type { Insight, InsightSubject } from '../../api/services/insights';
 import { spacing } from '../../constants/theme';
@@ -35,6 +35,12 @@ export function InsightCard({
   const { run, isRunning, error } = useSagaTask(refreshInsight);
   const kind = 'varianceKey' in subject ? 'explanation' : 'insight';
 
+  const regenerate = async () => {
+    if (await run(subject, ownerQuery)) {
+      AccessibilityInfo.announceForAccessibility(t(`insights.${kind}.done`));
+    }
+  };
+
   return (
     <Card variant="tinted" style={styles.card}>
       <View style={styles.header}>
@@ -52,11 +58,11 @@ export function InsightCard({
           label={t(`insights.${kind}.action`)}
           isBusy={isRunning}
           isDisabled={isOffline}
-          onPress={() => run(subject, ownerQuery)}
+          onPress={regenerate}
         />
       </View>
       <View style={styles.body}>
-        <Text variant="bodySmall" selectable aria-live="polite">
+        <Text variant="bodySmall" selectable>
           {insight ? attachMinusSigns(insight.text) : t('insights.unavailable')}
         </Text>
         {insight?.isOutdated && (

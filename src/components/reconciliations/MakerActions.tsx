@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsCompactWidth } from '../../hooks/useIsCompactWidth';
+import { useWindowClass } from '../../hooks/useWindowClass';
 import { useSagaTask } from '../../hooks/useSagaTask';
 import { useMainNavigation } from '../../navigation/useMainNavigation';
 import { selectIsOffline } from '../../store/connectivity/selectors';
@@ -30,12 +30,11 @@ export function MakerActions(props: DetailSectionProps) {
   const [openSheet, setOpenSheet] = useState<
     'balance' | 'evidence' | 'submit' | null
   >(null);
-  const isCompact = useIsCompactWidth();
+  const { isCompact } = useWindowClass();
   const navigation = useMainNavigation();
+  const { uploads } = useEvidenceUploads(reconciliation);
   // Submitting freezes the work, so the server would refuse the rest of an upload.
-  const isUploading = useEvidenceUploads(reconciliation).uploads.some(
-    ({ state }) => state.status === 'uploading',
-  );
+  const isUploading = uploads.some(({ state }) => state.status === 'uploading');
   const submission = useSagaTask(submitReconciliation);
   const notePrompt =
     submission.error?.code === 'note_required'
@@ -58,11 +57,21 @@ export function MakerActions(props: DetailSectionProps) {
     }
   };
 
+  // The Evidence section is usually below the fold, so the bar reports its progress too.
   const getHint = () => {
     if (isOffline) {
       return t('common.offlineReadOnly');
     }
-    return isUploading && canSubmit ? t('evidence.waitForUpload') : undefined;
+    if (isUploading) {
+      return t(canSubmit ? 'evidence.waitForUpload' : 'evidence.uploadingHint');
+    }
+    if (uploads.some(({ state }) => state.status === 'failed')) {
+      return t('evidence.uploadFailedHint');
+    }
+    const isReading = reconciliation.attachments.some(
+      ({ extractionStatus }) => extractionStatus === 'pending',
+    );
+    return isReading ? t('evidence.readingHint') : undefined;
   };
 
   const renderMainAction = () => {

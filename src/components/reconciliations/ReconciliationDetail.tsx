@@ -12,7 +12,7 @@ import { AskAboutGroupButton } from '../assistant/AskShortcuts';
 import { DetailHeader } from '../common/DetailHeader';
 import { LoadingState } from '../common/LoadingState';
 import { ScreenContent } from '../common/ScreenContent';
-import { SkeletonBlock, SkeletonRows } from '../common/Skeleton';
+import { SkeletonBlock, SkeletonCard, SkeletonRows } from '../common/Skeleton';
 import { EvidenceSection } from '../evidence/EvidenceSection';
 import { ReconciliationInsight } from '../insights/ReconciliationInsight';
 import { ItemsSection } from '../items/ItemsSection';
@@ -39,6 +39,7 @@ export function ReconciliationDetail({ id, company, onBack }: DetailProps) {
         <DetailHeader title={t('reconciliation.title')} onBack={onBack} />
         <LoadingState error={error} onRetry={refresh}>
           <BalanceCardSkeleton />
+          <SkeletonCard height={128} />
           <SkeletonBlock width={64} />
           <SkeletonRows rowCount={3} />
         </LoadingState>

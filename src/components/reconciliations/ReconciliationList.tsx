@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import type { ReconciliationSummary } from '../../api/services/reconciliations';
-import { MIN_TOUCH_TARGET, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import type { ActiveScope } from '../../hooks/useActiveScope';
 import type { QueryResult } from '../../hooks/useQuery';
 import { useOpenDetail } from '../../navigation/useOpenDetail';
@@ -19,7 +19,7 @@ import { LoadingState } from '../common/LoadingState';
 import { PullToRefresh } from '../common/PullToRefresh';
 import { SearchField } from '../common/SearchField';
 import { SectionHeader } from '../common/SectionHeader';
-import { SkeletonBlock, SkeletonRows } from '../common/Skeleton';
+import { SkeletonBlock, SkeletonChips, SkeletonRows } from '../common/Skeleton';
 import { StateMessage } from '../common/StateMessage';
 import { ReconciliationRow } from './ReconciliationRow';
 import { StatusFilter } from './StatusFilter';
@@ -62,7 +62,7 @@ export function ReconciliationList({
   if (items === undefined) {
     return (
       <LoadingState error={error} onRetry={refresh}>
-        <SkeletonBlock height={MIN_TOUCH_TARGET} />
+        <SkeletonChips />
         <SkeletonBlock width={64} />
         <SkeletonRows rowCount={7} />
       </LoadingState>

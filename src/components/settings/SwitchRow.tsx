@@ -1,4 +1,8 @@
 import { Pressable, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/useTheme';
@@ -17,6 +21,7 @@ interface SwitchRowProps {
 
 const THUMB_SIZE = 20;
 const THUMB_TRAVEL = 20;
+const TIMING = { duration: 150 };
 
 /** A row that is one switch. It moves only when `isOn` changes, so a change can await confirmation. */
 export function SwitchRow({
@@ -28,6 +33,9 @@ export function SwitchRow({
   onChange,
 }: SwitchRowProps) {
   const styles = useStyles();
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, TIMING) }],
+  }));
   return (
     <Pressable
       role="switch"
@@ -57,7 +65,7 @@ export function SwitchRow({
           isDisabled && styles.trackDisabled,
         ]}
       >
-        <View style={[styles.thumb, isOn && styles.thumbOn]} />
+        <Animated.View style={[styles.thumb, thumbStyle]} />
       </View>
     </Pressable>
   );
@@ -87,5 +95,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: THUMB_SIZE / 2,
     backgroundColor: colors.onPrimary,
   },
-  thumbOn: { transform: [{ translateX: THUMB_TRAVEL }] },
 }));

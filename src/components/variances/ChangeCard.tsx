@@ -34,7 +34,7 @@ export function ChangeCard({
           variant="display"
           isSigned
         />
-        <ChangePercent variance={variance} isProminent />
+        <ChangePercent variance={variance} currency={currency} isProminent />
       </View>
       <Divider />
       <View>

@@ -11,6 +11,7 @@ import { Text } from '../common/Text';
 
 interface ChangePercentProps {
   variance: VarianceSummary;
+  currency: string;
   /** Larger, and with "Favourable" or "Unfavourable" written out. */
   isProminent?: boolean;
 }
@@ -18,6 +19,7 @@ interface ChangePercentProps {
 /** The direction and percentage of a change: "new" for a prior amount of zero. */
 export function ChangePercent({
   variance,
+  currency,
   isProminent = false,
 }: ChangePercentProps) {
   const { t } = useTranslation();
@@ -41,7 +43,7 @@ export function ChangePercent({
   const percent =
     changePct === null
       ? t('variances.percent.new')
-      : formatPercent(Big(changePct).abs());
+      : formatPercent(Big(changePct).abs(), currency);
   const spokenPercent =
     changePct === null
       ? percent

@@ -8,6 +8,7 @@ import { useOpenDetail } from '../../navigation/useOpenDetail';
 import { varianceListQuery } from '../../store/variances/queries';
 import { listTopChanges } from '../../utils/variances';
 import { EmptySection } from '../common/EmptySection';
+import { Notice } from '../common/Notice';
 import { RowGroup } from '../common/RowGroup';
 import { Section } from '../common/Section';
 import { Skeleton, SkeletonRows } from '../common/Skeleton';
@@ -35,7 +36,7 @@ export function TopVariancesSection({ company, context }: ActiveScope) {
         }
       >
         {error ? (
-          <EmptySection icon="alert-circle-outline" message={error.message} />
+          <Notice tone="warning" message={error.message} />
         ) : (
           <Skeleton>
             <SkeletonRows rowCount={ROW_COUNT} />

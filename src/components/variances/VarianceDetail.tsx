@@ -9,7 +9,7 @@ import { ChartCardSkeleton } from '../charts/ChartCard';
 import { DetailHeader } from '../common/DetailHeader';
 import { LoadingState } from '../common/LoadingState';
 import { ScreenContent } from '../common/ScreenContent';
-import { SkeletonBlock } from '../common/Skeleton';
+import { SkeletonCard } from '../common/Skeleton';
 import { InsightCard } from '../insights/InsightCard';
 import { BalanceCardSkeleton } from '../reconciliations/BalanceCard';
 import { ChangeCard } from './ChangeCard';
@@ -28,7 +28,7 @@ export function VarianceDetail({ id, company, onBack }: DetailProps) {
         <DetailHeader title={t('variances.title')} onBack={onBack} />
         <LoadingState error={error} onRetry={refresh}>
           <BalanceCardSkeleton />
-          <SkeletonBlock height={128} />
+          <SkeletonCard height={128} />
           <ChartCardSkeleton />
         </LoadingState>
       </>

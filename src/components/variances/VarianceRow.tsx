@@ -3,6 +3,7 @@ import { memo } from 'react';
 
 import type { VarianceSummary } from '../../api/services/variances';
 import { GROUP_TYPE_ICONS } from '../../constants/glGroups';
+import { useWindowClass } from '../../hooks/useWindowClass';
 import { formatAmounts } from '../../utils/variances';
 import { Amount } from '../common/Amount';
 import { IconTile } from '../common/IconTile';
@@ -28,6 +29,7 @@ export const VarianceRow = memo(function Row({
   isSelected,
   onPress,
 }: VarianceRowProps) {
+  const windowClass = useWindowClass();
   const hasLongAmount = [item.current, item.prior].some(amount =>
     Big(amount ?? 0)
       .abs()
@@ -39,7 +41,10 @@ export const VarianceRow = memo(function Row({
       title={item.glGroup.name}
       subtitle={formatAmounts(item, currency, precision)}
       leading={
-        isCompact && <IconTile icon={GROUP_TYPE_ICONS[item.glGroup.type]} />
+        isCompact &&
+        !windowClass.isCompact && (
+          <IconTile icon={GROUP_TYPE_ICONS[item.glGroup.type]} />
+        )
       }
       isSelected={isSelected}
       onPress={() => onPress(item.varianceKey)}
@@ -51,7 +56,7 @@ export const VarianceRow = memo(function Row({
             precision={precision}
             isSigned
           />
-          <ChangePercent variance={item} />
+          <ChangePercent variance={item} currency={currency} />
         </>
       }
     />

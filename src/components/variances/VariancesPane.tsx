@@ -8,14 +8,11 @@ import type { ActiveScope } from '../../hooks/useActiveScope';
 import { useQuery } from '../../hooks/useQuery';
 import { useOpenDetail } from '../../navigation/useOpenDetail';
 import { varianceListQuery } from '../../store/variances/queries';
-import { comparePeriods } from '../../utils/periods';
 import { ChartCardSkeleton } from '../charts/ChartCard';
 import { LoadingState } from '../common/LoadingState';
-import { ScreenContent } from '../common/ScreenContent';
 import { SearchField } from '../common/SearchField';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { SkeletonBlock, SkeletonRows } from '../common/Skeleton';
-import { EmptyPeriod } from '../context/EmptyPeriod';
 import { VarianceRows } from './VarianceRows';
 
 const MODES: ComparisonMode[] = ['MoM', 'QoQ', 'YoY'];
@@ -62,16 +59,6 @@ export function VariancesPane({
     }
   }, [openDetail, variances]);
 
-  const isPeriodImported = company.importedPeriods.some(
-    period => comparePeriods(period, context) === 0,
-  );
-  if (!isPeriodImported) {
-    return (
-      <ScreenContent>
-        <EmptyPeriod company={company} context={context} />
-      </ScreenContent>
-    );
-  }
   return (
     <>
       <View style={styles.controls}>

@@ -8,6 +8,9 @@ export const evidence = {
   emptyForMaker:
     'Attach the bank or vendor statement and Tieout matches it to the ledger.',
   waitForUpload: 'You can submit when the upload has finished.',
+  uploadingHint: 'Your file is uploading…',
+  uploadFailedHint: 'A file didn’t upload. Retry or remove it under Evidence.',
+  readingHint: 'Your file is being read…',
   reading: 'Reading…',
   unreadable: 'Kept as evidence, but not read. {{reason}}',
   notMatched: 'Kept as evidence, but not matched. {{reason}}',

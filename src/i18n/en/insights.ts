@@ -1,6 +1,10 @@
 export const insights = {
-  insight: { title: 'Insight', action: 'Refresh' },
-  explanation: { title: 'Explanation', action: 'Regenerate' },
+  insight: { title: 'Insight', action: 'Refresh', done: 'Insight refreshed' },
+  explanation: {
+    title: 'Explanation',
+    action: 'Regenerate',
+    done: 'Explanation regenerated',
+  },
   updated: 'Computed from the books · {{time}}',
   unavailable: 'This couldn’t be written yet. Try again in a moment.',
   outdated:
