@@ -19,6 +19,22 @@ const ALERT_IMPORT = {
   message: 'A native alert stays visible above the app lock. Use a Sheet.',
 };
 
+// These exist on a phone but behave differently from Node and Chromium, where the tests run.
+const HERMES_RULES = {
+  'no-restricted-globals': [
+    'error',
+    { name: 'Intl', message: 'Format with src/utils/money or date-fns.' },
+    { name: 'URL', message: "React Native's URL is incomplete." },
+  ],
+  'no-restricted-syntax': [
+    'error',
+    {
+      selector: 'MemberExpression[property.name=/^toLocale/]',
+      message: 'Format with src/utils/money or date-fns.',
+    },
+  ],
+};
+
 function restrictImports(...patterns) {
   return {
     'no-restricted-imports': ['error', { paths: [ALERT_IMPORT], patterns }],
@@ -46,7 +62,7 @@ module.exports = {
     },
     {
       files: ['index.js', 'App.tsx', 'src/**'],
-      rules: restrictImports(DEVELOPMENT_IMPORTS),
+      rules: { ...restrictImports(DEVELOPMENT_IMPORTS), ...HERMES_RULES },
     },
     {
       files: ['src/api/**', 'src/services/**', 'src/store/**'],

@@ -1,8 +1,10 @@
 // `npm run bundle:release`: builds and compiles the JavaScript of both release apps, as Gradle and Xcode do.
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
+import type { SourceMapPayload } from 'node:module';
 import path from 'node:path';
 
 import { PROJECT_DIRECTORY, REACT_NATIVE_PATH } from './environment';
+import { listMissingApiUses } from './hermesApis';
 import { runProgram } from './programs';
 
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build/bundles');
@@ -16,10 +18,7 @@ const HERMESC_DIRECTORY =
   process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
 const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORY}/hermesc`;
 
-function listDevelopmentSources(sourceMapPath: string): string[] {
-  const { sources }: { sources: string[] } = JSON.parse(
-    readFileSync(sourceMapPath, 'utf8'),
-  );
+function listDevelopmentSources({ sources }: SourceMapPayload): string[] {
   return sources
     .map(source => path.relative(PROJECT_DIRECTORY, source))
     .filter(source =>
@@ -53,10 +52,21 @@ function buildReleaseBundle(platform: string): void {
     `--sourcemap-output=${sourceMapPath}`,
   ]);
 
-  const developmentSources = listDevelopmentSources(sourceMapPath);
+  const sourceMap = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+  const developmentSources = listDevelopmentSources(sourceMap);
   if (developmentSources.length > 0) {
     throw new Error(
       `The ${platform} release bundle holds development files:\n${developmentSources.join('\n')}`,
+    );
+  }
+
+  const missingApiUses = listMissingApiUses(
+    readFileSync(bundlePath, 'utf8'),
+    sourceMap,
+  );
+  if (missingApiUses.length > 0) {
+    throw new Error(
+      `The ${platform} release bundle uses APIs that Hermes may lack. Avoid each, or review it in hermesApis.ts:\n${missingApiUses.join('\n')}`,
     );
   }
 
