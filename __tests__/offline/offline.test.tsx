@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildItem } from '../../dev/stand-ins/api/matchingFixtures';
 import {
   advanceTime,
   launchSignedIn,
@@ -41,6 +42,21 @@ test('a cold start shows a loaded detail with its writes disabled', async () => 
   expect(screen.getAllByText('₹1,20,000.00')[0]).toBeVisible();
   expect(screen.getByRole('button', { name: /^Submit/ })).toBeDisabled();
   expect(screen.getByRole('button', { name: 'Add evidence' })).toBeDisabled();
+});
+
+test('a reconciliation with thousands of items leaves the list cached', async () => {
+  const environment = await launchSignedIn();
+  environment.api.reconciliations.bank.reconcilingItems = Array.from(
+    { length: 12_000 },
+    (_, index) => buildItem(`item-${index}`),
+  );
+  await openBankDetail();
+  await simulateEvent(() => environment.device.setConnected(false));
+
+  await relaunchApp(environment);
+  await openTab('Reconciliations');
+
+  expect(screen.getByText('Trade Receivables')).toBeVisible();
 });
 
 test('a detail that was never loaded says so', async () => {

@@ -1,10 +1,13 @@
-import { findEvictedKeys } from '../../src/store/queries/eviction';
+import {
+  estimateSizeBytes,
+  findEvictedKeys,
+} from '../../src/store/queries/eviction';
 
 function buildCache(sizesOldestFirst) {
   return Object.fromEntries(
-    sizesOldestFirst.map((size, index) => [
+    sizesOldestFirst.map((sizeBytes, index) => [
       `key-${index}`,
-      { data: null, loadedAt: index, size },
+      { data: null, loadedAt: index, sizeBytes },
     ]),
   );
 }
@@ -20,13 +23,21 @@ test('the 201st entry evicts the oldest', () => {
 });
 
 test('exceeding the total size evicts the oldest', () => {
-  expect(findEvictedKeys(buildCache([1, 500_000, 500_000]), [])).toEqual([
-    'key-0',
-  ]);
+  const cache = buildCache([1, 500_000, 500_000, 500_000]);
+
+  expect(findEvictedKeys(cache, [])).toEqual(['key-0']);
 });
 
 test('a mounted entry is never evicted', () => {
-  expect(findEvictedKeys(buildCache([1, 500_000, 500_000]), ['key-0'])).toEqual(
-    [],
-  );
+  const cache = buildCache([1, 500_000, 500_000, 500_000]);
+
+  expect(findEvictedKeys(cache, ['key-0'])).toEqual([]);
+});
+
+test('an oversized entry is evicted once it is not mounted', () => {
+  expect(findEvictedKeys(buildCache([1, 500_001]), [])).toEqual(['key-1']);
+});
+
+test('a Devanagari character counts as three bytes', () => {
+  expect(estimateSizeBytes('कर')).toBe(8);
 });

@@ -2,6 +2,8 @@ import type { StoreEnhancer } from '@reduxjs/toolkit';
 import { rememberEnhancer } from 'redux-remember';
 
 import type { StorageService } from '../services/deviceServices';
+import type { CacheState } from './queries/cacheSlice';
+import { trimCache } from './queries/eviction';
 import { rootReducer, type RootState } from './rootReducer';
 
 /**
@@ -25,7 +27,8 @@ type PersistedKey = keyof typeof SLICE_VERSIONS;
 function serializeSlice(state: RootState[PersistedKey], key: string): string {
   return JSON.stringify({
     version: SLICE_VERSIONS[key as PersistedKey],
-    state,
+    // In memory the cache also holds what is on screen, whatever its size.
+    state: key === 'cache' ? trimCache(state as CacheState) : state,
   });
 }
 
@@ -48,7 +51,7 @@ export function createPersistenceEnhancer(
   storage: StorageService,
 ): StoreEnhancer {
   const driver: StorageService = {
-    // redux-remember resets every slice when one read fails, as it does for an oversized cache on Android.
+    // redux-remember resets every slice when one read fails.
     getItem: key => storage.getItem(key).catch(() => null),
     setItem: (key, value) => storage.setItem(key, value),
   };

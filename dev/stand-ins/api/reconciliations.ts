@@ -66,6 +66,26 @@ export function buildDetail(record: ReconciliationRecord, user: User): Detail {
   };
 }
 
+function buildSummary(
+  record: ReconciliationRecord,
+  user: User,
+): Schemas['ReconciliationSummary'] {
+  const detail = buildDetail(record, user);
+  return {
+    id: detail.id,
+    glGroup: detail.glGroup,
+    status: detail.status,
+    ledgerBalance: detail.ledgerBalance,
+    supportingBalance: detail.supportingBalance,
+    difference: detail.difference,
+    maker: detail.maker,
+    checker: detail.checker,
+    returnReason: detail.returnReason,
+    isWaitingForUser: detail.isWaitingForUser,
+    version: detail.version,
+  };
+}
+
 function recordEvent(
   record: ReconciliationRecord,
   user: User,
@@ -139,7 +159,7 @@ export function registerReconciliationRoutes(api: ApiStandIn) {
           fiscalYear === Number(query.fiscalYear) &&
           period === Number(query.period),
       )
-      .map(record => buildDetail(record, user)),
+      .map(record => buildSummary(record, user)),
   );
 
   api.addRoute('GET', DETAIL_PATH, buildRoute());

@@ -6,6 +6,9 @@ import type { ApiStandIn } from '../api/apiStandIn';
 import { Emitter } from './emitter';
 import { MemoryFiles } from './memoryFiles';
 
+/** The size of Android's cursor window. A larger value can be written but not read. */
+const MAX_READABLE_VALUE_LENGTH = 2 * 1024 * 1024;
+
 /** A phone in memory. Pass the same instance to a second App to simulate a relaunch. */
 export class MemoryDevice {
   readonly storedItems = new Map<string, string>();
@@ -53,7 +56,7 @@ export class MemoryDevice {
         openSocket: (url, handlers) => api.updates.openSocket(url, handlers),
       },
       storage: {
-        getItem: async key => this.storedItems.get(key) ?? null,
+        getItem: key => this.readStoredItem(key),
         setItem: async (key, value) => {
           this.storedItems.set(key, value);
         },
@@ -70,6 +73,14 @@ export class MemoryDevice {
 
   setInForeground(isInForeground: boolean): void {
     this.appStateChanges.emit(isInForeground);
+  }
+
+  private async readStoredItem(key: string): Promise<string | null> {
+    const value = this.storedItems.get(key) ?? null;
+    if (value !== null && value.length > MAX_READABLE_VALUE_LENGTH) {
+      throw new Error(`The value of ${key} does not fit into a cursor window.`);
+    }
+    return value;
   }
 
   private async showBiometricPrompt(message: string): Promise<boolean> {

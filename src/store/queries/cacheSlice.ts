@@ -1,12 +1,13 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 
+import { sessionStarted } from '../session/slice';
+
 export interface CacheEntry {
   data: unknown;
   /** Milliseconds since the epoch. */
   loadedAt: number;
-  /** The length of `data` as JSON. */
-  size: number;
+  sizeBytes: number;
 }
 
 export type CacheState = Record<string, CacheEntry>;
@@ -34,6 +35,10 @@ export const cacheSlice = createSlice({
       }
     },
     cacheCleared: () => initialState,
+  },
+  extraReducers: builder => {
+    // Slices are stored one by one, so the last user's cache survives a sign-out that was cut short.
+    builder.addCase(sessionStarted, () => initialState);
   },
 });
 

@@ -10,7 +10,7 @@ import { readFromServer } from '../connectivity/sagas';
 import { reloadRequested } from '../connectivity/slice';
 import { selectState, showToast, type Saga } from '../effects';
 import { cacheEntriesRemoved, cacheEntryStored } from './cacheSlice';
-import { findEvictedKeys } from './eviction';
+import { estimateSizeBytes, findEvictedKeys } from './eviction';
 import type { Query } from './query';
 import {
   selectIsLoading,
@@ -31,7 +31,7 @@ function* writeCacheEntry(key: string, data: unknown): Saga {
   const entry = {
     data,
     loadedAt: Date.now(),
-    size: JSON.stringify(data).length,
+    sizeBytes: estimateSizeBytes(data),
   };
   yield put(cacheEntryStored({ key, entry }));
 
