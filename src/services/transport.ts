@@ -7,9 +7,18 @@ export const transport: Omit<NetworkService, 'subscribe'> = {
   httpAdapter: axios.getAdapter('xhr'),
   openSocket(url, handlers) {
     const socket = new WebSocket(url);
-    socket.onopen = () => handlers.onOpen();
+    let isCloseRequested = false;
+    // Android ignores a close during the handshake, and opens the socket anyway.
+    socket.onopen = () =>
+      isCloseRequested ? socket.close() : handlers.onOpen();
     socket.onmessage = event => handlers.onMessage(String(event.data));
     socket.onclose = event => handlers.onClose(event.code);
-    return socket;
+    return {
+      send: text => socket.send(text),
+      close() {
+        isCloseRequested = true;
+        socket.close();
+      },
+    };
   },
 };
