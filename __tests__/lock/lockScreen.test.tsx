@@ -59,6 +59,15 @@ describe('locking', () => {
     expect(screen.getByText(LOCK_TITLE)).toBeVisible();
   });
 
+  test('resuming after a failed attempt prompts again', async () => {
+    const { device } = await launchLocked();
+    await answerBiometricPrompt(device, false);
+
+    await backgroundApp(device, 60_000);
+
+    expect(device.biometricPrompt.message).toBe('Unlock Tieout');
+  });
+
   test('less than 60 s in the background does not lock', async () => {
     const { device } = await launchWithLockEnabled();
 

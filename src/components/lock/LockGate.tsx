@@ -7,6 +7,7 @@ import { useAppSelector } from '../../store/hooks';
 import {
   selectIsContentHidden,
   selectIsLocked,
+  selectLockCount,
 } from '../../store/lock/selectors';
 import { SheetProvider } from '../common/SheetProvider';
 import { ToastHost } from '../common/ToastHost';
@@ -16,6 +17,7 @@ export function LockGate({ children }: PropsWithChildren) {
   const styles = useStyles();
   const isLocked = useAppSelector(selectIsLocked);
   const isContentHidden = useAppSelector(selectIsContentHidden);
+  const lockCount = useAppSelector(selectLockCount);
   return (
     <View style={styles.root}>
       <View style={isContentHidden ? styles.hidden : styles.root}>
@@ -24,7 +26,8 @@ export function LockGate({ children }: PropsWithChildren) {
       {!isContentHidden && <ToastHost />}
       {isLocked && (
         <SheetProvider isHidden={false}>
-          <LockScreen />
+          {/* The key prompts again when the app resumes with the lock still on screen. */}
+          <LockScreen key={lockCount} />
         </SheetProvider>
       )}
     </View>

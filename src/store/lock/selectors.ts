@@ -17,6 +17,10 @@ export function selectIsContentHidden(state: RootState): boolean {
   );
 }
 
+export function selectLockCount(state: RootState): number {
+  return state.lock.lockCount;
+}
+
 export function selectHasUnlockFailed(state: RootState): boolean {
   return state.lock.hasUnlockFailed;
 }

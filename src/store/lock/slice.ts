@@ -5,6 +5,8 @@ import type { BiometricsAvailability } from '../../services/deviceServices';
 interface LockState {
   isUserVerified: boolean;
   hasUnlockFailed: boolean;
+  /** How often a stay in the background has locked the app, locked already or not. */
+  lockCount: number;
   /** Null until the device has answered. */
   biometricsAvailability: BiometricsAvailability | null;
 }
@@ -12,6 +14,7 @@ interface LockState {
 const initialState: LockState = {
   isUserVerified: false,
   hasUnlockFailed: false,
+  lockCount: 0,
   biometricsAvailability: null,
 };
 
@@ -22,6 +25,8 @@ export const lockSlice = createSlice({
   reducers: {
     appLocked(state) {
       state.isUserVerified = false;
+      state.hasUnlockFailed = false;
+      state.lockCount += 1;
     },
     appUnlocked(state) {
       state.isUserVerified = true;
