@@ -123,6 +123,36 @@ describe('signing out', () => {
     expect(device.refreshToken).toBeNull();
   });
 
+  test('works when the keychain entry cannot be deleted', async () => {
+    const { device } = await launchSignedIn();
+    jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+    jest
+      .spyOn(device.services.keychain, 'clearRefreshToken')
+      .mockRejectedValue(new Error('The keystore is unavailable.'));
+
+    await signOut();
+
+    expect(
+      screen.getByRole('button', { name: 'Forgot password' }),
+    ).toBeVisible();
+  });
+
+  test('leaves nothing for the next user when only the session was stored', async () => {
+    const environment = await launchSignedIn();
+    const { api, device } = environment;
+    const itemsBeforeSignOut = new Map(device.storedItems);
+    await signOut();
+    for (const key of ['tieout/cache', 'tieout/context']) {
+      device.storedItems.set(key, itemsBeforeSignOut.get(key));
+    }
+    await relaunchApp(environment);
+    api.delayResponses('GET /companies');
+
+    await signIn(USERS.unassigned);
+
+    expect(readStoredText(device)).not.toMatch(/120000\.00|Kaveri Precision/);
+  });
+
   test('warns that unsent drafts will be deleted', async () => {
     const environment = await launchSignedIn();
     await openBankNote();

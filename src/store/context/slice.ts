@@ -60,9 +60,11 @@ export const contextSlice = createSlice({
   },
   extraReducers: builder => {
     builder
-      .addCase(sessionStarted, (state, action) => {
-        state.userId = action.payload.id;
-      })
+      .addCase(sessionStarted, (state, action) => ({
+        ...initialState,
+        userId: action.payload.id,
+        selectionsByUserId: state.selectionsByUserId,
+      }))
       .addCase(sessionEnded, state => ({
         ...initialState,
         selectionsByUserId: state.selectionsByUserId,

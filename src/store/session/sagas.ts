@@ -63,7 +63,8 @@ export function* signOut(): Saga {
 
 export function* clearTokens(): Saga {
   const api = yield* getApi();
-  yield api.clearSession();
+  // A keychain failure must not stop the sagas. The next sign-in revokes and replaces the entry.
+  yield api.clearSession().catch(console.error);
 }
 
 export function* requestResetCode(email: string): Saga {
