@@ -1,4 +1,8 @@
-import { applyAmountEdit, parseAmount } from '../../src/utils/amountInput';
+import {
+  applyAmountEdit,
+  parseAmount,
+  rebaseKeystroke,
+} from '../../src/utils/amountInput';
 
 function typeKeys(keys: string, currency = 'INR') {
   let state = { text: '', isDecimalFromComma: false };
@@ -104,6 +108,22 @@ describe('typing', () => {
 
   test('a digit typed over the selected text starts a new amount', () => {
     expect(editText('1,200.00', '5')).toBe('5');
+  });
+});
+
+describe('typing faster than the field is formatted', () => {
+  test('a second backspace does not turn a group separator into decimals', () => {
+    expect(editText('123', rebaseKeystroke('1,23', '1,2', '123'))).toBe('12');
+  });
+
+  test('a second digit extends the amount', () => {
+    const nextText = rebaseKeystroke('1,2345', '1,23456', '12,345');
+
+    expect(editText('12,345', nextText)).toBe('1,23,456');
+  });
+
+  test('an edit of the formatted text is unchanged', () => {
+    expect(rebaseKeystroke('1234', '1,534', '1,234')).toBe('1,534');
   });
 });
 

@@ -64,6 +64,33 @@ export function toggleSign(text: string): string {
   return text.startsWith('-') ? text.slice(1) : `-${text}`;
 }
 
+/**
+ * A phone drops the formatted `text` when the next keystroke is faster than JavaScript, and reports
+ * `nextText` as an edit of the unformatted `reportedText`. Returns that edit as one of `text`.
+ */
+export function rebaseKeystroke(
+  reportedText: string,
+  nextText: string,
+  text: string,
+): string {
+  if (nextText === text || getLastKey(text, nextText) !== null) {
+    return nextText;
+  }
+  const key = getLastKey(reportedText, nextText);
+  if (key === null) {
+    return nextText;
+  }
+  return key === 'Backspace' ? text.slice(0, -1) : text + key;
+}
+
+/** Returns the key that changes `before` to `after` at its end, or null for any other edit. */
+function getLastKey(before: string, after: string): string | null {
+  if (after !== '' && after.slice(0, -1) === before) {
+    return after.slice(-1);
+  }
+  return before !== '' && before.slice(0, -1) === after ? 'Backspace' : null;
+}
+
 /** Returns the field's state after its text changed to `nextText` by a keystroke or a paste. */
 export function applyAmountEdit(
   previous: AmountInputState,

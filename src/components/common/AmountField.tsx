@@ -1,7 +1,11 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { applyAmountEdit, toggleSign } from '../../utils/amountInput';
+import {
+  applyAmountEdit,
+  rebaseKeystroke,
+  toggleSign,
+} from '../../utils/amountInput';
 import { getCurrencySymbol } from '../../utils/money';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -29,15 +33,22 @@ export function AmountField({
 }: AmountFieldProps) {
   const { t } = useTranslation();
   const [isDecimalFromComma, setIsDecimalFromComma] = useState(false);
+  const reportedText = useRef(value);
 
   const handleChangeText = (nextText: string) => {
     const next = applyAmountEdit(
       { text: value, isDecimalFromComma },
-      nextText,
+      rebaseKeystroke(reportedText.current, nextText, value),
       currency,
     );
+    reportedText.current = nextText;
     setIsDecimalFromComma(next.isDecimalFromComma);
     onChangeText(next.text);
+  };
+
+  const changeSign = () => {
+    reportedText.current = toggleSign(value);
+    onChangeText(reportedText.current);
   };
 
   return (
@@ -59,7 +70,7 @@ export function AmountField({
           icon="plus-minus-variant"
           label={t('common.changeSign')}
           color="primary"
-          onPress={() => onChangeText(toggleSign(value))}
+          onPress={changeSign}
         />
       }
     />
