@@ -56,7 +56,7 @@ def test_question_about_the_document_leads_with_its_figure(conversation):
 def test_invoice_is_compared_with_its_own_voucher(conversation):
     answer = conversation.ask_with_files("GST on this invoice?", {"invoice.jpg": read_sample("invoice.jpg")})
 
-    assert "The books agree: ₹10,493.44 on PI-001047." in answer["text"]
+    assert "The books agree: ₹10,493.44 as GST on PI-001047." in answer["text"]
 
 
 def test_invoice_that_is_not_booked_is_reported(conversation):
@@ -72,6 +72,14 @@ def test_figure_that_only_the_attachment_has_says_so(conversation):
 
     assert list_values(answer) == ["75.00"]
     assert "from the attachment only" in answer["text"]
+
+
+def test_statement_of_an_unknown_vendor_is_not_compared_with_the_whole_company(conversation):
+    statement = build_text_pdf("Zenith Metals", ["Date", "Bill No.", "TDS"], ["05-10-2026", "Z-1", "75.00"])
+
+    answer = conversation.ask_with_files("TDS total for Zenith Metals", {"zenith.pdf": statement})
+
+    assert list_values(answer) == ["75.00"], answer["text"]
 
 
 def test_ledger_is_compared_with_the_row_of_its_name(conversation):

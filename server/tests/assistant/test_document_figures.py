@@ -62,6 +62,8 @@ DOCUMENTS = {
     "itemized.pdf": ITEMIZED_INVOICE,
     "two-rates.pdf": TWO_RATE_INVOICE,
     "register.xlsx": REGISTER,
+    "accounts.csv": b"Account,Debit,Credit\nRent,900.00,\nCGST,81,\nBank,,981\nTotal,981,981\n",
+    "bank.csv": b"Date,Narration,Withdrawal,Deposit\n1/12/26,ZEN TOOLS,70.00,\n2/12/26,CASH,,9\n",
     "deductions.csv": SUBTOTALLED_LIST,
 }
 
@@ -120,6 +122,8 @@ def test_sample_gives_its_figures(conversation, file_name, question, expected):
         ("register.xlsx", "total freight in the sheet", "35.00"),
         ("register.xlsx", "largest invoice value", "4745.00"),
         ("register.xlsx", "How many bills are there?", "4"),
+        ("accounts.csv", "What is the rent in this file?", "900.00"),
+        ("bank.csv", "How much was paid to Zen Tools in this statement?", "70.00"),
         ("deductions.csv", "total TDS in this file", "6200.00"),
         ("deductions.csv", "TDS deducted for Ravi", "6000.00"),
     ],
@@ -194,6 +198,18 @@ def test_passage_is_quoted_with_its_page(conversation):
 
     assert answer["text"] == "bill.pdf says: “Payment terms: 30 days from the invoice date.”"
     assert answer["attachmentCitations"][0]["page"] == 1
+
+
+@pytest.mark.parametrize(
+    ("question", "expected"),
+    [
+        ("What is the invoice number?", "LS/26/88"),
+        ("What is the date of this invoice?", "14-Nov-2026"),
+        ("Who is the vendor?", "Lotus Stationers"),
+    ],
+)
+def test_fact_of_the_heading_is_quoted(conversation, question, expected):
+    assert expected in conversation.ask_with_files(question, {"bill.pdf": ITEMIZED_INVOICE})["text"]
 
 
 def test_file_without_a_question_is_summarized(conversation):

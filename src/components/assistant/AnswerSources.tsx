@@ -26,9 +26,12 @@ export function AnswerSources({
   const { t } = useTranslation();
   const navigation = useMainNavigation();
   const { run: openFile } = useSagaTask(openAttachment);
+  const hasSeveralParties =
+    new Set(citations.map(citation => citation.partyName)).size > 1;
 
   const buildLedgerRow = (citation: Schemas['Citation']): FigureRow => ({
     label: joinDetails(citation.glGroupName, citation.periodLabel),
+    detail: hasSeveralParties ? citation.partyName : null,
     value: formatMoney(citation.amount, currency),
     onPress: () =>
       navigation.navigate('LedgerEntries', {

@@ -23,6 +23,7 @@ import {
 } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDraft } from '../../hooks/useDraft';
+import { useIsCompactWidth } from '../../hooks/useIsCompactWidth';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { useUploads } from '../../hooks/useUploads';
 import { selectIsOffline } from '../../store/connectivity/selectors';
@@ -58,6 +59,7 @@ export function InputBar({
   const styles = useStyles();
   const { scheme, colors } = useTheme();
   const { height: windowHeight, fontScale } = useWindowDimensions();
+  const isCompact = useIsCompactWidth();
   const isOffline = useAppSelector(selectIsOffline);
   const [text = '', setText, clearDraft] = useDraft(draftKey);
   const { uploads, pickFiles, retryUpload, removeUpload } = useUploads({
@@ -145,7 +147,11 @@ export function InputBar({
             <TextInput
               ref={inputRef}
               aria-label={t('assistant.input.label')}
-              placeholder={t('assistant.input.placeholder')}
+              placeholder={t(
+                isCompact
+                  ? 'assistant.input.shortPlaceholder'
+                  : 'assistant.input.placeholder',
+              )}
               placeholderTextColor={colors.textSecondary}
               keyboardAppearance={scheme}
               multiline

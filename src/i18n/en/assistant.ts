@@ -23,6 +23,7 @@ export const assistant = {
   input: {
     label: 'Question',
     placeholder: 'Ask about your books',
+    shortPlaceholder: 'Ask a question',
     send: 'Send',
     attach: 'Attach a file',
     dictate: 'Dictate',
@@ -76,6 +77,6 @@ export const assistant = {
       YoY: 'Why did {{name}} change year on year?',
     },
     entries: 'Largest entries in {{name}} this month',
-    trend: '{{name}} over the last 6 months',
+    trend: 'Monthly trend of {{name}}',
   },
 } as const;

@@ -87,12 +87,25 @@ def answer_from_text(question: DocumentQuestion, text: str, documents: list[Docu
             for item in openings
         ]
         return _build_quotation(sentences, openings)
-    keywords = question.keywords or tuple(word for kind in question.kinds for word in list_name_stems(kind))
+    kind_stems = list_name_stems(" ".join(question.kinds))
+    keywords = question.keywords or question.other_stems or kind_stems
     passage = find_passage(documents, keywords, tuple(normalize_text(text).split()))
     if passage is None:
         names = join_words([document.name for document in documents], "or")
         raise UnanswerableError(Outcome.NO_DATA, f"I could not find that in {names}.", ["Summarise the file"])
     return _build_quotation([f"{passage.document.name} says: “{passage.text}”"], [passage])
+
+
+def name_issuers(documents: list[Document]) -> MessageContent:
+    """Quote the first lines of a document that names no vendor or customer of the books."""
+    openings = [quote_opening(document) for document in documents]
+    sentences = [
+        f"{item.document.name} names {item.document.party_name}."
+        if item.document.party_name
+        else f"{item.document.name} names no vendor of the books. It begins: “{item.text}”"
+        for item in openings
+    ]
+    return _build_quotation(sentences, openings)
 
 
 def apply_document_range(query: Query, documents: list[Document]) -> Query:

@@ -66,7 +66,9 @@ def find_book_figure(writer: AnswerWriter, selection: Selection, kind: AmountKin
         return _find_bank_balance(writer, selection)
     if kind not in _MEASURES or selection.row_filter is not None:
         raise MetricUnavailableError("I cannot tell which figure of the books corresponds to it.")
-    if party_name is None and (document.invoice_number or not selection.rows):
+    # Only a register of several parties corresponds to the whole company's figure.
+    is_register = selection.table is not None and selection.table.has_party_column
+    if party_name is None and (document.invoice_number or not is_register):
         raise MetricUnavailableError("It names no vendor or customer that is in the books.")
 
     months = selection.months or document.months or get_default_range(writer.ledger, writer.month)
@@ -162,7 +164,9 @@ def _find_invoice_figure(
     )
     value = MetricValue(sum_sources(sources), sources)
     vouchers = join_words(sorted({posting[0] for posting in postings}))
-    return BookFigure(f"{kind} booked on {vouchers}", f"on {vouchers}", value)
+    return BookFigure(
+        f"{kind} booked on {vouchers}", f"as {kind if kind.isupper() else kind.lower()} on {vouchers}", value
+    )
 
 
 def _load_invoice_postings(

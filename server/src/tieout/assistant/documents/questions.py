@@ -28,6 +28,12 @@ _COMPARISON = re.compile(
     r"|\b(?:compare|check) (?:it|this|these)\b|\b(?:with|against|to|as) (?:it|this|these)\s*(?:[?.,]|$)",
     re.IGNORECASE,
 )
+_ISSUER_REQUEST = re.compile(
+    r"\bwho (?:sent|issued|raised)\b|\bwho(?: is|'s) (?:the (?:vendor|supplier|seller)\b"
+    r"|(?:it|this)(?: \w+)? from)"
+    r"|\b(?:vendor|supplier)(?:'s)? name\b",
+    re.IGNORECASE,
+)
 _FIRST_PERSON = re.compile(r"\b(?:we|our)\b", re.IGNORECASE)
 _SUMMARY = re.compile(r"\b(?:summar\w+|overview|gist|describe|explain|read|analy[sz]e|review)\b")
 _CONJOINED_TOTAL = re.compile(r"\band (?:the )?total$|\btotal and\b")
@@ -35,7 +41,7 @@ _BILLED = re.compile(r"\b(?:spend|spent|billed|purchases?|purchased)\b")
 _ROW_WORDS = frozenset({"row", "line", "entry", "transaction", "item", "list"})
 _FILLER_TEXT = """
     a about according across add against agree all also altogether amount an and any are as at attached
-    attachment be between bill book booked both by can charge charged check combined come compare could
+    attachment be between bill book booked both by can charged check combined come compare could
     cross csv customer deduct deducted did difference discrepancy do doc document does each excel figure
     file find for from get give given had has have here how i if image in invoice is it its just kindly know
     ledger look many match matched matches me mention mentioned mismatch much need of ok on our out overall
@@ -74,6 +80,7 @@ class DocumentQuestion:
     # The significant stems as they were typed, for finding a passage.
     keywords: Phrase
     is_row_request: bool
+    is_issuer_request: bool
     has_document_reference: bool
     is_comparison: bool
     is_first_person: bool
@@ -115,6 +122,7 @@ def parse_document_question(
         ranges=tuple(time.months for time in times),
         other_stems=tuple(stem for stem in stems if stem not in _FILLER_STEMS),
         keywords=tuple(token.stem for token in typed_tokens if token.stem not in _FILLER_STEMS | STOP_STEMS),
+        is_issuer_request=bool(_ISSUER_REQUEST.search(text)),
         is_row_request=not _ROW_WORDS.isdisjoint(stems),
         has_document_reference=bool(_DOCUMENT_REFERENCE.search(text)),
         is_comparison=bool(_COMPARISON.search(text)),

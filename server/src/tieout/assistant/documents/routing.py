@@ -48,6 +48,8 @@ def answer_follow_up(writer: AnswerWriter, text: str, attachments: list[Attachme
     """Answer a question such as "and the CGST?", which only names another figure of the same documents."""
     documents = answers.load_documents(writer.ledger, attachments)
     question = answers.read_question(writer, text, documents)
+    if question.is_issuer_request:
+        return answers.name_issuers(documents)
     is_continuation = bool(re.match(r"\s*(?:and|what about|how about)\b", text, re.IGNORECASE))
     has_own_subject = (
         question.ranges or question.party_candidates or question.other_stems or question.is_first_person
@@ -62,6 +64,8 @@ def _answer_with_documents(
     writer: AnswerWriter, user: User, text: str, documents: list[Document], dialogue: Dialogue
 ) -> MessageContent:
     question = answers.read_question(writer, text, documents)
+    if question.is_issuer_request:
+        return answers.name_issuers(documents)
     content = answers.answer_from_figures(writer, question, documents)
     is_unmatched = content is not None and not content.citations
     is_about_books = question.is_comparison or not question.has_document_reference

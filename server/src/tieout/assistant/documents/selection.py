@@ -14,9 +14,6 @@ from tieout.assistant.understanding.vocabulary import Phrase
 from tieout.ledger.money import ZERO
 from tieout.ledger.periods import MonthRange, get_month_of
 
-_PARTY_HEADING_STEMS = frozenset(
-    {"party", "vendor", "supplier", "customer", "name", "deductee", "payee", "client"}
-)
 # Other names under which a document can show what was asked for.
 _ALTERNATIVE_KINDS = {
     AmountKind.TOTAL: (AmountKind.DUE,),
@@ -83,8 +80,7 @@ def _select_in_table(
     party_name: str | None,
     names: NameIndex,
 ) -> Selection | None:
-    all_rows = table.rows if table else []
-    rows = all_rows
+    rows = table.rows if table else []
     is_other_party = party_name is not None and party_name != document.party_name
     if party_name is not None and is_other_party:
         rows = _filter_rows(rows, names.party_phrases[party_name])
@@ -93,11 +89,7 @@ def _select_in_table(
     if months is not None and is_narrower:
         rows = [row for row in rows if row.day and months.first <= get_month_of(row.day) <= months.last]
 
-    stems = question.other_stems
-    if table and table.page_label.startswith('sheet "'):
-        stems = tuple(stem for stem in stems if stem not in list_name_stems(table.page_label))
-    headings = _match_headings(table, stems)
-    stems = tuple(stem for stem in stems if not any(stem in list_name_stems(item) for item in headings))
+    headings, stems = _split_stems(document, table, question.other_stems)
     if (
         stems
         and not is_other_party
@@ -123,6 +115,23 @@ def _select_in_table(
     return _select_extreme_row(selection, question.aggregate)
 
 
+def _split_stems(document: Document, table: Table | None, stems: Phrase) -> tuple[list[str], Phrase]:
+    """Return the column headings that `stems` name, and the stems that are left to select rows."""
+    if table and table.page_label.startswith('sheet "'):
+        stems = tuple(stem for stem in stems if stem not in list_name_stems(table.page_label))
+    headings = _match_headings(table, stems)
+    stems = tuple(stem for stem in stems if not any(stem in list_name_stems(item) for item in headings))
+    if headings or stems == ("charge",):
+        # "Freight charges" can be headed "Freight".
+        stems = tuple(stem for stem in stems if stem != "charge")
+    # The issuer's name stands for the whole document.
+    title_lines = document.heading.splitlines()[:2]
+    is_issuer = any(list_name_stems(line)[: len(stems)] == stems for line in title_lines)
+    if stems and is_issuer and not _match_labels(document, stems):
+        return headings, stems if table and _filter_rows(table.rows, stems) else ()
+    return headings, stems
+
+
 def _covers(months: MonthRange, document_months: MonthRange | None) -> bool:
     return (
         document_months is not None
@@ -144,10 +153,7 @@ def _filter_by_words(table: Table, rows: list[Row], stems: Phrase) -> list[Row]:
         text for row in matching_rows for text in row.texts if contains_name(list_name_stems(text), stems)
     }
     names = {list_name_stems(text): text for text in texts}
-    has_party_column = any(
-        _PARTY_HEADING_STEMS.intersection(list_name_stems(item)) for item in table.headings
-    )
-    if has_party_column and len(names) > 1:
+    if table.has_party_column and len(names) > 1:
         if stems not in names:
             raise ask_to_choose((), sorted(names.values()))
         return [row for row in matching_rows if stems in map(list_name_stems, row.texts)]
@@ -177,8 +183,11 @@ def _select_findings(
     if headings:
         return [finding for finding in findings if finding.label in headings], ()
     by_kind = {finding.kind: finding for finding in findings}
-    if not kinds or (kinds == (AmountKind.TOTAL,) and by_kind.keys().isdisjoint({*kinds, AmountKind.DUE})):
-        return findings, ()
+    # A total or a payment can be in columns of any name, such as Debit and Credit.
+    is_general = kinds in ((AmountKind.TOTAL,), (AmountKind.PAID,))
+    has_sides = AmountKind.DEBIT in by_kind or kinds == (AmountKind.TOTAL,)
+    if not kinds or (is_general and has_sides and by_kind.keys().isdisjoint({*kinds, AmountKind.DUE})):
+        return [finding for finding in findings if finding.amount or finding.doubt] or findings, ()
     matches = {
         kind: next(
             (by_kind[key] for key in (kind, *_ALTERNATIVE_KINDS.get(kind, ())) if key in by_kind), None

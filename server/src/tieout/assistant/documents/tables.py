@@ -21,6 +21,8 @@ _NON_AMOUNT_HEADING = re.compile(
     r"|price|date|dt|days?|year|month|period|section|phone|mobile|pin|count|percent|hours?|hrs|age)\b|^$"
     r"|^(?:invoice|bill|voucher|account|item)$"
 )
+_ACCOUNT_HEADING = re.compile(r"account|ledger", re.IGNORECASE)
+_PARTY_HEADING = re.compile(r"party|vendor|supplier|customer|name|deductee|payee|client", re.IGNORECASE)
 _TOTAL_LABEL = re.compile(
     r"(?:grand |sub ?|page |net )?totals?(?: (?:for|of|amount|value)\b.*)?|.* (?:sub ?)?total"
 )
@@ -54,6 +56,10 @@ class Table:
     total_rows: list[Row] = field(default_factory=list)
     # The number of rows such as "CGST 9%", which are neither items nor their total.
     summary_row_count: int = 0
+
+    @property
+    def has_party_column(self) -> bool:
+        return any(map(_PARTY_HEADING.search, self.headings))
 
     def list_columns(self) -> list[Column]:
         """Return the columns that can be added up."""
@@ -191,7 +197,10 @@ def _add_row(table: Table, row: Row) -> bool:
     if row.day is None and (not row.texts or any(map(_TOTAL_LABEL.fullmatch, labels))):
         table.total_rows.append(row)
         return False
-    if row.day is None and kinds and kinds[-1] is not None and (len(kinds) == 1 or table.total_rows):
+    # In a list of accounts, "Input CGST" is an item like any other.
+    is_account_list = any(map(_ACCOUNT_HEADING.search, table.headings))
+    is_summary = kinds and kinds[-1] is not None and (len(kinds) == 1 or table.total_rows)
+    if row.day is None and is_summary and not is_account_list:
         table.summary_row_count += 1
         return False
     table.rows.append(row)

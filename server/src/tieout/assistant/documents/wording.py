@@ -83,8 +83,9 @@ def write_answer(
 
 
 def _name_figure(finding: Finding) -> str:
-    is_capitalized_word = finding.kind is not None and finding.label[1:2].islower()
-    return finding.label[0].lower() + finding.label[1:] if is_capitalized_word else finding.label
+    if finding.kind is None:
+        return f"“{finding.label}”"
+    return finding.kind if finding.kind.isupper() else finding.kind.lower()
 
 
 def _name_selection(selection: Selection, has_siblings: bool) -> str:
@@ -142,37 +143,39 @@ def _compare_with_books(
     findings = [finding for finding in selection.findings if not finding.doubt]
     if any(finding.kind is AmountKind.GST for finding in findings):
         findings = [finding for finding in findings if finding.kind not in GST_COMPONENTS]
-    reason = None
-    book_figure_count = len(draft.book_figures)
+    reason = ""
+    pairs = []
     for finding in findings:
         try:
-            book_figure = find_book_figure(writer, selection, finding.kind)
+            pairs.append((finding, find_book_figure(writer, selection, finding.kind)))
         except MetricUnavailableError as error:
             reason = error.message
-            continue
-        _add_comparison(writer, draft, finding, book_figure, is_only_figure=len(findings) == 1)
-    if reason and len(draft.book_figures) == book_figure_count:
+    if findings and not pairs:
         draft.notes.append("This comes from the attachment only, not from the books.")
         draft.notes += [reason] if should_explain_absence else []
 
+    agreed_pairs = [pair for pair in pairs if _calculate_difference(*pair) == 0]
+    if len(agreed_pairs) > 1:
+        draft.sentences.append(
+            f"The books agree on {join_words([_name_figure(item) for item, _ in agreed_pairs])}."
+        )
+    for finding, book_figure in pairs:
+        value = book_figure.value
+        difference = _calculate_difference(finding, book_figure)
+        statement = f"{writer.format_value(value.value)} {book_figure.description}"
+        if difference:
+            gap = f"{writer.format_value(abs(difference))} {'more' if difference > 0 else 'less'}"
+            draft.sentences.append(f"The books show {statement}, which is {gap}.")
+            draft.differences.append(build_figure(f"Difference in {_name_figure(finding)}", difference))
+        elif len(agreed_pairs) == 1:
+            draft.sentences.append(f"The books agree: {statement}.")
+        draft.book_figures.append(build_figure(book_figure.label, value.value))
+        draft.sources += value.sources
+        draft.notes += value.notes
 
-def _add_comparison(
-    writer: AnswerWriter, draft: _Draft, finding: Finding, book_figure: BookFigure, is_only_figure: bool
-) -> None:
-    value = book_figure.value
-    difference = round_half_up(value.value) - round_half_up(finding.amount)
-    amount = writer.format_value(value.value)
-    subject = "" if is_only_figure else f" for {_name_figure(finding)}"
-    description = book_figure.description + (subject if book_figure.description.startswith("on ") else "")
-    if difference == 0:
-        draft.sentences.append(f"The books agree: {amount} {description}.")
-    else:
-        gap = f"{writer.format_value(abs(difference))} {'more' if difference > 0 else 'less'}"
-        draft.sentences.append(f"The books show {amount} {description}, which is {gap}.")
-        draft.differences.append(build_figure(f"Difference in {_name_figure(finding)}", difference))
-    draft.book_figures.append(build_figure(book_figure.label, value.value))
-    draft.sources += value.sources
-    draft.notes += value.notes
+
+def _calculate_difference(finding: Finding, book_figure: BookFigure) -> Decimal:
+    return round_half_up(book_figure.value.value) - round_half_up(finding.amount)
 
 
 def _sum_documents(writer: AnswerWriter, draft: _Draft, selections: list[Selection]) -> list[Figure]:
