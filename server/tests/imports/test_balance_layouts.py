@@ -252,3 +252,12 @@ def test_table_with_two_sides_is_refused(balances):
 def test_xls_gives_its_period_and_the_sides_in_its_number_formats(balances):
     balances.apply(SAMPLE_DIRECTORY / "small-trial-balance.xls")
     assert balances.get_balances("2026-04") == {"Cash": "500.10", "Sales": "500.10"}
+
+
+def test_subgroup_of_one_ledger_is_found_without_indents(balances):
+    balances.apply(
+        "Particulars,Debit,Credit\nFixed Assets,500,\nVan,200,\nKitchen Items,300,\nOven,300,\n"
+        "Sales Accounts,,500\nLocal Sales,,500\nMeals,,500",
+        "2026-04",
+    )
+    assert balances.get_types() == {"Van": "fixed_asset", "Oven": "fixed_asset", "Meals": "revenue"}

@@ -1,14 +1,23 @@
 """Arranges a trial balance's rows under their parents, by indents, by sums or by section rows."""
 
+import re
+from collections.abc import Collection
 from dataclasses import dataclass, field
 from decimal import Decimal
 from functools import cached_property
+from itertools import combinations, pairwise, takewhile
 
 from tieout.imports.account_types import is_standard_heading
 from tieout.imports.names import normalize_words
 from tieout.ledger.money import ZERO
 
+# Tally prints these in bold, which a CSV file loses.
+_PRIMARY_GROUP = re.compile(
+    r"capital account|loans liability|current (assets|liabilities)|fixed assets|(sales|purchase) accounts"
+    r"|(in)?direct (incomes|expenses)"
+)
 _MAX_CHILD_COUNT = 5000
+_MAX_CANDIDATE_COUNT = 8
 
 
 @dataclass(eq=False)
@@ -36,6 +45,10 @@ class OutlineRow:
     @cached_property
     def is_heading_like(self) -> bool:
         return self.is_bold or is_standard_heading(self.words)
+
+    @cached_property
+    def is_top_level(self) -> bool:
+        return self.is_bold or _PRIMARY_GROUP.fullmatch(self.words) is not None
 
     @property
     def is_sum_of_children(self) -> bool:
@@ -72,8 +85,8 @@ def nest_by_sums(rows: list[OutlineRow]) -> list[OutlineRow]:
     # The roots that follow the current row, nearest last.
     roots: list[OutlineRow] = []
     for row in reversed(rows):
-        for _ in range(_count_summed_rows(row, roots[: -_MAX_CHILD_COUNT - 1 : -1])):
-            row.children.append(roots.pop())
+        child_count, subtotals = _count_children(row, roots[: -_MAX_CHILD_COUNT - 1 : -1])
+        row.children = _nest_under_subtotals([roots.pop() for _ in range(child_count)], subtotals)
         roots.append(row)
     # One match, or coded accounts that merely equal the next one, can be chance.
     parents = [row for row in headings if row.children]
@@ -84,9 +97,30 @@ def nest_by_sums(rows: list[OutlineRow]) -> list[OutlineRow]:
     return rows
 
 
-def _count_summed_rows(row: OutlineRow, following_rows: list[OutlineRow]) -> int:
+def _count_children(row: OutlineRow, following_rows: list[OutlineRow]) -> tuple[int, Collection[OutlineRow]]:
+    """Return how many of `following_rows` are under `row`, and those that subtotal one row."""
     if not row.amount or not following_rows:
-        return 0
+        return 0, ()
+    if row.code or not row.is_heading_like:
+        return _count_summed_rows(row, following_rows), ()
+    section = list(takewhile(lambda other: not other.is_top_level, following_rows))
+    # Without indents, a subgroup of one ledger looks like two ledgers with equal balances.
+    candidates = [
+        above
+        for above, below in pairwise(other for other in section if other.amount)
+        if above.amount == below.amount and not above.children
+    ][:_MAX_CANDIDATE_COUNT]
+    # A top-level heading tries the most first, or its sum would stop before its last subgroup's ledger.
+    for size in sorted(range(len(candidates) + 1), reverse=row.is_top_level):
+        for subtotals in combinations(candidates, size):
+            count = _count_summed_rows(row, [other for other in following_rows if other not in subtotals])
+            if count and set(subtotals) <= set(following_rows[: count + size - 1]):
+                return count + size, subtotals
+    # A bold subtotal that is out of date heads the rows up to the next top-level one.
+    return len(section) if row.is_bold else 0, ()
+
+
+def _count_summed_rows(row: OutlineRow, following_rows: list[OutlineRow]) -> int:
     # Equal neighbors, such as CGST and SGST, are common, so one row alone proves no subtotal.
     can_have_one_child = row.is_heading_like or following_rows[0].indent > row.indent
     # The codes under 1100 start with 11.
@@ -99,10 +133,17 @@ def _count_summed_rows(row: OutlineRow, following_rows: list[OutlineRow]) -> int
         nonzero_count += bool(following_row.amount)
         if total == row.amount and (can_have_one_child or nonzero_count > 1):
             matched_count = count
-    if matched_count or row.code or not row.is_bold:
-        return matched_count
-    # A bold subtotal that is out of date heads the rows up to the next bold one.
-    return next((index for index, other in enumerate(following_rows) if other.is_bold), len(following_rows))
+    return matched_count
+
+
+def _nest_under_subtotals(rows: list[OutlineRow], subtotals: Collection[OutlineRow]) -> list[OutlineRow]:
+    """Move the rows after each of `subtotals` under it, until they sum to it."""
+    roots: list[OutlineRow] = []
+    for row in reversed(rows):
+        while row in subtotals and roots and not row.is_sum_of_children:
+            row.children.append(roots.pop())
+        roots.append(row)
+    return roots[::-1]
 
 
 def nest_by_sections(rows: list[OutlineRow]) -> list[OutlineRow]:
