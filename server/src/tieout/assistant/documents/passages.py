@@ -11,6 +11,7 @@ _MAX_PASSAGE_LENGTH = 400
 _MAX_LINE_COUNT = 3
 # Words that agree in this many letters count as one, as "terminate" and "termination" do.
 _PREFIX_LENGTH = 6
+_FUNCTION_WORDS = {"a", "an", "the", "is", "are", "of", "in", "on", "for", "from", "to", "this", "that"}
 _SYNONYMS = {"number": "no", "num": "no", "dated": "date"}
 
 
@@ -23,7 +24,7 @@ class Passage:
 
 def find_passage(documents: list[Document], keywords: Phrase, context_words: Phrase) -> Passage | None:
     """Return the first line with the most `keywords`, if it has at least half. `context_words` break ties."""
-    keys, context_keys = _list_keys(keywords), _list_keys(context_words)
+    keys, context_keys = _list_keys(keywords), _list_keys(context_words) - _FUNCTION_WORDS
     best_score, best_passage = (0, 0), None
     for document in documents:
         for page in document.pages:
