@@ -119,6 +119,12 @@ def test_entry_matches_its_parts_when_only_some_name_the_party():
     assert list_matched_indexes([build_line(9, "-500", party="Orion Alloys")], lines) == [([0], [0, 2])]
 
 
+def test_entry_matches_the_net_of_one_day():
+    lines = [build_line(5, "8000", "INTEREST"), build_line(5, "-28000", "INSTALMENT")]
+
+    assert list_matched_indexes([build_line(5, "-20000", "Principal")], lines) == [([0], [0, 1])]
+
+
 def test_two_fitting_combinations_stay_unmatched():
     entries = [build_line(10, amount, party="Apex Motors") for amount in ("100", "400", "200", "300")]
 
