@@ -126,6 +126,22 @@ def test_cleared_items_stay_cleared_when_either_statement_is_applied_again(apply
     assert apply_january()["reconcilingItems"] == []
 
 
+def test_applied_statement_is_outdated_when_an_earlier_period_gains_items(
+    maker, apply_december, apply_january, january
+):
+    apply_january()
+
+    apply_december()
+
+    assert january.get_detail(maker)["appliedStatements"][0]["isOutdated"] is True
+
+
+def test_applied_statement_that_cleared_the_carried_items_is_current(apply_december, apply_january):
+    apply_december()
+
+    assert apply_january()["appliedStatements"][0]["isOutdated"] is False
+
+
 def test_cleared_items_are_not_carried_further(
     maker, books, apply_december, apply_january, open_reconciliation
 ):

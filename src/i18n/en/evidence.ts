@@ -21,7 +21,7 @@ export const evidence = {
     ready_other: '{{count}} lines, ready to match',
     applied: 'Statement applied',
     appliedTo: 'Applied to {{name}}',
-    outdated: 'A balance changed after this was applied',
+    outdated: 'Balances or items changed after this was applied',
   },
   remove: {
     title: 'Remove this evidence?',

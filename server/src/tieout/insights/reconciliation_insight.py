@@ -17,7 +17,7 @@ from tieout.ledger.models import LedgerEntry
 from tieout.ledger.money import format_money
 from tieout.ledger.periods import MonthRange, add_months, format_month
 from tieout.matching.applied import find_supporting_statement, list_applied_statements
-from tieout.matching.items import calculate_unexplained_amount, list_open_items
+from tieout.matching.items import calculate_unexplained_amount, load_items, summarize_open_items
 from tieout.matching.schemas import AppliedStatementSummary, ItemSummary
 from tieout.reconciliations.models import Reconciliation
 from tieout.variances.analysis import VarianceAnalysis, analyze_mode
@@ -42,11 +42,12 @@ def get_reconciliation_insight(session: Session, reconciliation: Reconciliation)
 
 
 def load_reconciliation_subject(session: Session, reconciliation: Reconciliation) -> InsightSubject:
+    items = load_items(session, reconciliation)
     return create_reconciliation_subject(
         session,
         reconciliation,
-        list_open_items(session, reconciliation),
-        list_applied_statements(session, reconciliation),
+        summarize_open_items(items, reconciliation),
+        list_applied_statements(session, reconciliation, items),
     )
 
 

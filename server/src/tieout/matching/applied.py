@@ -1,5 +1,6 @@
 """Applies a statement to a reconciliation, and reads what was applied."""
 
+from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import delete, select
@@ -8,8 +9,9 @@ from sqlalchemy.orm import Session
 from tieout.attachments.models import Attachment
 from tieout.auth.models import User
 from tieout.errors import RuleViolationError
+from tieout.ledger.money import ZERO
 from tieout.matching.item_edits import delete_items
-from tieout.matching.items import save_items
+from tieout.matching.items import Item, save_items
 from tieout.matching.models import AppliedStatement, Direction
 from tieout.matching.presentation import summarize_proposal, write_summary_note
 from tieout.matching.proposal import Proposal, build_proposal
@@ -56,6 +58,7 @@ def _save_applied_statement(session: Session, reconciliation: Reconciliation, pr
             account_number=proposal.statement.account_number,
             direction=proposal.direction,
             ledger_balance=reconciliation.ledger_balance,
+            carried_amount=_sum_carried_items(proposal.items, reconciliation, proposal.scope.key),
             closing_balance=proposal.period.closing_balance,
             opening_gap=proposal.opening_gap,
             line_count=len(proposal.period.lines),
@@ -77,8 +80,9 @@ def _add_summary_note(
 
 
 def list_applied_statements(
-    session: Session, reconciliation: Reconciliation
+    session: Session, reconciliation: Reconciliation, items: list[Item]
 ) -> list[AppliedStatementSummary]:
+    """`items` are the reconciliation's, from load_items."""
     query = (
         select(AppliedStatement, Attachment.file_name)
         .join(Attachment)
@@ -96,7 +100,7 @@ def list_applied_statements(
             opening_gap=applied.opening_gap,
             line_count=applied.line_count,
             matched_line_count=applied.matched_line_count,
-            is_outdated=_is_outdated(applied, reconciliation),
+            is_outdated=_is_outdated(applied, reconciliation, items),
         )
         for applied, file_name in session.execute(query)
     ]
@@ -107,8 +111,20 @@ def find_supporting_statement(statements: list[AppliedStatementSummary]) -> Appl
     return next((applied for applied in statements if applied.is_for_group and not applied.is_outdated), None)
 
 
-def _is_outdated(applied: AppliedStatement, reconciliation: Reconciliation) -> bool:
+def _is_outdated(applied: AppliedStatement, reconciliation: Reconciliation, items: list[Item]) -> bool:
     is_balance_replaced = (
         applied.scope_key == GROUP_SCOPE_KEY and applied.closing_balance != reconciliation.supporting_balance
     )
-    return is_balance_replaced or applied.ledger_balance != reconciliation.ledger_balance
+    return (
+        is_balance_replaced
+        or applied.ledger_balance != reconciliation.ledger_balance
+        or applied.carried_amount != _sum_carried_items(items, reconciliation, applied.scope_key)
+    )
+
+
+def _sum_carried_items(items: list[Item], reconciliation: Reconciliation, scope_key: str) -> Decimal:
+    """Cleared items count too, so that clearing one by hand leaves the statement's result current."""
+    carried_items = [item for item in items if item.origin_month < reconciliation.month]
+    return sum(
+        (item.amount for item in carried_items if scope_key in (GROUP_SCOPE_KEY, item.scope_key)), ZERO
+    )

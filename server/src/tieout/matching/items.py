@@ -115,10 +115,6 @@ def store_carried_items(session: Session, reconciliation: Reconciliation) -> Non
     save_items(session, reconciliation, [item for item in items if item.origin_month < reconciliation.month])
 
 
-def list_open_items(session: Session, reconciliation: Reconciliation) -> list[ItemSummary]:
-    return summarize_open_items(load_items(session, reconciliation), reconciliation)
-
-
 def summarize_open_items(items: Iterable[Item], reconciliation: Reconciliation) -> list[ItemSummary]:
     return summarize_items([item for item in items if not item.cleared_by], reconciliation)
 

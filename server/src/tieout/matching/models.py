@@ -61,6 +61,8 @@ class AppliedStatement(Base):
     direction: Mapped[Direction]
     # The group's balance when the statement was applied.
     ledger_balance: Mapped[Decimal]
+    # The total of the items that earlier periods had carried into the scope by then.
+    carried_amount: Mapped[Decimal] = mapped_column(Numeric(24, 2))
     closing_balance: Mapped[Decimal]
     opening_gap: Mapped[Decimal | None] = mapped_column(Numeric(24, 2))
     line_count: Mapped[int]

@@ -120,4 +120,4 @@ class AppliedStatementSummary(ApiModel):
     opening_gap: Decimal | None
     line_count: int
     matched_line_count: int
-    is_outdated: bool = Field(description="Whether a balance has changed since it was applied.")
+    is_outdated: bool = Field(description="Whether a balance or carried item has changed since applying.")

@@ -53,7 +53,7 @@ def build_detail(session: Session, user: User, reconciliation: Reconciliation) -
     allowed_actions = list_allowed_actions(user.role, reconciliation.status, is_contributor)
     items = load_items(session, reconciliation)
     open_items = summarize_open_items(items, reconciliation)
-    applied_statements = list_applied_statements(session, reconciliation)
+    applied_statements = list_applied_statements(session, reconciliation, items)
     insight_subject = create_reconciliation_subject(session, reconciliation, open_items, applied_statements)
     return ReconciliationDetail(
         id=reconciliation.id,

@@ -513,6 +513,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("ledger_balance", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("carried_amount", sa.Numeric(precision=24, scale=2), nullable=False),
         sa.Column("closing_balance", sa.Numeric(precision=18, scale=2), nullable=False),
         sa.Column("opening_gap", sa.Numeric(precision=24, scale=2), nullable=True),
         sa.Column("line_count", sa.Integer(), nullable=False),
