@@ -23,9 +23,9 @@ import {
 } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDraft } from '../../hooks/useDraft';
-import { useIsCompactWidth } from '../../hooks/useIsCompactWidth';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { useUploads } from '../../hooks/useUploads';
+import { useWindowClass } from '../../hooks/useWindowClass';
 import { selectIsOffline } from '../../store/connectivity/selectors';
 import { useAppSelector } from '../../store/hooks';
 import type { Upload } from '../../store/uploads/slice';
@@ -59,7 +59,7 @@ export function InputBar({
   const styles = useStyles();
   const { scheme, colors } = useTheme();
   const { height: windowHeight, fontScale } = useWindowDimensions();
-  const isCompact = useIsCompactWidth();
+  const { isCompact } = useWindowClass();
   const isOffline = useAppSelector(selectIsOffline);
   const [text = '', setText, clearDraft] = useDraft(draftKey);
   const { uploads, pickFiles, retryUpload, removeUpload } = useUploads({
