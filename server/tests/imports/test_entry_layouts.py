@@ -172,3 +172,9 @@ def test_trial_balance_is_not_read_as_a_voucher(entries):
 def test_condensed_day_book_is_refused_with_the_export_to_use(entries):
     preview = entries.preview("Date,Particulars,Vch No.,Debit,Credit\n1-Apr-26,Rent,1,5,\n1-Apr-26,Rent,2,7,")
     assert preview.problems[0].message.endswith("in Tally, export the detailed day book.")
+
+
+def test_dates_that_fit_both_orders_are_read_day_first_with_a_warning(entries):
+    preview = entries.preview("Date,Account,Debit,Credit\n05/04/2026,Rent,5,\n,Bank,,5")
+    assert str(preview.first_date) == "2026-04-05"
+    assert '"05/04/2026" was read day first' in preview.warnings[0]

@@ -12,6 +12,8 @@ from tieout.imports.chart import Chart
 from tieout.imports.entry_accounts import create_unknown_accounts
 from tieout.imports.entry_writer import EntryWriter, UnknownAccount
 from tieout.imports.journal import JournalReader, Voucher
+from tieout.imports.layout import Layout
+from tieout.imports.months import find_report_range
 from tieout.imports.names import normalize_key
 from tieout.imports.problems import describe_imbalance, format_count, join_names
 from tieout.imports.run import ImportRun
@@ -20,6 +22,8 @@ from tieout.imports.ties import list_tie_warnings
 from tieout.ledger.models import LedgerEntry, Party
 from tieout.ledger.money import ZERO, round_half_up
 from tieout.ledger.periods import MonthRange, format_month, get_month_of
+from tieout.tables.cells import quote_value
+from tieout.tables.dates import is_ambiguous_date
 
 # A larger batch is slower, because its lines survive garbage collections.
 _BATCH_VOUCHER_COUNT = 25
@@ -62,6 +66,7 @@ def import_entries(run: ImportRun) -> None:
             )
             _copy_entries(run, chart)
         _report_summary(run, summary)
+        run.preview.warnings += _list_date_order_warnings(run.layout, summary.dates)
         run.preview.new_accounts = chart.new_accounts
         run.preview.problems += chart.problems
         _replace_stored_entries(run, chart, last_stored_id)
@@ -118,6 +123,17 @@ def _report_summary(run: ImportRun, summary: _Summary) -> None:
         )
     elif unbalanced_note:
         preview.warnings.append(unbalanced_note)
+
+
+def _list_date_order_warnings(layout: Layout, dates: set[date]) -> list[str]:
+    """Warn when neither a day after the 12th nor the title shows that the day comes first."""
+    cell = next(filter(is_ambiguous_date, layout.columns[layout.indexes[ColumnRole.DATE]].values), None)
+    if cell is None or any(day.day > 12 for day in dates) or find_report_range(layout.leading_rows):
+        return []
+    return [
+        f"No date shows whether the day or the month comes first. {quote_value(cell)} was read day first. "
+        "If that is wrong, write the dates as 2026-12-31 and import again."
+    ]
 
 
 def _describe_unbalanced_vouchers(run: ImportRun, summary: _Summary) -> str:

@@ -85,6 +85,12 @@ def is_date(cell: str) -> bool:
     return _find_unambiguous_date(cell) is not None or bool(_NUMERIC_DATE.fullmatch(_normalize_text(cell)))
 
 
+def is_ambiguous_date(cell: str) -> bool:
+    """Whether the cell is one date day first and another month first, as 01/02/2026 is."""
+    match = _NUMERIC_DATE.fullmatch(_normalize_text(cell))
+    return match is not None and int(match[1]) != int(match[2]) and max(int(match[1]), int(match[2])) <= 12
+
+
 class DateParser:
     def __init__(self, *, is_day_first: bool) -> None:
         self.is_day_first = is_day_first
