@@ -4,7 +4,7 @@ const KILOBYTE = 1024;
 const MEGABYTE = 1024 * KILOBYTE;
 
 /** Returns "184 KB" or "2.4 MB". It rounds up, so a file over a limit never reads as within it. */
-export function formatFileSize(sizeBytes: number): string {
+export function formatByteCount(sizeBytes: number): string {
   return sizeBytes < MEGABYTE
     ? t('attachments.kilobytes', { size: Math.ceil(sizeBytes / KILOBYTE) })
     : t('attachments.megabytes', {

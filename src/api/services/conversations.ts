@@ -16,7 +16,7 @@ export function fetchConversations(
   return api.request({ url: '/conversations', params: { companyId } });
 }
 
-export function createConversation(
+export function postConversation(
   api: ApiClient,
   companyId: string,
 ): Promise<Conversation> {
@@ -39,7 +39,7 @@ export function fetchMessages(
 }
 
 /** Returns the answer. */
-export function sendMessage(
+export function postQuestion(
   api: ApiClient,
   conversationId: string,
   data: Schemas['MessageRequest'],

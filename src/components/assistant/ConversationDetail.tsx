@@ -15,8 +15,8 @@ import { IconButton } from '../common/IconButton';
 import { LoadingState } from '../common/LoadingState';
 import { SkeletonBlock } from '../common/Skeleton';
 import { DeletionSheet } from './DeletionSheet';
-import { InputBar } from './InputBar';
-import { MessageList } from './MessageList';
+import { QuestionComposer } from './QuestionComposer';
+import { ThreadHistory } from './ThreadHistory';
 import { StarterQuestions } from './StarterQuestions';
 import { useThread } from './useThread';
 
@@ -80,10 +80,14 @@ function ThreadPane({ threadId, onBack, company, context }: ThreadPaneProps) {
             onSelect={thread.sendQuestion}
           />
         ) : (
-          <MessageList thread={thread} messages={messages} company={company} />
+          <ThreadHistory
+            thread={thread}
+            messages={messages}
+            company={company}
+          />
         )}
       </View>
-      <InputBar
+      <QuestionComposer
         draftKey={thread.draftKey}
         companyId={company.id}
         isBusy={thread.isSending || messages === undefined}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Attachment } from '../../api/services/attachments';
 import { useSagaTask } from '../../hooks/useSagaTask';
 import { openAttachment } from '../../store/downloads/sagas';
-import { formatFileSize } from '../../utils/files';
+import { formatByteCount } from '../../utils/files';
 import { joinDetails } from '../../utils/text';
 import type { IconName } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
@@ -53,7 +53,7 @@ export function AttachmentRow({
       }
     >
       <Text variant="caption" color="textSecondary">
-        {joinDetails(formatFileSize(sizeBytes), detail)}
+        {joinDetails(formatByteCount(sizeBytes), detail)}
       </Text>
       {children}
     </FileRow>

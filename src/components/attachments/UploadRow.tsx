@@ -8,7 +8,7 @@ import { createThemedStyles } from '../../hooks/useTheme';
 import { selectIsOffline } from '../../store/connectivity/selectors';
 import { useAppSelector } from '../../store/hooks';
 import type { Upload } from '../../store/uploads/slice';
-import { formatFileSize } from '../../utils/files';
+import { formatByteCount } from '../../utils/files';
 import { joinDetails } from '../../utils/text';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
@@ -70,7 +70,7 @@ function RunningUploadRow({
     >
       <Text variant="caption" color="textSecondary">
         {joinDetails(
-          formatFileSize(sizeBytes),
+          formatByteCount(sizeBytes),
           t('attachments.uploading', { percent }),
         )}
       </Text>

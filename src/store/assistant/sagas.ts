@@ -3,9 +3,9 @@ import { put, takeEvery } from 'redux-saga/effects';
 
 import { describeFailure } from '../../api/errors';
 import {
-  createConversation,
+  postConversation,
   deleteConversation,
-  sendMessage,
+  postQuestion,
   type ChatMessage,
 } from '../../api/services/conversations';
 import { buildQuestionMessage, getDraftKey } from '../../utils/conversations';
@@ -40,7 +40,7 @@ function* storeQuestion(question: OutboxQuestion): Saga {
 
 /** Creates the conversation of a new thread, and moves the thread's questions and draft to it. */
 function* startConversation(threadId: string, companyId: string): Saga<string> {
-  const { id } = yield* callApi(createConversation, companyId);
+  const { id } = yield* callApi(postConversation, companyId);
   yield* storeQueryData(messageListQuery(id), []);
   for (const question of yield* selectState(selectOutboxQuestions)) {
     if (
@@ -94,7 +94,7 @@ function* sendQuestion({
     const conversationId =
       question.conversationId ??
       (yield* startConversation(threadId, context.companyId));
-    const answer = yield* callApi(sendMessage, conversationId, {
+    const answer = yield* callApi(postQuestion, conversationId, {
       clientMessageId,
       text,
       attachmentIds: attachments.map(attachment => attachment.id),

@@ -38,7 +38,7 @@ import { RowGroup } from '../common/RowGroup';
 import { Text } from '../common/Text';
 import { KeyboardSpacer } from './KeyboardSpacer';
 
-interface InputBarProps {
+interface QuestionComposerProps {
   draftKey: string;
   companyId: string;
   /** True while the thread loads or waits for an answer. */
@@ -49,12 +49,12 @@ interface InputBarProps {
 const FIELD_PADDING = (MIN_TOUCH_TARGET - typography.body.lineHeight) / 2;
 
 /** Holds the draft and the uploads, so that a keystroke renders nothing else. */
-export function InputBar({
+export function QuestionComposer({
   draftKey,
   companyId,
   isBusy,
   onSend,
-}: InputBarProps) {
+}: QuestionComposerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { scheme, colors } = useTheme();

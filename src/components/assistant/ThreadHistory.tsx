@@ -23,29 +23,33 @@ import type { Thread } from './useThread';
 
 disableMaintenanceNotice();
 
-interface ListItem extends IMessage {
+interface ThreadItem extends IMessage {
   message: ChatMessage;
 }
 
 type ListRef = NonNullable<
-  ComponentProps<typeof GiftedChat<ListItem>>['messagesContainerRef']
+  ComponentProps<typeof GiftedChat<ThreadItem>>['messagesContainerRef']
 >;
 
-interface MessageListProps {
+interface ThreadHistoryProps {
   thread: Thread;
   /** Oldest first. */
   messages: ChatMessage[];
   company: Company;
 }
 
-export function MessageList({ thread, messages, company }: MessageListProps) {
+export function ThreadHistory({
+  thread,
+  messages,
+  company,
+}: ThreadHistoryProps) {
   const isOffline = useAppSelector(selectIsOffline);
   const isMotionReduced = useReducedMotion();
   const listRef = useRef<ListRef['current']>(null);
   const listHeightRef = useRef(0);
   const revealedMessageRef = useRef<string>(undefined);
   const items = useMemo(
-    () => messages.map(buildListItem).reverse(),
+    () => messages.map(buildThreadItem).reverse(),
     [messages],
   );
   const canSend = !isOffline && !thread.isSending;
@@ -101,7 +105,7 @@ export function MessageList({ thread, messages, company }: MessageListProps) {
     </>
   );
 
-  const renderItem = ({ _id, message }: ListItem) => {
+  const renderItem = ({ _id, message }: ThreadItem) => {
     const isLatest = message === messages.at(-1);
     return (
       <View
@@ -116,7 +120,7 @@ export function MessageList({ thread, messages, company }: MessageListProps) {
   };
 
   return (
-    <GiftedChat<ListItem>
+    <GiftedChat<ThreadItem>
       messages={items}
       messagesContainerRef={listRef as ListRef}
       renderMessage={({ currentMessage }) => renderItem(currentMessage)}
@@ -130,7 +134,7 @@ export function MessageList({ thread, messages, company }: MessageListProps) {
           listHeightRef.current = nativeEvent.layout.height;
         },
       }}
-      // InputBar is below the list and avoids the keyboard itself, so that typing renders no message.
+      // QuestionComposer is below the list and avoids the keyboard itself, so that typing renders no message.
       renderInputToolbar={() => null}
       keyboardAvoidingViewProps={{ enabled: false }}
       disableKeyboardProvider
@@ -138,7 +142,7 @@ export function MessageList({ thread, messages, company }: MessageListProps) {
   );
 }
 
-function buildListItem(message: ChatMessage): ListItem {
+function buildThreadItem(message: ChatMessage): ThreadItem {
   return {
     // Unlike message.id, this key stays the same when the server stores the question.
     _id: `${message.role}/${message.clientMessageId}`,
