@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionList, StyleSheet, View } from 'react-native';
+import { SectionList, StyleSheet } from 'react-native';
 
 import type { ReconciliationSummary } from '../../api/services/reconciliations';
 import { spacing } from '../../constants/theme';
@@ -15,23 +15,20 @@ import {
   type CategorySection,
   type ReconciliationFilter,
 } from '../../utils/reconciliations';
+import { ListControls, type SearchProps } from '../common/ListControls';
 import { LoadingState } from '../common/LoadingState';
 import { PullToRefresh } from '../common/PullToRefresh';
-import { SearchField } from '../common/SearchField';
 import { SectionHeader } from '../common/SectionHeader';
 import { SkeletonBlock, SkeletonChips, SkeletonRows } from '../common/Skeleton';
 import { StateMessage } from '../common/StateMessage';
 import { ReconciliationRow } from './ReconciliationRow';
 import { StatusFilter } from './StatusFilter';
 
-interface ReconciliationListProps extends ActiveScope {
+interface ReconciliationListProps extends ActiveScope, SearchProps {
   queryResult: QueryResult<ReconciliationSummary[]>;
   selectedId: string | undefined;
   filter: ReconciliationFilter;
   onFilterChange: (filter: ReconciliationFilter) => void;
-  /** Null while the search field is closed. */
-  searchText: string | null;
-  onSearchTextChange: (searchText: string | null) => void;
 }
 
 export function ReconciliationList({
@@ -76,21 +73,18 @@ export function ReconciliationList({
 
   return (
     <>
-      <View style={styles.controls}>
-        {searchText !== null && (
-          <SearchField
-            label={t('reconciliations.searchLabel')}
-            placeholder={t('reconciliations.searchPlaceholder')}
-            value={searchText}
-            onChangeText={onSearchTextChange}
-          />
-        )}
+      <ListControls
+        searchLabel={t('reconciliations.searchLabel')}
+        searchPlaceholder={t('reconciliations.searchPlaceholder')}
+        searchText={searchText}
+        onSearchTextChange={onSearchTextChange}
+      >
         <StatusFilter
           items={matches}
           value={filter}
           onChange={onFilterChange}
         />
-      </View>
+      </ListControls>
       <SectionList<ReconciliationSummary, CategorySection>
         // A new key resets the scroll position.
         key={JSON.stringify([context, filter])}
@@ -141,12 +135,6 @@ export function ReconciliationList({
 }
 
 const styles = StyleSheet.create({
-  controls: {
-    gap: spacing.md,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.xs,
-    paddingHorizontal: spacing.lg,
-  },
   content: {
     flexGrow: 1,
     paddingHorizontal: spacing.lg,

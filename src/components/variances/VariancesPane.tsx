@@ -1,29 +1,24 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import type { ComparisonMode } from '../../api/services/variances';
-import { spacing } from '../../constants/theme';
 import type { ActiveScope } from '../../hooks/useActiveScope';
 import { useQuery } from '../../hooks/useQuery';
 import { useOpenDetail } from '../../navigation/useOpenDetail';
 import { varianceListQuery } from '../../store/variances/queries';
 import { ChartCardSkeleton } from '../charts/ChartCard';
+import { ListControls, type SearchProps } from '../common/ListControls';
 import { LoadingState } from '../common/LoadingState';
-import { SearchField } from '../common/SearchField';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { SkeletonBlock, SkeletonRows } from '../common/Skeleton';
 import { VarianceRows } from './VarianceRows';
 
 const MODES: ComparisonMode[] = ['MoM', 'QoQ', 'YoY'];
 
-interface VariancesPaneProps extends ActiveScope {
+interface VariancesPaneProps extends ActiveScope, SearchProps {
   selectedKey: string | undefined;
   mode: ComparisonMode;
   onModeChange: (mode: ComparisonMode) => void;
-  /** Null while the search field is closed. */
-  searchText: string | null;
-  onSearchTextChange: (searchText: string | null) => void;
 }
 
 /** The list side of the Variances tab: its controls, and its content in each loading state. */
@@ -61,15 +56,12 @@ export function VariancesPane({
 
   return (
     <>
-      <View style={styles.controls}>
-        {searchText !== null && (
-          <SearchField
-            label={t('variances.searchLabel')}
-            placeholder={t('variances.searchPlaceholder')}
-            value={searchText}
-            onChangeText={onSearchTextChange}
-          />
-        )}
+      <ListControls
+        searchLabel={t('variances.searchLabel')}
+        searchPlaceholder={t('variances.searchPlaceholder')}
+        searchText={searchText}
+        onSearchTextChange={onSearchTextChange}
+      >
         <SegmentedControl
           label={t('variances.modeLabel')}
           options={MODES.map(value => ({
@@ -79,7 +71,7 @@ export function VariancesPane({
           value={mode}
           onChange={changeMode}
         />
-      </View>
+      </ListControls>
       {variances === undefined ? (
         <LoadingState error={error} onRetry={refresh}>
           <ChartCardSkeleton />
@@ -103,12 +95,3 @@ export function VariancesPane({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  controls: {
-    gap: spacing.md,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.xs,
-    paddingHorizontal: spacing.lg,
-  },
-});
