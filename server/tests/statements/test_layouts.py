@@ -166,6 +166,12 @@ def test_payee_whose_name_starts_with_total_is_a_line():
     ]
 
 
+def test_line_that_moves_the_balance_is_no_total():
+    statement = read_rows(HEADER, RECEIPT, "15/12/2026,Total for bulk upload,100.00,,1150.50")
+
+    assert list_amounts(statement) == ["250.50", "-100.00"]
+
+
 def test_overdrawn_balance_is_negative():
     assert read_rows(HEADER, RECEIPT, "15/12/2026,Orion,1300.00,,49.50 OD").closing_balance == Decimal(
         "-49.50"

@@ -7,8 +7,8 @@ from decimal import Decimal
 from itertools import pairwise, product
 
 from tieout.ledger.money import ZERO
+from tieout.statements.rows import TransactionRow
 from tieout.statements.statement import InvalidStatementError
-from tieout.statements.table import TransactionRow
 from tieout.statements.values import describe_row
 
 

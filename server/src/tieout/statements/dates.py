@@ -5,8 +5,8 @@ from datetime import date, timedelta
 from typing import NamedTuple
 
 from tieout.statements.printed_facts import YEARLESS_DATE_PATTERN, list_date_ranges, list_printed_dates
+from tieout.statements.rows import TransactionRow
 from tieout.statements.statement import InvalidStatementError
-from tieout.statements.table import TransactionRow
 from tieout.statements.values import describe_row, parse_column
 from tieout.tables.cells import UnreadableValueError
 from tieout.tables.dates import DateParser

@@ -16,9 +16,10 @@ from tieout.statements.balancing import (
     balance_by_running_balances,
 )
 from tieout.statements.dates import read_dates
+from tieout.statements.rows import TransactionRow
 from tieout.statements.sections import balance_by_sections
 from tieout.statements.statement import InvalidStatementError, Statement, StatementLine
-from tieout.statements.table import StatementTable, TransactionRow, split_table
+from tieout.statements.table import StatementTable, split_table
 from tieout.statements.values import (
     parse_amount,
     parse_amounts_and_balances,

@@ -14,8 +14,7 @@ _MAX_SECTION_COUNT = 10
 def balance_by_sections(transactions: list[Transaction], printed: PrintedBalances) -> BalancedLines | None:
     """Give each section one sign. Return None unless exactly one choice leads to the closing balance.
 
-    The titles do not decide, because "Payments" lower a bank balance and a card's balance alike, while
-    "Purchases" lower the first and raise the second.
+    The titles do not decide: "Purchases" lower a bank account's balance, but raise a card's.
     """
     totals: dict[str, Decimal] = defaultdict(Decimal)
     for transaction in transactions:

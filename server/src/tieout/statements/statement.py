@@ -1,3 +1,5 @@
+"""The result of reading a statement."""
+
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal

@@ -7,44 +7,11 @@ from itertools import zip_longest
 from tieout.documents.headings import DATE_HEADING, is_section_title
 from tieout.documents.pages import DocumentPage, Rows
 from tieout.statements.columns import Columns, find_columns
-from tieout.statements.printed_facts import (
-    DATE_PATTERN,
-    YEARLESS_DATE_PATTERN,
-    is_balance_label,
-    is_forwarded_balance,
-)
+from tieout.statements.printed_facts import is_balance_label, is_forwarded_balance
+from tieout.statements.rows import TransactionRow, is_continuation, is_transaction, read_row
 from tieout.tables.amounts import is_amount
-from tieout.tables.cells import get_cell
-from tieout.tables.dates import is_date
 
-_TOTAL_LABEL = re.compile(
-    r"(?:(?:sub|grand|page|transactions?)[- ]?)?totals?\b(?: debits| credits| for .*)?", re.IGNORECASE
-)
 _DAILY_BALANCES_TITLE = re.compile(r"daily (?:\w+ )?balance|balances? (?:summary|by date)")
-_PLACEHOLDER = re.compile(r"[-–—\s]*|n\.?/?a\.?|nil|null", re.IGNORECASE)
-_UNPOSTED_STATUS = re.compile(r"pending|declined|failed|rejected|reverted|cancell?ed", re.IGNORECASE)
-_WEEKDAY = re.compile(r"^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*,? ", re.IGNORECASE)
-_OVERDRAWN_MARKER = re.compile(r"(?<=[0-9 ])(?:OD|DB)$")
-_SERIAL_DATE = re.compile(r"[45][0-9]{4}")
-
-
-@dataclass(slots=True)
-class TransactionRow:
-    """The unparsed cells of a transaction. A cell is "" when its column is missing."""
-
-    # For messages: the page or sheet.
-    location: str
-    columns: Columns
-    date: str
-    amount: str
-    debit: str
-    credit: str
-    balance: str
-    sides: list[str]
-    reference: str
-    description: str
-    # The title of its table, and its type. Amounts that have no sign take one sign for each section.
-    section: str
 
 
 @dataclass(slots=True)
@@ -96,17 +63,12 @@ class _TableSplitter:
         self.table.has_header = True
 
     def _add_row(self, location: str, cells: list[str], *, is_above_header: bool = False) -> None:
-        row = _read_row(location, cells, self._columns, self._section_title) if self._columns else None
+        row = read_row(location, cells, self._columns, self._section_title) if self._columns else None
         previous = self.table.transactions[-1] if self.table.transactions else None
         title = _find_title(cells)
-        if row and _is_transaction(row, cells, previous):
-            row.date = row.date or (previous.date if previous else "")
-            if previous:
-                self._drop_page_balances()
-            self._checked_row_count = len(self.table.other_rows)
-            self.table.transactions.append(row)
-            self._open_transaction = row
-        elif row and self._open_transaction and _is_continuation(row) and not (title and is_above_header):
+        if row and is_transaction(row, cells, previous):
+            self._add_transaction(row, previous)
+        elif row and self._open_transaction and is_continuation(row) and not (title and is_above_header):
             transaction = self._open_transaction
             transaction.description = f"{transaction.description} {row.description}".strip()
             transaction.reference = f"{transaction.reference} {row.reference}".strip()
@@ -119,10 +81,15 @@ class _TableSplitter:
             if not self.table.has_header:
                 self.table.heading_rows.append(cells)
 
-    def _drop_page_balances(self) -> None:
-        """A balance that is carried or brought forward between two transactions is only a page's."""
-        rows, start = self.table.other_rows, self._checked_row_count
-        rows[start:] = [cells for cells in rows[start:] if not is_forwarded_balance(cells)]
+    def _add_transaction(self, row: TransactionRow, previous: TransactionRow | None) -> None:
+        other_rows, start = self.table.other_rows, self._checked_row_count
+        if previous:
+            row.date = row.date or previous.date
+            # A balance that is carried or brought forward between two transactions is only a page's.
+            other_rows[start:] = [cells for cells in other_rows[start:] if not is_forwarded_balance(cells)]
+        self._checked_row_count = len(other_rows)
+        self.table.transactions.append(row)
+        self._open_transaction = row
 
 
 def _find_title(cells: list[str]) -> str:
@@ -157,67 +124,3 @@ def _find_header(cells: list[str], next_cells: list[str]) -> Columns | None:
         if not find_columns(next_cells) and (columns := find_columns(merged_cells)):
             return columns
     return find_columns(cells)
-
-
-def _read_row(location: str, cells: list[str], columns: Columns, section_title: str) -> TransactionRow:
-    def join_cells(indexes: tuple[int, ...]) -> str:
-        texts = (get_cell(cells, index) for index in indexes)
-        return " ".join(word for text in texts if not _PLACEHOLDER.fullmatch(text) for word in text.split())
-
-    return TransactionRow(
-        location=location,
-        columns=columns,
-        date=_clean_date(get_cell(cells, columns.date)),
-        amount=_clean_amount(get_cell(cells, columns.amount)),
-        debit=_clean_amount(get_cell(cells, columns.debit)),
-        credit=_clean_amount(get_cell(cells, columns.credit)),
-        balance=_clean_amount(get_cell(cells, columns.balance)),
-        sides=[get_cell(cells, index).strip().lower().rstrip(".") for index in columns.sides],
-        reference=join_cells(columns.references),
-        description=join_cells(columns.descriptions),
-        section=f"{section_title} {join_cells(columns.sides).lower()}",
-    )
-
-
-def _clean_date(cell: str) -> str:
-    """Join a date that wrapped, and drop a time or value date that is printed after it."""
-    if is_date(cell):
-        return cell
-    for text in (cell.replace("\n", ""), cell.replace("\n", " ")):
-        if is_date(text):
-            return text
-    match = DATE_PATTERN.match(" ".join(cell.split()))
-    return match[0] if match else _WEEKDAY.sub("", cell.strip())
-
-
-def _clean_amount(cell: str) -> str:
-    """Join an amount that wrapped in mid-number. A workbook's cell stays as it is, with its format."""
-    if _PLACEHOLDER.fullmatch(cell.strip()):
-        return ""
-    if "\n" in cell or _OVERDRAWN_MARKER.search(cell):
-        return _OVERDRAWN_MARKER.sub("Dr", cell.replace("\n", ""))
-    return cell
-
-
-def _is_transaction(row: TransactionRow, cells: list[str], previous: TransactionRow | None) -> bool:
-    """Two readable cells among date, amount and balance suffice. The third is then parsed, or is an error."""
-    amounts = [cell for cell in (row.amount, row.debit, row.credit) if cell]
-    if any(is_balance_label(cell) for cell in cells if cell):
-        return False
-    if not row.balance and any(_UNPOSTED_STATUS.fullmatch(cell.strip()) for cell in cells):
-        return False
-    has_amount = any(is_amount(cell) for cell in amounts)
-    if is_date(row.date) or YEARLESS_DATE_PATTERN.fullmatch(row.date) or _SERIAL_DATE.fullmatch(row.date):
-        return (has_amount or is_amount(row.balance)) and not _TOTAL_LABEL.fullmatch(row.description)
-    if not has_amount or not row.description or any(_TOTAL_LABEL.match(cell.strip()) for cell in cells):
-        return False
-    if row.date:
-        return bool(re.search("[0-9]", row.date)) and not is_amount(row.date) and is_amount(row.balance)
-    # Some banks print the date only on a day's first line. A sum of both columns is not such a line.
-    is_sum = len([cell for cell in amounts if re.search("[1-9]", cell)]) > 1
-    return previous is not None and not is_sum and all(is_amount(cell) for cell in amounts)
-
-
-def _is_continuation(row: TransactionRow) -> bool:
-    has_other_cells = any((row.date, row.amount, row.debit, row.credit, row.balance))
-    return not has_other_cells and not is_balance_label(row.description)

@@ -6,8 +6,8 @@ from decimal import Decimal
 from typing import TypeVar
 
 from tieout.ledger.money import ZERO, round_half_up
+from tieout.statements.rows import TransactionRow
 from tieout.statements.statement import InvalidStatementError
-from tieout.statements.table import TransactionRow
 from tieout.tables.amounts import AmountParser, Side, find_side
 from tieout.tables.cells import UnreadableValueError, get_cell, quote_value
 
