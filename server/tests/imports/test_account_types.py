@@ -84,3 +84,13 @@ def test_name_that_contradicts_its_neighbors_is_asked_about():
 def test_inner_heading_keeps_the_statement_of_its_parent():
     account = build_account("Surveying", 1, ["Freehold Land", "Other Costs"])
     assert suggest_types([account]) == [("fixed_asset", True)]
+
+
+def test_system_type_outranks_the_name_of_a_parent():
+    account = AccountEvidence(AccountLabel("", "Painting"), ["Building"], Decimal(1), system_type="Expenses")
+    assert suggest_types([account]) == [("operating_expense", True)]
+
+
+def test_heading_name_with_a_balance_on_the_other_side_is_asked_about():
+    [suggestion] = suggest_types([build_account("Taxation", -1)])
+    assert not suggestion.is_confident

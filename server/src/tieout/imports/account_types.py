@@ -8,14 +8,14 @@ from typing import Any, NamedTuple
 
 from tieout.imports.names import AccountLabel, normalize_words
 from tieout.imports.vocabulary import compile_phrases, load_vocabulary
-from tieout.ledger.group_types import GroupType
+from tieout.ledger.group_types import GroupType, convert_to_natural_sign
 
 _ALL_TYPES = frozenset(GroupType)
 _TYPES_BY_WORDS = {normalize_words(group_type): group_type for group_type in GroupType}
 _PARTY_HEADING = re.compile(r"(sundry |trade )?(debtors|creditors)|trade (receivables|payables)")
 # A name that is only a company's, unlike "Loan from Rao Ltd" or "Rent - Rao Ltd".
 _COMPANY_NAME = re.compile(
-    r"(?!.*( - | to | from | on | in | with |:))(m/s\b.*|.*\b(ltd|limited|llp|llc|inc|plc|corp|company|co"
+    r"(?!.*([-_:]| (to|from|on|in|with|by) ))(m/s\b.*|.*\b(ltd|limited|llp|llc|inc|plc|corp|company|co"
     r"|associates|enterprises?|traders|brothers|sons|agency|agencies|industries)\.?)",
     re.IGNORECASE,
 )
@@ -34,6 +34,12 @@ class AccountEvidence:
     headings: Sequence[str]
     # Debit-positive.
     amount: Decimal
+    # The accounting system's own type, such as "Overhead".
+    system_type: str = ""
+
+    @property
+    def headings_and_type(self) -> list[str]:
+        return [*self.headings, self.system_type] if self.system_type else list(self.headings)
 
 
 @dataclass(frozen=True, slots=True)
@@ -41,6 +47,11 @@ class _HeadingRule:
     pattern: re.Pattern[str]
     default_type: GroupType | None
     allowed_types: frozenset[GroupType]
+
+    @property
+    def statements(self) -> set[bool]:
+        """The values of `is_profit_and_loss` among the allowed types."""
+        return {group_type.is_profit_and_loss for group_type in self.allowed_types}
 
 
 @dataclass(frozen=True, slots=True)
@@ -119,8 +130,9 @@ def suggest_type_by_name(account: AccountEvidence, allowed_types: frozenset[Grou
         return Suggestion(rule.type, is_confident=True)
     # A condensed trial balance lists headings, such as "Direct Expenses", in place of their accounts.
     own_rule = _find_heading_rule(account.label.name)
-    if own_rule and own_rule.default_type in allowed_types:
-        return Suggestion(own_rule.default_type, is_confident=True)
+    own_type = own_rule.default_type if own_rule else None
+    if own_type and own_type in allowed_types and convert_to_natural_sign(account.amount, own_type) >= 0:
+        return Suggestion(own_type, is_confident=True)
     return Suggestion(rule.type if rule else None, is_confident=False)
 
 
@@ -136,25 +148,25 @@ def _suggest_company_type(account: AccountEvidence, allowed_types: frozenset[Gro
 
 def _select_heading_rule(account: AccountEvidence) -> _HeadingRule | None:
     """Return the innermost standard heading that stays in the statement of the headings above it."""
-    statements = {True, False}
+    type_rule = _find_heading_rule(account.system_type)
+    statements = type_rule.statements if type_rule else {True, False}
     selected_rule = None
-    for heading in account.headings:
+    for heading in account.headings_and_type:
         if rule := _find_heading_rule(heading):
-            rule_statements = {group_type.is_profit_and_loss for group_type in rule.allowed_types}
-            if rule_statements & statements:
-                selected_rule, statements = rule, rule_statements
-        elif selected_rule is None:
+            if rule.statements & statements:
+                selected_rule, statements = rule, rule.statements
+        elif len(statements) > 1:
             # "Other Costs" under "Land Held for Investment" are no expense.
             parent = AccountEvidence(AccountLabel("", heading), [], account.amount)
             parent_type, is_confident = suggest_type_by_name(parent, _ALL_TYPES)
-            if parent_type and is_confident and len(statements) > 1:
+            if parent_type and is_confident:
                 statements = {parent_type.is_profit_and_loss}
     return selected_rule
 
 
 def _find_name_rule(account: AccountEvidence, allowed_types: frozenset[GroupType]) -> _NameRule | None:
     """Try the account's own name, then its parents that are not standard headings, innermost first."""
-    parents = [heading for heading in reversed(account.headings) if not is_standard_heading(heading)]
+    parents = [heading for heading in reversed(account.headings_and_type) if not is_standard_heading(heading)]
     leaf_name = account.label.name.rpartition(":")[2]
     matches = []
     for name in [leaf_name, *parents]:

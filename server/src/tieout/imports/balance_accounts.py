@@ -76,11 +76,11 @@ def _build_drafts(rows: list[BalanceRow]) -> dict[str, AccountDraft]:
     typed_row_count = sum(bool(row.type_text) for row in rows)
     if sum(map(bool, stated_types)) <= 0.75 * typed_row_count:
         stated_types = [None] * len(rows)
-    evidence = [AccountEvidence(row.label, [*row.headings, row.type_text], row.amount) for row in rows]
+    evidence = [AccountEvidence(row.label, row.headings, row.amount, row.type_text) for row in rows]
     suggestions = suggest_types(evidence)
     drafts = {}
-    for row, stated_type, suggestion in zip(rows, stated_types, suggestions, strict=True):
-        party_heading = find_party_heading(AccountEvidence(row.label, row.headings, row.amount))
+    for row, account, stated_type, suggestion in zip(rows, evidence, stated_types, suggestions, strict=True):
+        party_heading = find_party_heading(account)
         if row.type_text and stated_type is None and any(stated_types):
             # A misspelled type is asked about.
             suggestion = Suggestion(suggestion.type, is_confident=False)

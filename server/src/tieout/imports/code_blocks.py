@@ -17,8 +17,14 @@ from tieout.ledger.money import ZERO
 
 _MIN_BLOCK_SIZE = 4
 _MAJORITY_SHARE = 0.75
-# A word such as "tools" or "bank" is too little for these, unless a neighbor has the same type.
-_SPECIFIC_TYPES = {GroupType.FIXED_ASSET, GroupType.CASH_AND_BANK, GroupType.LONG_TERM_DEBT}
+# A word such as "tools" or "bank" is too little for these, unless it is the commonest type nearby.
+_SPECIFIC_TYPES = {
+    GroupType.FIXED_ASSET,
+    GroupType.CASH_AND_BANK,
+    GroupType.LONG_TERM_DEBT,
+    GroupType.RECEIVABLES,
+    GroupType.PAYABLES,
+}
 
 Key = TypeVar("Key", bound=Hashable)
 # The confident types of the other accounts in each block around a code, narrowest first.
@@ -32,7 +38,7 @@ def suggest_types(accounts: Sequence[AccountEvidence]) -> list[Suggestion]:
         blocks_by_account = _count_neighbor_types(accounts, suggestions)
         suggestions = [
             revise(account, suggestion, blocks)
-            if blocks and not any(map(is_standard_heading, account.headings))
+            if blocks and not any(map(is_standard_heading, account.headings_and_type))
             else suggestion
             for account, suggestion, blocks in zip(accounts, suggestions, blocks_by_account, strict=True)
         ]
@@ -96,7 +102,7 @@ def _revise_by_category(account: AccountEvidence, suggestion: Suggestion, blocks
         # The balance can be on the other side, as a refunded expense is.
         by_name = suggest_type_by_name(replace(account, amount=ZERO), allowed_types)
     if by_name.type:
-        is_supported = by_name.type not in _SPECIFIC_TYPES or by_name.type in neighbor_types
+        is_supported = by_name.type not in _SPECIFIC_TYPES or by_name.type is common_type
         return Suggestion(
             by_name.type, by_name.is_confident or (is_supported and not suggestion.is_confident)
         )

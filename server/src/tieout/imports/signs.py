@@ -57,7 +57,7 @@ def _list_provisional_types(chart: Chart, rows_by_key: dict[str, BalanceRow]) ->
     """Type the accounts without looking at their amounts, whose side is not known yet."""
     rows = rows_by_key.values()
     suggestions = suggest_types(
-        [AccountEvidence(row.label, [*row.headings, row.type_text], ZERO) for row in rows]
+        [AccountEvidence(row.label, row.headings, ZERO, row.type_text) for row in rows]
     )
     types = {}
     for row, suggestion in zip(rows, suggestions, strict=True):
