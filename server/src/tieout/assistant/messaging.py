@@ -23,6 +23,7 @@ from tieout.auth.models import User
 from tieout.database import get_current_time
 from tieout.errors import RuleViolationError, TieoutError
 from tieout.ledger.context import create_context
+from tieout.text import shorten_text
 
 MAX_TITLE_LENGTH = 80
 MAX_PREVIEW_LENGTH = 140
@@ -145,12 +146,7 @@ def _store_failed_question(
 
 def _update_conversation(conversation: Conversation, reply: Reply) -> None:
     if conversation.title == DEFAULT_TITLE:
-        conversation.title = _truncate_text(reply.title, MAX_TITLE_LENGTH)
-    conversation.preview = _truncate_text(reply.content.text, MAX_PREVIEW_LENGTH)
+        conversation.title = shorten_text(reply.title, MAX_TITLE_LENGTH)
+    conversation.preview = shorten_text(reply.content.text, MAX_PREVIEW_LENGTH)
     conversation.last_query = reply.state
     conversation.updated_at = get_current_time()
-
-
-def _truncate_text(text: str, max_length: int) -> str:
-    line = " ".join(text.split())
-    return line if len(line) <= max_length else f"{line[: max_length - 1].rstrip()}…"

@@ -3,10 +3,12 @@
 from collections.abc import Sequence
 from decimal import Decimal
 
+from tieout.ledger.metrics.results import join_words
 from tieout.ledger.money import ZERO, format_money
 from tieout.matching.models import ItemSource
 from tieout.matching.schemas import AppliedStatementSummary, ItemSummary
-from tieout.variances.wording import format_count, format_quantity, join_phrases, shorten_text
+from tieout.text import shorten_text
+from tieout.variances.wording import format_count, format_quantity
 
 _MAX_NAMED_ITEM_COUNT = 2
 _MAX_DESCRIPTION_LENGTH = 40
@@ -54,7 +56,7 @@ def _describe_unbooked(items: Sequence[ItemSummary], currency: str) -> str:
     if len(items) > _MAX_NAMED_ITEM_COUNT:
         total = format_money(abs(sum((item.amount for item in items), ZERO)), currency)
         return f"{format_count(len(items))} statement lines (net {total}) still need booking"
-    names = join_phrases([_name_item(item, currency) for item in items])
+    names = join_words([_name_item(item, currency) for item in items])
     return f"{names} still {'needs' if len(items) == 1 else 'need'} booking"
 
 

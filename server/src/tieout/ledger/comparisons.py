@@ -82,11 +82,6 @@ class Variance:
         return round_half_up(change * 100 / abs(self.prior))
 
 
-def list_comparison_months(month: date) -> list[date]:
-    """Return the months whose balances a comparison of `month` can need, in any mode."""
-    return MonthRange(add_months(month, -13), month).list_months()
-
-
 def select_comparison(
     history: BalanceHistory, month: date, mode: ComparisonMode, *, is_profit_and_loss: bool
 ) -> Comparison:

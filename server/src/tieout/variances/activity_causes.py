@@ -5,6 +5,7 @@ from decimal import Decimal
 from statistics import median
 
 from tieout.ledger.group_types import Category
+from tieout.ledger.metrics.results import join_words
 from tieout.ledger.money import ZERO, format_percent
 from tieout.ledger.periods import add_months
 from tieout.variances.analysis import VarianceAnalysis
@@ -18,7 +19,6 @@ from tieout.variances.wording import (
     format_entry_count,
     format_magnitude,
     format_movement,
-    join_phrases,
     list_movements,
     locate_entry,
     name_month,
@@ -187,7 +187,7 @@ def _describe_side(facts: VarianceFacts, contributions: Sequence[Contribution]) 
     """Describe contributions that all have one sign, naming at most two."""
     first, *others = contributions[:2]
     verb = "rose" if first.amount > 0 else "fell"
-    return join_phrases(
+    return join_words(
         [
             f"{name_source(first.source)} {verb} {format_magnitude(facts, first.amount)}",
             *(f"{name_source(item.source)} {format_magnitude(facts, item.amount)}" for item in others),

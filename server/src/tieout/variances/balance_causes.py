@@ -3,6 +3,7 @@
 from decimal import Decimal
 
 from tieout.ledger.group_types import GroupType
+from tieout.ledger.metrics.results import join_words
 from tieout.ledger.money import ZERO
 from tieout.ledger.periods import add_months
 from tieout.variances.analysis import VarianceAnalysis
@@ -15,7 +16,6 @@ from tieout.variances.wording import (
     format_entry_count,
     format_magnitude,
     format_movement,
-    join_phrases,
     list_movements,
     locate_entry,
     name_month,
@@ -189,6 +189,6 @@ def _name_largest_sources(analysis: VarianceAnalysis, smaller_flow: Decimal) -> 
 
 
 def _list_amounts(facts: VarianceFacts, contributions: list[Contribution]) -> str:
-    return join_phrases(
+    return join_words(
         [f"{name_source(item.source)} ({format_magnitude(facts, item.amount)})" for item in contributions]
     )

@@ -5,6 +5,7 @@ from decimal import Decimal
 
 from tieout.ledger.comparisons import Basis, ComparisonMode, list_missing_months
 from tieout.ledger.group_types import Category
+from tieout.ledger.metrics.results import join_words
 from tieout.ledger.money import format_money, format_percent
 from tieout.ledger.periods import format_month, format_month_range
 from tieout.variances import activity_causes, balance_causes, entry_causes
@@ -18,7 +19,6 @@ from tieout.variances.wording import (
     format_amount,
     format_magnitude,
     format_movement,
-    join_phrases,
     name_month,
     name_range,
     name_side,
@@ -69,7 +69,7 @@ def list_explanation_sentences(analysis: VarianceAnalysis) -> list[str]:
 def describe_entry_coverage(facts: VarianceFacts) -> str | None:
     """Return a sentence when the entries are missing or do not tie to the balances."""
     if facts.ranges_without_entries:
-        labels = join_phrases([format_month_range(months) for months in facts.ranges_without_entries])
+        labels = join_words([format_month_range(months) for months in facts.ranges_without_entries])
         return f"Importing the ledger entries for {labels} would show the drivers."
     if not facts.entry_gaps:
         return None
@@ -77,15 +77,13 @@ def describe_entry_coverage(facts: VarianceFacts) -> str | None:
         f"{format_money(abs(gap), facts.currency)} in {format_month_range(months)}"
         for months, gap in facts.entry_gaps.items()
     ]
-    return f"The entries do not tie to the trial balance, by {join_phrases(gaps)}, so this may be incomplete."
+    return f"The entries do not tie to the trial balance, by {join_words(gaps)}, so this may be incomplete."
 
 
 def _describe_missing_months(facts: VarianceFacts) -> list[str]:
     months = [format_month(month) for month in list_missing_months(facts.history, facts.comparison)]
     subject = (
-        f"trial balances for {join_phrases(months)} are"
-        if months[1:]
-        else f"trial balance for {months[0]} is"
+        f"trial balances for {join_words(months)} are" if months[1:] else f"trial balance for {months[0]} is"
     )
     prior_label = facts.comparison.format_range(facts.comparison.prior)
     return [
@@ -124,7 +122,7 @@ def _describe_balances_only(analysis: VarianceAnalysis) -> Cause:
     if not leaders or (len(accounts) == 1 and accounts[0].label == facts.gl_group.name):
         return Cause()
     movements = [f"{driver.label} ({format_movement(facts, driver.amount)})" for driver in leaders[:2]]
-    return Cause(f", led by {join_phrases(movements)}")
+    return Cause(f", led by {join_words(movements)}")
 
 
 def _write_headline(facts: VarianceFacts, current: Decimal, prior: Decimal) -> str:

@@ -7,12 +7,15 @@ from decimal import Decimal
 
 from tieout.ledger.entries import Entry
 from tieout.ledger.group_types import Category, GroupType
+from tieout.ledger.metrics.results import join_words
 from tieout.ledger.money import format_money, format_short_money
 from tieout.ledger.periods import MonthRange, add_months, format_month_range
+from tieout.text import shorten_text
 from tieout.variances.drivers import Contribution
 from tieout.variances.facts import VarianceFacts
 from tieout.variances.sources import GENERIC_LABEL_PREFIX, Source, SourceKind
 
+_MAX_NARRATION_LENGTH = 60
 _NUMBER_WORDS = ("no", "one", "two", "three", "four", "five", "six", "seven", "eight", "nine")
 
 
@@ -36,10 +39,6 @@ def format_quantity(count: int, singular: str, plural: str) -> str:
 
 def format_entry_count(count: int) -> str:
     return format_quantity(count, "entry", "entries")
-
-
-def join_phrases(phrases: Sequence[str]) -> str:
-    return phrases[0] if len(phrases) == 1 else f"{', '.join(phrases[:-1])} and {phrases[-1]}"
 
 
 def format_magnitude(facts: VarianceFacts, amount: Decimal) -> str:
@@ -78,7 +77,7 @@ def name_origin(source: Source) -> str:
 
 
 def list_movements(facts: VarianceFacts, contributions: Sequence[Contribution]) -> str:
-    return join_phrases(
+    return join_words(
         [f"{name_source(item.source)} ({format_movement(facts, item.amount)})" for item in contributions]
     )
 
@@ -110,7 +109,7 @@ def describe_entry(facts: VarianceFacts, entry: Entry) -> str:
     if entry.party_name:
         subject = f" {prepositions[name_entry_kind(facts.gl_group.type, entry)]} {entry.party_name}"
     else:
-        subject = f" for “{shorten_text(entry.narration)}”" if entry.narration else ""
+        subject = f" for “{shorten_text(entry.narration, _MAX_NARRATION_LENGTH)}”" if entry.narration else ""
     return f"{format_money(abs(entry.amount), facts.currency)}{subject} {locate_entry(facts, entry)}"
 
 
@@ -118,7 +117,3 @@ def locate_entry(facts: VarianceFacts, entry: Entry) -> str:
     day = entry.entry_date
     year = "" if day.year == facts.comparison.current.last.year else f" {day.year}"
     return f"on {day.day} {day:%b}{year}{f' ({entry.voucher})' if entry.voucher else ''}"
-
-
-def shorten_text(text: str, max_length: int = 60) -> str:
-    return text if len(text) <= max_length else f"{text[: max_length - 1].rstrip()}…"

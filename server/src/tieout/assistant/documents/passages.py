@@ -6,6 +6,7 @@ from tieout.assistant.documents.document import Document
 from tieout.assistant.documents.labels import normalize_text
 from tieout.assistant.understanding.terms import get_stem
 from tieout.assistant.understanding.vocabulary import Phrase
+from tieout.text import shorten_text
 
 _MAX_PASSAGE_LENGTH = 400
 _MAX_LINE_COUNT = 3
@@ -42,7 +43,7 @@ def find_passage(documents: list[Document], keywords: Phrase, context_words: Phr
 
 def quote_opening(document: Document) -> Passage:
     page = next(page for page in document.pages if page.text.strip())
-    return Passage(document, page.label, _truncate_passage(" ".join(page.text.split())))
+    return Passage(document, page.label, shorten_text(page.text, _MAX_PASSAGE_LENGTH))
 
 
 def _list_keys(words: Phrase) -> set[str]:
@@ -57,10 +58,4 @@ def _quote_lines(lines: list[str], index: int) -> str:
         if not is_heading and not line[:1].islower():
             break
         quoted.append(line)
-    return _truncate_passage(" ".join(quoted))
-
-
-def _truncate_passage(text: str) -> str:
-    return (
-        text if len(text) <= _MAX_PASSAGE_LENGTH else f"{text[:_MAX_PASSAGE_LENGTH].rsplit(maxsplit=1)[0]} …"
-    )
+    return shorten_text(" ".join(quoted), _MAX_PASSAGE_LENGTH)
