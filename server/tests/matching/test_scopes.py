@@ -90,3 +90,20 @@ def test_statement_for_one_of_two_bank_accounts_is_for_that_account(
         "ICICI",
         "0.00",
     )
+
+
+def test_card_statement_with_the_groups_balance_is_not_one_merchants(
+    books, open_reconciliation, attach_statement, get_proposal
+):
+    books.add_account("Card", "other_current_liability")
+    books.set_balances("2026-11", {"Card": "2000.00"})
+    books.set_balances("2026-12", {"Card": "549.00"})
+    books.add_voucher("2026-12-04", "CV-1", {"Card": "-450.00"}, party="Fuel Stop")
+    books.add_voucher("2026-12-15", "PV-1", {"Card": "2000.00"})
+    books.add_voucher("2026-12-30", "CV-2", {"Card": "-99.00"}, party="Cloudly")
+    card = open_reconciliation("Card")
+    lines = [("04/12/2026", "FUEL STOP", "-450.00"), ("16/12/2026", "PAYMENT", "2000.00")]
+
+    proposal = get_proposal(card, attach_statement(card, "-2000.00", lines))
+
+    assert (proposal["scopeKind"], proposal["closingBalance"]) == ("group", "450.00")

@@ -109,6 +109,9 @@ def select_scope(group: Scope, parts: list[Scope], heading: str, period: PeriodS
     other_found_count = count_found_entries(group) - count_found_entries(best)
     if other_found_count > 0 and other_found_count * 2 > len(group.entries) - len(best.entries):
         return group
+    # A card's few lines can mostly be one merchant's, but its balance and its other lines are the group's.
+    if other_found_count > 0 and has_equal_balance(group) and best.name not in mentioned_names:
+        return group
     if rank_part(best)[0] > 0 and not (others and rank_part(others[0]) == rank_part(best)):
         return best
     return group if has_equal_balance(group) else None
