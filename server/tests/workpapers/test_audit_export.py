@@ -8,6 +8,7 @@ import pytest
 from tests.support.attachments import CSV_CONTENT, upload_file
 from tests.support.reconciliations import ReconciliationClient
 from tieout.attachments.storage import FileStore
+from tieout.workpapers import audit_variances
 
 
 @pytest.fixture
@@ -81,6 +82,18 @@ def test_variance_has_the_explanation_that_the_app_shows(viewer, company, bank, 
 
     assert (row["Mode"], row["Change"]) == ("MoM", 200.1)
     assert row["Explanation"] == viewer.get(f"/variances/{variance_key}").json()["insight"]["text"]
+
+
+def test_quarterly_variances_explain_only_the_largest_changes(books, read_rows, monkeypatch):
+    monkeypatch.setattr(audit_variances, "MAX_EXPLANATION_COUNT", 1)
+    books.add_account("Bank", "cash_and_bank")
+    books.add_account("Loan", "long_term_debt")
+    books.set_balances("2026-09", {"Bank": "100.00", "Loan": "900.00"})
+    books.set_balances("2026-12", {"Bank": "110.00", "Loan": "500.00"})
+
+    rows = [row for row in read_rows("Variances") if row["Mode"] == "QoQ"]
+
+    assert [(row["Change"], bool(row["Explanation"])) for row in rows] == [(-400, True), (10, False)]
 
 
 @pytest.mark.parametrize("text", ["=SUM(A1:A9)", "{=1+1}", "@cmd", "https://example.com", "<r><t>a&b</r>"])

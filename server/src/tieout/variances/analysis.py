@@ -1,11 +1,10 @@
 """Loads what explains one group's variance. The number of queries is bounded."""
 
 from collections import defaultdict
-from collections.abc import Iterator, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass, field
 from datetime import date
 from decimal import Decimal
-from itertools import product
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, func, select
@@ -74,7 +73,7 @@ def analyze_mode(
         comparison = select_comparison(
             history, month, mode, is_profit_and_loss=gl_group.type.is_profit_and_loss
         )
-        return _analyze(session, company, gl_group.create_transient_copy(), comparison, history)
+        return analyze_comparison(session, company, gl_group.create_transient_copy(), comparison, history)
 
     return _analyses.get_value((gl_group.id, month, mode), analyze, company.ledger_revision)
 
@@ -87,21 +86,15 @@ def analyze_variance(
     def analyze() -> VarianceAnalysis:
         months = MonthRange(comparison.prior.first, comparison.current.last)
         history = _load_group_history(session, company, gl_group, months)
-        return _analyze(session, company, gl_group.create_transient_copy(), comparison, history)
+        return analyze_comparison(session, company, gl_group.create_transient_copy(), comparison, history)
 
     return _analyses.get_value((gl_group.id, comparison), analyze, company.ledger_revision)
 
 
-def analyze_groups(
-    session: Session, company: Company, gl_groups: Sequence[GlGroup], month: date
-) -> Iterator[tuple[ComparisonMode, VarianceAnalysis]]:
-    """Analyze each group in each mode. It bypasses the cache, which so many results would empty."""
+def load_company_history(session: Session, company: Company, month: date) -> BalanceHistory:
+    """Load what analyze_comparison needs for any group and mode of `month`."""
     history_months = MonthRange(add_months(month, -_HISTORY_MONTH_COUNT), month)
-    history = load_balance_history(session, company, history_months.list_months())
-    for gl_group, mode in product(gl_groups, ComparisonMode):
-        is_profit_and_loss = gl_group.type.is_profit_and_loss
-        comparison = select_comparison(history, month, mode, is_profit_and_loss=is_profit_and_loss)
-        yield mode, _analyze(session, company, gl_group, comparison, history)
+    return load_balance_history(session, company, history_months.list_months())
 
 
 def _load_group_history(
@@ -111,9 +104,10 @@ def _load_group_history(
     return load_balance_history(session, company, history_months.list_months(), [gl_group.id])
 
 
-def _analyze(
+def analyze_comparison(
     session: Session, company: Company, gl_group: GlGroup, comparison: Comparison, history: BalanceHistory
 ) -> VarianceAnalysis:
+    """Analyze without the cache, which a caller of hundreds of analyses would empty."""
     if calculate_variance(history, gl_group.id, comparison).change is None:
         return VarianceAnalysis(VarianceFacts(gl_group, company.currency, comparison, history, (), (), {}))
     is_minor_party, minor_party_changes = split_parties(session, company, gl_group, comparison)

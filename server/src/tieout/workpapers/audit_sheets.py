@@ -22,8 +22,7 @@ from tieout.matching.items import (
 from tieout.matching.models import ClearedBy
 from tieout.matching.presentation import ITEM_KIND_LABELS
 from tieout.reconciliations.models import Reconciliation, ReconciliationEvent, ReconciliationNote
-from tieout.variances.analysis import analyze_groups
-from tieout.variances.explanation import write_explanation
+from tieout.workpapers.audit_variances import EXPLANATION_SCOPE, iterate_variance_rows
 from tieout.workpapers.spreadsheet import Cell, Column, SpreadsheetWriter
 
 _Rows = Iterator[Sequence[Cell]]
@@ -65,6 +64,7 @@ def write_audit_sheets(
         ("Period", f"{format_month(context.month)} · {fiscal_year}"),
         ("Currency", context.company.currency),
         ("Exported (UTC)", get_current_time()),
+        ("Explanations", EXPLANATION_SCOPE),
         (
             "Signs",
             "Assets and expenses are debit-positive. Liabilities, equity and income are credit-positive.",
@@ -210,26 +210,10 @@ def _add_variances(
     context: LedgerContext,
     reconciliations: Sequence[Reconciliation],
 ) -> None:
-    def iterate_rows() -> _Rows:
-        gl_groups = [reconciliation.gl_group for reconciliation in reconciliations]
-        for mode, analysis in analyze_groups(session, context.company, gl_groups, context.month):
-            comparison, variance = analysis.facts.comparison, analysis.variance
-            yield [
-                analysis.facts.gl_group.code,
-                analysis.facts.gl_group.name,
-                mode.value,
-                comparison.format_range(comparison.current),
-                comparison.format_range(comparison.prior),
-                variance.current,
-                variance.prior,
-                variance.change,
-                "new" if variance.prior == 0 and variance.change else variance.change_percent,
-                write_explanation(analysis),
-            ]
-
     columns = [*_GROUP_COLUMNS, ("Mode", 8), ("Current range", 20), ("Prior range", 20)]
     columns += [*_list_amount_columns("Current", "Prior", "Change"), ("Change %", 11), ("Explanation", 90)]
-    writer.add_sheet("Variances", columns, iterate_rows())
+    gl_groups = [reconciliation.gl_group for reconciliation in reconciliations]
+    writer.add_sheet("Variances", columns, iterate_variance_rows(session, context, gl_groups))
 
 
 def _add_evidence(writer: SpreadsheetWriter, evidence_files: list[EvidenceFile]) -> None:
