@@ -16,7 +16,7 @@ from tieout.notifications.publish import ACCESS_CHANNEL, UPDATES_CHANNEL, LiveUp
 
 # An app reloads its screen for each update. Without this pause between sockets, one edit would make
 # every connected app reload at the same instant, and the reloads would grow with the square of the users.
-DELIVERY_INTERVAL_SECONDS = 0.1
+DELIVERY_INTERVAL_SECONDS = 0.25
 MAX_PENDING_EVENT_COUNT = 1000
 RECONNECT_DELAY_SECONDS = 1
 CONNECTION_CHECK_INTERVAL_SECONDS = 30
