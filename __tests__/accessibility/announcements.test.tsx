@@ -43,3 +43,12 @@ test('going offline is announced once, however many tabs are mounted', async () 
     ['You’re offline. Read-only until you reconnect.'],
   ]);
 });
+
+test('a refreshed insight is announced', async () => {
+  await launchSignedIn(USERS.viewer);
+  await openReconciliation('HDFC Bank');
+
+  await pressButton('Refresh');
+
+  expect(announce).toHaveBeenCalledWith('Insight refreshed');
+});

@@ -19,23 +19,23 @@ async function openSite(page: Page): Promise<void> {
   await submitSignIn(page, getDemoUser('admin').password);
 }
 
-test('admin sign-in', async ({ page, camera }) => {
+test('admin sign-in', async ({ page, recorder }) => {
   await page.goto('/admin/');
   await submitSignIn(page, 'wrong-password');
-  await camera.captureWebPage('admin-sign-in');
+  await recorder.captureWebPage('admin-sign-in');
 
   await page.goto('/admin/forgot-password');
-  await camera.captureWebPage('admin-forgot-password');
+  await recorder.captureWebPage('admin-forgot-password');
 
   await page.getByLabel('Email').fill('asha@example.com');
   await page.getByLabel('Email').press('Enter');
   await expect(page.getByLabel('New password')).toBeVisible();
-  await camera.captureWebPage('admin-reset-password');
+  await recorder.captureWebPage('admin-reset-password');
 });
 
-test('admin pages', async ({ page, camera }) => {
+test('admin pages', async ({ page, recorder }) => {
   await openSite(page);
-  await camera.captureWebPage('admin-companies');
+  await recorder.captureWebPage('admin-companies');
 
   const pageNamesByLink = {
     'Malabar Valve Works': 'imports',
@@ -49,21 +49,21 @@ test('admin pages', async ({ page, camera }) => {
   };
   for (const [linkName, pageName] of Object.entries(pageNamesByLink)) {
     await openLink(page, linkName);
-    await camera.captureWebPage(`admin-${pageName}`);
+    await recorder.captureWebPage(`admin-${pageName}`);
   }
 
   await page.goto('/admin/missing');
-  await camera.captureWebPage('admin-not-found');
+  await recorder.captureWebPage('admin-not-found');
 });
 
-test('admin import', async ({ page, camera }) => {
+test('admin import', async ({ page, recorder }) => {
   await openSite(page);
   await openLink(page, 'Add company');
   await page.getByLabel('Company name').fill('Nilgiri Tea Estates');
-  await camera.captureWebPage('admin-new-company');
+  await recorder.captureWebPage('admin-new-company');
 
   await getButton(page, 'Add company').click();
-  await camera.captureWebPage('admin-imports-empty');
+  await recorder.captureWebPage('admin-imports-empty');
 
   await page
     .getByLabel('File', { exact: true })
@@ -72,10 +72,10 @@ test('admin import', async ({ page, camera }) => {
     );
   await getButton(page, 'Upload and preview').click();
   await expect(getButton(page, 'Confirm import')).toBeVisible();
-  await camera.captureWebPage('admin-import-preview');
+  await recorder.captureWebPage('admin-import-preview');
 
   await page.getByLabel('Type of Green Leaf').selectOption('Inventory');
   await getButton(page, 'Confirm import').click();
   await expect(page.getByText('Import complete')).toBeVisible();
-  await camera.captureWebPage('admin-import-complete');
+  await recorder.captureWebPage('admin-import-complete');
 });

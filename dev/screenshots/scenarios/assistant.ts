@@ -21,21 +21,21 @@ async function sendQuestion(page: Page, question: string): Promise<void> {
   await getButton(page, 'Send').click();
 }
 
-test('assistant loading', async ({ page, camera, network }) => {
+test('assistant loading', async ({ page, recorder, network }) => {
   const restore = await network.holdRequests(/\/conversations\?/);
   await signIn(page, getDemoUser('viewer'));
   await openTab(page, 'Assistant');
-  await camera.captureScreen('assistant-loading');
+  await recorder.captureScreen('assistant-loading');
 
   await network.failRequests(/\/conversations\?/);
   await restore();
-  await camera.captureScreen('assistant-error');
+  await recorder.captureScreen('assistant-error');
 });
 
-test('assistant answers', async ({ page, camera }) => {
+test('assistant answers', async ({ page, recorder }) => {
   await signIn(page, getDemoUser('viewer'));
   await openTab(page, 'Assistant');
-  await camera.captureScreen('assistant-empty');
+  await recorder.captureScreen('assistant-empty');
 
   for (const [state, question] of Object.entries(QUESTIONS_BY_STATE)) {
     await getButton(page, 'New conversation').click();
@@ -46,36 +46,36 @@ test('assistant answers', async ({ page, camera }) => {
     );
     await sendQuestion(page, question);
     await answer;
-    await camera.captureScreen(`assistant-${state}`);
+    await recorder.captureScreen(`assistant-${state}`);
     await getButton(page, 'Back').click();
   }
-  await camera.captureScreen('assistant-conversations');
+  await recorder.captureScreen('assistant-conversations');
 
   await getButton(page, /^Revenue/).click();
-  await camera.captureSheet('assistant-delete', () =>
+  await recorder.captureSheet('assistant-delete', () =>
     getButton(page, 'Delete conversation').click(),
   );
 });
 
-test('assistant sending', async ({ page, camera, network }) => {
+test('assistant sending', async ({ page, recorder, network }) => {
   await signIn(page, getDemoUser('checker'));
   await getButton(page, /^Ask about your books/).click();
-  await camera.captureScreen('assistant-new');
+  await recorder.captureScreen('assistant-new');
 
   await getButton(page, 'Attach a file').click();
   await chooseFile(page, getBankStatementPath());
   await getQuestionField(page).fill('Does this agree with the bank balance?');
   await expect(getButton(page, 'Send')).toBeEnabled();
-  await camera.captureScreen('assistant-attachment');
+  await recorder.captureScreen('assistant-attachment');
 
   const restore = await network.holdRequests(/\/messages$/);
   await getButton(page, 'Send').click();
-  await camera.captureScreen('assistant-sending');
+  await recorder.captureScreen('assistant-sending');
 
   await restore();
-  await camera.captureScreen('assistant-failed');
+  await recorder.captureScreen('assistant-failed');
 
   await network.setOffline(true);
   await getQuestionField(page).fill('Revenue this month');
-  await camera.captureScreen('assistant-offline');
+  await recorder.captureScreen('assistant-offline');
 });

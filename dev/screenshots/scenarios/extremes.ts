@@ -8,7 +8,7 @@ const BANK_ROW = /^Balances with Scheduled Commercial Banks/;
 
 test('extreme names and amounts', async ({
   page,
-  camera,
+  recorder,
   createCompany,
   createUser,
 }) => {
@@ -29,30 +29,30 @@ test('extreme names and amounts', async ({
   await getButton(page, 'Add supporting balance').click();
   await page.getByLabel('Balance per your records').fill('-99999999999.99');
   await getButton(page, 'Save').click();
-  await camera.captureScreen('extreme-reconciliation');
-  await camera.captureSheet('extreme-balance', () =>
+  await recorder.captureScreen('extreme-reconciliation');
+  await recorder.captureSheet('extreme-balance', () =>
     getButton(page, /^Edit supporting balance/).click(),
   );
 
   await getButton(page, 'Back').click();
-  await camera.captureScreen('extreme-reconciliations');
+  await recorder.captureScreen('extreme-reconciliations');
 
   await openTab(page, 'Home');
-  await camera.captureScreen('extreme-home');
-  await camera.captureSheet('extreme-context', () =>
+  await recorder.captureScreen('extreme-home');
+  await recorder.captureSheet('extreme-context', () =>
     getButton(page, /^Company and period/).click(),
   );
 
   await openTab(page, 'Settings');
-  await camera.captureScreen('extreme-settings');
+  await recorder.captureScreen('extreme-settings');
 
   await openTab(page, 'Variances');
-  await camera.captureScreen('extreme-variances');
+  await recorder.captureScreen('extreme-variances');
 
   await getButton(page, BANK_ROW).first().click();
-  await camera.captureScreen('extreme-variance');
+  await recorder.captureScreen('extreme-variance');
 
   await getButton(page, 'Back').click();
   await page.getByRole('radio', { name: 'YoY' }).click();
-  await camera.captureScreen('extreme-variances-missing-period');
+  await recorder.captureScreen('extreme-variances-missing-period');
 });

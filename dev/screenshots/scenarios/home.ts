@@ -2,46 +2,46 @@ import { getButton, getSheet, openTab } from '../../../e2e/support/screens';
 import { signIn } from '../../../e2e/support/signIn';
 import { getDemoUser, test } from '../support/fixtures';
 
-test('home', async ({ page, camera, network }) => {
+test('home', async ({ page, recorder, network }) => {
   await signIn(page, getDemoUser('maker'));
-  await camera.captureScreen('home');
-  await camera.captureSheet('home-context', () =>
+  await recorder.captureScreen('home');
+  await recorder.captureSheet('home-context', () =>
     getButton(page, /^Company and period/).click(),
   );
 
   await network.setOffline(true);
-  await camera.captureScreen('home-offline');
+  await recorder.captureScreen('home-offline');
 
   await getButton(page, 'Previous period').click();
-  await camera.captureScreen('home-offline-not-cached');
+  await recorder.captureScreen('home-offline-not-cached');
 });
 
-test('home of a checker', async ({ page, camera }) => {
+test('home of a checker', async ({ page, recorder }) => {
   await signIn(page, getDemoUser('checker'));
-  await camera.captureScreen('home-checker');
+  await recorder.captureScreen('home-checker');
 });
 
-test('home of a viewer', async ({ page, camera }) => {
+test('home of a viewer', async ({ page, recorder }) => {
   await signIn(page, getDemoUser('viewer'));
-  await camera.captureScreen('home-viewer');
+  await recorder.captureScreen('home-viewer');
 });
 
-test('home loading and failing', async ({ page, camera, network }) => {
+test('home loading and failing', async ({ page, recorder, network }) => {
   const restore = await network.holdRequests(/\/reconciliations\?/);
   await signIn(page, getDemoUser('maker'));
-  await camera.captureScreen('home-loading');
+  await recorder.captureScreen('home-loading');
 
   await network.failRequests(/\/reconciliations\?/);
   await restore();
-  await camera.captureScreen('home-error');
+  await recorder.captureScreen('home-error');
 });
 
-test('home without companies', async ({ page, camera }) => {
+test('home without companies', async ({ page, recorder }) => {
   await signIn(page, getDemoUser('newcomer'));
-  await camera.captureScreen('home-no-companies');
+  await recorder.captureScreen('home-no-companies');
 });
 
-test('home of an empty period', async ({ page, camera }) => {
+test('home of an empty period', async ({ page, recorder }) => {
   await signIn(page, getDemoUser('viewer'));
   await getButton(page, /^Company and period/).click();
   const sheet = getSheet(page, 'Company and period');
@@ -50,8 +50,8 @@ test('home of an empty period', async ({ page, camera }) => {
     .getByRole('radio', { name: /no data/ })
     .first()
     .click();
-  await camera.captureScreen('home-empty');
+  await recorder.captureScreen('home-empty');
 
   await openTab(page, 'Variances');
-  await camera.captureScreen('variances-empty');
+  await recorder.captureScreen('variances-empty');
 });

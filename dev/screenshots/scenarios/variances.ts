@@ -9,38 +9,38 @@ async function openRepairs(page: Page): Promise<void> {
   await getButton(page, /^Repairs and Maintenance · /).click();
 }
 
-test('variances list', async ({ page, camera }) => {
+test('variances list', async ({ page, recorder }) => {
   await signIn(page, getDemoUser('viewer'));
   await openTab(page, 'Variances');
-  await camera.captureScreen('variances');
+  await recorder.captureScreen('variances');
 
   await page.getByRole('radio', { name: 'QoQ' }).click();
-  await camera.captureScreen('variances-quarter');
+  await recorder.captureScreen('variances-quarter');
 
   await getButton(page, 'Search').click();
   await page.getByLabel('Search variances').fill('goodwill');
-  await camera.captureScreen('variances-no-matches');
+  await recorder.captureScreen('variances-no-matches');
 });
 
-test('variances loading', async ({ page, camera, network }) => {
+test('variances loading', async ({ page, recorder, network }) => {
   const restore = await network.holdRequests(/\/variances\?/);
   await signIn(page, getDemoUser('viewer'));
   await openTab(page, 'Variances');
-  await camera.captureScreen('variances-loading');
+  await recorder.captureScreen('variances-loading');
 
   await network.failRequests(/\/variances\?/);
   await restore();
-  await camera.captureScreen('variances-error');
+  await recorder.captureScreen('variances-error');
 });
 
-test('variance detail', async ({ page, camera, network }) => {
+test('variance detail', async ({ page, recorder, network }) => {
   await signIn(page, getDemoUser('viewer'));
   await openRepairs(page);
-  await camera.captureScreen('variance');
+  await recorder.captureScreen('variance');
 
   const regenerate = () => getButton(page, /^Regenerate/).click();
   let restore: () => Promise<unknown>;
-  await camera.captureState(
+  await recorder.captureState(
     'variance-refreshing',
     async () => {
       restore = await network.holdRequests(/insights\/refresh/);
@@ -50,32 +50,32 @@ test('variance detail', async ({ page, camera, network }) => {
   );
 
   await network.failRequests(/insights\/refresh/);
-  await camera.captureState(
+  await recorder.captureState(
     'variance-refresh-failed',
     regenerate,
     async () => {},
   );
 
   await network.setOffline(true);
-  await camera.captureScreen('variance-offline');
+  await recorder.captureScreen('variance-offline');
 });
 
-test('variance loading', async ({ page, camera, network }) => {
+test('variance loading', async ({ page, recorder, network }) => {
   await network.holdRequests(/\/variances\//);
   await signIn(page, getDemoUser('viewer'));
   await openRepairs(page);
-  await camera.captureScreen('variance-loading');
+  await recorder.captureScreen('variance-loading');
 });
 
-test('ledger entries', async ({ page, camera, network }) => {
+test('ledger entries', async ({ page, recorder, network }) => {
   await signIn(page, getDemoUser('viewer'));
   await openRepairs(page);
   const restore = await network.holdRequests(/\/ledger-entries/);
   await getButton(page, /^Ledger entries/).click();
-  await camera.captureScreen('ledger-entries-loading');
+  await recorder.captureScreen('ledger-entries-loading');
 
   await getButton(page, 'Back').click();
   await restore();
   await getButton(page, /^Ledger entries/).click();
-  await camera.captureScreen('ledger-entries');
+  await recorder.captureScreen('ledger-entries');
 });

@@ -1,13 +1,13 @@
 import { test as base, type TestUser } from '../../../e2e/support/fixtures';
 import logins from '../../demo-logins.json';
-import { Camera } from './camera';
 import { Network } from './network';
+import { Recorder } from './recorder';
 
-export const test = base.extend<{ network: Network; camera: Camera }>({
+export const test = base.extend<{ network: Network; recorder: Recorder }>({
   network: ({ page }, provide) => provide(new Network(page)),
 
-  camera: async ({ page, context, network }, provide) =>
-    provide(new Camera(page, await context.newCDPSession(page), network)),
+  recorder: async ({ page, context, network }, provide) =>
+    provide(new Recorder(page, await context.newCDPSession(page), network)),
 });
 
 export function getDemoUser(

@@ -127,7 +127,8 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md },
   titleRow: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+    // A badge that does not fit moves above the label, which stays next to its amount.
+    flexWrap: 'wrap-reverse',
     alignItems: 'center',
     justifyContent: 'space-between',
   },

@@ -40,7 +40,7 @@ function isSplit({ viewport }: Variant): boolean {
 }
 
 /** Saves the page's current state as `<name>.<variant>.png`, once for each variant. */
-export class Camera {
+export class Recorder {
   constructor(
     private readonly page: Page,
     private readonly session: CDPSession,
