@@ -1,4 +1,5 @@
 // Composes the images of the README and the docs from the output of `npm run screenshots`.
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { runProgram } from '../runner/programs';
@@ -15,18 +16,23 @@ const SCREENSHOTS_BY_IMAGE = {
   administration: ['admin-imports.1024-light'],
 };
 
-// Each constant is a sequence of ImageMagick arguments.
-const ROUND_CORNERS = [
-  ...'( +clone -fill black -colorize 100 -fill white -draw'.split(' '),
-  'roundrectangle 0,0 %[fx:w-1],%[fx:h-1] 24,24',
-  ...') -alpha off -compose CopyOpacity -composite -compose Over'.split(' '),
-];
-const ADD_MARGIN = ['-bordercolor', '#DFE2EC', '-border', '12'];
+const BACKGROUND_COLOR = '#DFE2EC';
+const ADD_MARGIN = ['-bordercolor', BACKGROUND_COLOR, '-border', '12'];
 const REDUCE_FILE_SIZE = ['-alpha', 'off', '-depth', '8', '-strip'];
 
+function readPngSize(filePath: string): { width: number; height: number } {
+  const content = readFileSync(filePath);
+  return { width: content.readUInt32BE(16), height: content.readUInt32BE(20) };
+}
+
+/** Returns the ImageMagick arguments that load a screenshot, round its corners and add a margin. */
 function buildFrameArguments(screenshotName: string): string[] {
   const inputPath = path.join(OUTPUT_DIRECTORY, `${screenshotName}.png`);
-  return ['(', inputPath, ...ROUND_CORNERS, ...ADD_MARGIN, ')'];
+  const { width, height } = readPngSize(inputPath);
+  const outline = `roundrectangle 0,0 ${width - 1},${height - 1} 24,24`;
+  const canvas = ['-size', `${width}x${height}`, `xc:${BACKGROUND_COLOR}`];
+  const fill = ['-tile', inputPath, '-draw', outline, '+tile'];
+  return ['(', ...canvas, ...fill, ...ADD_MARGIN, ')'];
 }
 
 for (const [imageName, names] of Object.entries(SCREENSHOTS_BY_IMAGE)) {

@@ -16,7 +16,7 @@ import { LoadingState } from '../common/LoadingState';
 import { PullToRefresh } from '../common/PullToRefresh';
 import { RowGroupItem } from '../common/RowGroup';
 import { SectionHeader } from '../common/SectionHeader';
-import { SkeletonBlock, SkeletonRows } from '../common/Skeleton';
+import { SkeletonBlock, SkeletonCard, SkeletonRows } from '../common/Skeleton';
 import { StateMessage } from '../common/StateMessage';
 import { Text } from '../common/Text';
 import { AskCard } from './AskCard';
@@ -45,7 +45,7 @@ export function ConversationList({
   if (data === undefined) {
     return (
       <LoadingState error={error} onRetry={refresh}>
-        <SkeletonBlock height={72} />
+        <SkeletonCard height={72} />
         <SkeletonBlock width={112} />
         <SkeletonRows rowCount={5} />
       </LoadingState>
