@@ -68,6 +68,18 @@ describe('locking', () => {
     expect(device.biometricPrompt.message).toBe('Unlock Tieout');
   });
 
+  test('a lock that opens in the background prompts only after resuming', async () => {
+    const { api, device } = await launchWithLockEnabled();
+    await expireSession(api);
+    await simulateEvent(() => device.setInForeground(false));
+    await signIn(USERS.maker);
+    expect(device.biometricPrompt).toBeNull();
+
+    await simulateEvent(() => device.setInForeground(true));
+
+    expect(device.biometricPrompt.message).toBe('Unlock Tieout');
+  });
+
   test('less than 60 s in the background does not lock', async () => {
     const { device } = await launchWithLockEnabled();
 

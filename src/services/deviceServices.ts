@@ -21,6 +21,7 @@ export interface BiometricsService {
 }
 
 export interface AppStateService {
+  /** Calls `listener` on each change, and at once if the app is in the background. */
   subscribe(listener: (isInForeground: boolean) => void): Unsubscribe;
 }
 

@@ -38,6 +38,9 @@ const keychain: KeychainService = {
 
 const appState: AppStateService = {
   subscribe(listener) {
+    if (AppState.currentState === 'background') {
+      listener(false);
+    }
     const subscription = AppState.addEventListener('change', status => {
       // iOS is "inactive" under system UI such as the Face ID prompt, which is not the background.
       if (status === 'active' || status === 'background') {

@@ -1,18 +1,31 @@
 import { t } from 'i18next';
-import { put } from 'redux-saga/effects';
+import { call, put, race, take } from 'redux-saga/effects';
 
 import type { Credentials } from '../../api/services/auth';
-import { awaitResult, getServices, showToast, type Saga } from '../effects';
+import {
+  awaitResult,
+  getServices,
+  selectState,
+  showToast,
+  type Saga,
+} from '../effects';
+import { selectIsInForeground } from '../lifecycle/selectors';
+import { appForegrounded } from '../lifecycle/slice';
 import { authenticate } from '../session/sagas';
 import { userUpdated } from '../session/slice';
 import { lockSettingChanged } from '../settings/slice';
 import {
+  appLocked,
   appUnlocked,
   biometricsAvailabilityChanged,
   unlockFailed,
 } from './slice';
 
 function* promptForBiometrics(message: string): Saga<boolean> {
+  // In the background, Android shows no prompt and never reports a result.
+  if (!(yield* selectState(selectIsInForeground))) {
+    yield take(appForegrounded.type);
+  }
   const { biometrics } = yield* getServices();
   return yield* awaitResult(
     biometrics.authenticate({ message, cancelLabel: t('common.cancel') }),
@@ -29,8 +42,14 @@ export function* checkBiometricsAvailability(): Saga {
 }
 
 export function* unlockWithBiometrics(): Saga {
-  const isConfirmed = yield* promptForBiometrics(t('lock.unlockPrompt'));
-  yield put(isConfirmed ? appUnlocked() : unlockFailed());
+  const { isConfirmed }: { isConfirmed?: boolean } = yield race({
+    isConfirmed: call(promptForBiometrics, t('lock.unlockPrompt')),
+    // Each lock starts an attempt of its own.
+    newLock: take(appLocked.type),
+  });
+  if (isConfirmed !== undefined) {
+    yield put(isConfirmed ? appUnlocked() : unlockFailed());
+  }
 }
 
 export function* unlockWithPassword(credentials: Credentials): Saga {
