@@ -19,6 +19,7 @@ import {
   SEND_ROUTE,
   sendQuestion,
 } from '../support/assistant';
+import { readStoredText, signOut } from '../support/device';
 
 async function launchWithFailedQuestion() {
   const environment = await launchInNewThread();
@@ -154,6 +155,46 @@ test('a question sent on an expired session is kept', async () => {
   await layOutThread();
 
   expect(screen.getByText('Revenue')).toBeOnTheScreen();
+});
+
+describe('signing out with an unanswered question', () => {
+  async function launchWithExpiredQuestion() {
+    const environment = await launchInNewThread();
+    await fillField('Question', 'Unanswered question');
+    environment.api.accounts.expireSessions();
+    await pressButton('Send');
+    return environment;
+  }
+
+  test('warns that it will be deleted', async () => {
+    await launchWithExpiredQuestion();
+    await signIn(USERS.maker);
+    await openTab('Settings');
+
+    await pressButton('Sign out');
+
+    expect(
+      screen.getByText('Your unsent drafts will be deleted.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('deletes it', async () => {
+    const { device } = await launchWithExpiredQuestion();
+    await signIn(USERS.maker);
+
+    await signOut();
+
+    expect(readStoredText(device)).not.toContain('Unanswered question');
+  });
+
+  test('keeps it when it belongs to another user', async () => {
+    const { device } = await launchWithExpiredQuestion();
+    await signIn(USERS.checker);
+
+    await signOut();
+
+    expect(readStoredText(device)).toContain('Unanswered question');
+  });
 });
 
 test('another user does not see an unanswered question', async () => {

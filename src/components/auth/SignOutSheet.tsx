@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useSagaTask } from '../../hooks/useSagaTask';
+import { selectOutboxQuestions } from '../../store/assistant/selectors';
 import { selectHasDrafts } from '../../store/drafts/selectors';
 import { useAppSelector } from '../../store/hooks';
 import { signOut } from '../../store/session/sagas';
@@ -15,6 +16,7 @@ interface SignOutSheetProps {
 export function SignOutSheet({ isOpen, onClose }: SignOutSheetProps) {
   const { t } = useTranslation();
   const hasDrafts = useAppSelector(selectHasDrafts);
+  const hasQuestions = useAppSelector(selectOutboxQuestions).length > 0;
   const { run, isRunning, error } = useSagaTask(signOut);
   return (
     <ConfirmationSheet
@@ -28,7 +30,7 @@ export function SignOutSheet({ isOpen, onClose }: SignOutSheetProps) {
       onConfirm={run}
       onClose={onClose}
     >
-      {hasDrafts && (
+      {(hasDrafts || hasQuestions) && (
         <Notice tone="warning" message={t('auth.signOut.draftsWarning')} />
       )}
     </ConfirmationSheet>

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { MessageAttachment } from '../../api/services/conversations';
 import type { ActiveContext } from '../context/slice';
-import { sessionEnded } from '../session/slice';
+import { sessionEnded, sessionStarted } from '../session/slice';
 
 /** A question without an answer. */
 export interface OutboxQuestion {
@@ -16,26 +16,45 @@ export interface OutboxQuestion {
   createdAt: string;
 }
 
-type OutboxState = Record<string, OutboxQuestion & { userId: string }>;
+interface OutboxState {
+  userId: string | null;
+  /** By clientMessageId. */
+  questions: Record<string, OutboxQuestion & { userId: string }>;
+}
 
-const initialState: OutboxState = {};
+const initialState: OutboxState = { userId: null, questions: {} };
 
 /** Like a draft, a question outlives a relaunch and an expired session, and is deleted on sign-out. */
 export const outboxSlice = createSlice({
   name: 'outbox',
   initialState,
   reducers: {
-    questionStored(state, action: PayloadAction<OutboxState[string]>) {
-      state[action.payload.clientMessageId] = action.payload;
+    questionStored(state, { payload }: PayloadAction<OutboxQuestion>) {
+      const { userId, questions } = state;
+      if (userId !== null) {
+        questions[payload.clientMessageId] = { ...payload, userId };
+      }
     },
     questionRemoved(state, action: PayloadAction<string>) {
-      delete state[action.payload];
+      delete state.questions[action.payload];
     },
   },
   extraReducers: builder => {
-    builder.addCase(sessionEnded, (state, action) =>
-      action.payload === 'signed_out' ? initialState : state,
-    );
+    builder
+      .addCase(sessionStarted, (state, action) => {
+        state.userId = action.payload.id;
+      })
+      .addCase(sessionEnded, (state, action) => {
+        for (const [id, question] of Object.entries(state.questions)) {
+          if (
+            action.payload === 'signed_out' &&
+            question.userId === state.userId
+          ) {
+            delete state.questions[id];
+          }
+        }
+        state.userId = null;
+      });
   },
 });
 

@@ -15,7 +15,6 @@ import { callApi, selectState, showToast, type Saga } from '../effects';
 import { cacheEntriesRemoved } from '../queries/cacheSlice';
 import { loadQuery, storeQueryData } from '../queries/sagas';
 import { selectQueryData } from '../queries/selectors';
-import { selectUser } from '../session/selectors';
 import {
   questionRemoved,
   questionStored,
@@ -31,13 +30,6 @@ import {
   sendSucceeded,
 } from './slice';
 
-function* storeQuestion(question: OutboxQuestion): Saga {
-  const user = yield* selectState(selectUser);
-  if (user !== null) {
-    yield put(questionStored({ ...question, userId: user.id }));
-  }
-}
-
 /** Creates the conversation of a new thread, and moves the thread's questions and draft to it. */
 function* startConversation(threadId: string, companyId: string): Saga<string> {
   const { id } = yield* callApi(postConversation, companyId);
@@ -47,7 +39,7 @@ function* startConversation(threadId: string, companyId: string): Saga<string> {
       question.conversationId === null &&
       question.context.companyId === companyId
     ) {
-      yield* storeQuestion({ ...question, conversationId: id });
+      yield put(questionStored({ ...question, conversationId: id }));
     }
   }
   const newDraftKey = getDraftKey(null, companyId);
@@ -89,7 +81,7 @@ function* sendQuestion({
     return;
   }
   yield put(sendStarted(clientMessageId));
-  yield* storeQuestion(question);
+  yield put(questionStored(question));
   try {
     const conversationId =
       question.conversationId ??

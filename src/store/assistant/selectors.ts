@@ -1,7 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { RootState } from '../rootReducer';
-import { selectUser } from '../session/selectors';
 import type { OutboxQuestion } from './outboxSlice';
 import type { SendAttempt } from './slice';
 
@@ -29,9 +28,9 @@ export function selectSendAttempts(
 
 /** The signed-in user's unanswered questions, oldest first. */
 export const selectOutboxQuestions = createSelector(
-  [(state: RootState) => state.outbox, selectUser],
-  (outbox, user): OutboxQuestion[] =>
-    Object.values(outbox)
-      .filter(question => question.userId === user?.id)
+  [(state: RootState) => state.outbox],
+  ({ questions, userId }): OutboxQuestion[] =>
+    Object.values(questions)
+      .filter(question => question.userId === userId)
       .sort((left, right) => left.createdAt.localeCompare(right.createdAt)),
 );
