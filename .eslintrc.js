@@ -10,7 +10,17 @@ const UI_IMPORTS = {
     '**/navigation/**',
     '**/screens/**',
   ],
-  message: 'src/api, src/services and src/store must not depend on the UI.',
+  message: 'This layer must not depend on the UI.',
+};
+
+const STORE_IMPORTS = {
+  group: ['**/store/**'],
+  message: 'The store depends on this layer, which must not depend on it.',
+};
+
+const SCREEN_IMPORTS = {
+  group: ['**/screens/**'],
+  message: 'Only src/navigation mounts screens.',
 };
 
 const ALERT_IMPORT = {
@@ -65,8 +75,16 @@ module.exports = {
       rules: { ...restrictImports(DEVELOPMENT_IMPORTS), ...HERMES_RULES },
     },
     {
-      files: ['src/api/**', 'src/services/**', 'src/store/**'],
+      files: ['src/components/**', 'src/hooks/**'],
+      rules: restrictImports(DEVELOPMENT_IMPORTS, SCREEN_IMPORTS),
+    },
+    {
+      files: ['src/store/**'],
       rules: restrictImports(DEVELOPMENT_IMPORTS, UI_IMPORTS),
+    },
+    {
+      files: ['src/{api,constants,i18n,services,utils}/**'],
+      rules: restrictImports(DEVELOPMENT_IMPORTS, UI_IMPORTS, STORE_IMPORTS),
     },
     {
       files: ['dev/**', 'e2e/**'],

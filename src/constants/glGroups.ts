@@ -1,5 +1,6 @@
+import type { MaterialDesignIconsIconName } from '@react-native-vector-icons/material-design-icons/static';
+
 import type { Schemas } from '../api/types';
-import type { IconName } from '../components/common/Icon';
 
 /** In the order of a trial balance. */
 export const CATEGORIES: Schemas['Category'][] = [
@@ -10,7 +11,10 @@ export const CATEGORIES: Schemas['Category'][] = [
   'expense',
 ];
 
-export const GROUP_TYPE_ICONS: Record<Schemas['GroupType'], IconName> = {
+export const GROUP_TYPE_ICONS: Record<
+  Schemas['GroupType'],
+  MaterialDesignIconsIconName
+> = {
   cash_and_bank: 'bank-outline',
   receivables: 'account-cash-outline',
   inventory: 'package-variant-closed',

@@ -1,5 +1,6 @@
+import type { MaterialDesignIconsIconName } from '@react-native-vector-icons/material-design-icons/static';
+
 import type { ReconciliationStatus } from '../api/services/reconciliations';
-import type { IconName } from '../components/common/Icon';
 import type { Tone } from './theme';
 
 /** In workflow order. */
@@ -13,7 +14,7 @@ export const STATUSES: ReconciliationStatus[] = [
 
 export const STATUS_STYLES: Record<
   ReconciliationStatus,
-  { tone: Tone; icon: IconName }
+  { tone: Tone; icon: MaterialDesignIconsIconName }
 > = {
   not_started: { tone: 'neutral', icon: 'circle-outline' },
   in_progress: { tone: 'warning', icon: 'progress-pencil' },

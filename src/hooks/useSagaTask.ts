@@ -5,7 +5,7 @@ import type { Saga } from '../store/effects';
 import { useAppDispatch } from '../store/hooks';
 import { taskRequested, type TaskOutcome } from '../store/tasks/sagas';
 
-export interface SagaTask<Args extends unknown[]> {
+interface SagaTask<Args extends unknown[]> {
   /** Resolves to true on success. A call during a run, such as a double tap, is ignored. */
   run: (...args: Args) => Promise<boolean>;
   isRunning: boolean;

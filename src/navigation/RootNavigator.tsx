@@ -1,13 +1,13 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { LockGate } from '../components/lock/LockGate';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { AdministratorScreen } from '../screens/AdministratorScreen';
 import { selectIsOffline } from '../store/connectivity/selectors';
 import { useAppSelector } from '../store/hooks';
 import { selectUser } from '../store/session/selectors';
 import { AuthNavigator } from './AuthNavigator';
+import { LockGate } from './LockGate';
 import { MainNavigator } from './MainNavigator';
 import { useNavigationTheme } from './useNavigationTheme';
 

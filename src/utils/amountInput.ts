@@ -4,7 +4,7 @@ import Big from 'big.js';
 
 import { groupDigits } from './money';
 
-export interface AmountInputState {
+interface AmountInputState {
   text: string;
   /** The period was typed as a comma: some locales' decimal key, or a typed group separator. */
   isDecimalFromComma: boolean;

@@ -4,8 +4,12 @@ import { t } from 'i18next';
 
 import type { ChatMessage } from '../api/services/conversations';
 import type { Schemas } from '../api/types';
-import type { OutboxQuestion } from '../store/assistant/outboxSlice';
 import { formatMoney, groupDigits, MINUS_SIGN } from './money';
+
+type Question = Pick<
+  ChatMessage,
+  'clientMessageId' | 'text' | 'attachments' | 'createdAt'
+>;
 
 /** A company has one draft for its next conversation, and each conversation has its own. */
 export function getDraftKey(
@@ -16,7 +20,7 @@ export function getDraftKey(
 }
 
 export function buildQuestionMessage(
-  { clientMessageId, text, attachments, createdAt }: OutboxQuestion,
+  { clientMessageId, text, attachments, createdAt }: Question,
   status: ChatMessage['status'],
 ): ChatMessage {
   return {
@@ -41,7 +45,7 @@ export function buildQuestionMessage(
 /** Appends the unanswered questions to the server's messages. Each question appears once. */
 export function mergeMessages(
   storedMessages: ChatMessage[],
-  questions: OutboxQuestion[],
+  questions: Question[],
   isSending: (clientMessageId: string) => boolean,
 ): ChatMessage[] {
   // The server can have answered a send whose response never arrived.

@@ -14,7 +14,7 @@ export interface MoneyFormat {
   isSigned?: boolean;
 }
 
-export interface CompactUnit {
+interface CompactUnit {
   name: 'lakh' | 'crore' | 'thousand' | 'million' | 'billion';
   size: string;
 }

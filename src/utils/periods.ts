@@ -3,9 +3,9 @@
 import { addMonths, format, parseISO } from 'date-fns';
 import { t } from 'i18next';
 
-import type { components } from '../api/schema';
+import type { Schemas } from '../api/types';
 
-export type FiscalPeriod = components['schemas']['FiscalPeriod'];
+type FiscalPeriod = Schemas['FiscalPeriod'];
 
 const MONTH_PATTERNS = {
   iso: 'yyyy-MM',

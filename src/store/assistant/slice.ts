@@ -8,7 +8,7 @@ import {
 import type { OutboxQuestion } from './outboxSlice';
 
 /** A thread that was opened empty. Its first question creates the conversation. */
-export interface NewThread {
+interface NewThread {
   conversationId: string | null;
   /** Replace the company's starter questions when a screen opened the thread about its own subject. */
   suggestions: string[] | null;

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { User } from '../../api/services/auth';
 
-export type SessionEndReason = 'signed_out' | 'expired';
+type SessionEndReason = 'signed_out' | 'expired';
 
 interface SessionState {
   user: User | null;

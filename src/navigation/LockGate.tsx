@@ -1,16 +1,16 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
-import { createThemedStyles } from '../../hooks/useTheme';
-import { LockScreen } from '../../screens/LockScreen';
-import { useAppSelector } from '../../store/hooks';
+import { SheetProvider } from '../components/common/SheetProvider';
+import { ToastHost } from '../components/common/ToastHost';
+import { createThemedStyles } from '../hooks/useTheme';
+import { LockScreen } from '../screens/LockScreen';
+import { useAppSelector } from '../store/hooks';
 import {
   selectIsContentHidden,
   selectIsLocked,
   selectLockCount,
-} from '../../store/lock/selectors';
-import { SheetProvider } from '../common/SheetProvider';
-import { ToastHost } from '../common/ToastHost';
+} from '../store/lock/selectors';
 
 /** Hides `children`, sheets and toasts behind the lock. `children` stay mounted and keep their state. */
 export function LockGate({ children }: PropsWithChildren) {
