@@ -23,7 +23,10 @@ import {
 } from '../effects';
 import { loadQuery } from '../queries/sagas';
 import { queriesInvalidated } from '../queries/slice';
-import { reconciliationQuery } from '../reconciliations/queries';
+import {
+  RECONCILIATION_QUERY_NAMES,
+  reconciliationQuery,
+} from '../reconciliations/queries';
 import { writeReconciliation } from '../reconciliations/sagas';
 
 export function* removeEvidence(
@@ -35,7 +38,7 @@ export function* removeEvidence(
     // The response has no body, and the next edit needs the record's new version.
     yield* loadQuery(reconciliationQuery(id));
   } finally {
-    yield put(queriesInvalidated());
+    yield put(queriesInvalidated(RECONCILIATION_QUERY_NAMES));
   }
   yield* showToast('success', t('evidence.remove.done'));
 }

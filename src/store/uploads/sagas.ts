@@ -1,8 +1,4 @@
-import {
-  nanoid,
-  type PayloadAction,
-  type Action,
-} from '@reduxjs/toolkit';
+import { nanoid, type PayloadAction, type Action } from '@reduxjs/toolkit';
 import { t } from 'i18next';
 import { buffers, channel } from 'redux-saga';
 import { call, put, race, take, takeEvery } from 'redux-saga/effects';
@@ -24,7 +20,10 @@ import {
 } from '../effects';
 import { loadQuery } from '../queries/sagas';
 import { queriesInvalidated } from '../queries/slice';
-import { reconciliationQuery } from '../reconciliations/queries';
+import {
+  RECONCILIATION_QUERY_NAMES,
+  reconciliationQuery,
+} from '../reconciliations/queries';
 import {
   uploadRemoved,
   uploadRequested,
@@ -123,7 +122,7 @@ function* runUpload({ payload: request }: PayloadAction<UploadRequest>): Saga {
   ]);
   if (request.target.reconciliationId !== undefined) {
     // Also after a failure or a cancellation: the server may have stored the file.
-    yield put(queriesInvalidated());
+    yield put(queriesInvalidated(RECONCILIATION_QUERY_NAMES));
   }
 }
 
