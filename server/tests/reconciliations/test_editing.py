@@ -17,6 +17,20 @@ def test_first_note_starts_the_work(bank, maker):
     assert bank.add_note(maker).json()["status"] == "in_progress"
 
 
+def test_retried_note_is_stored_once(bank, maker):
+    bank.add_note(maker)
+
+    assert len(bank.add_note(maker).json()["notes"]) == 1
+
+
+def test_same_note_is_stored_again_for_a_new_difference(bank, maker):
+    bank.set_balance(maker, "850")
+    bank.add_note(maker)
+    bank.set_balance(maker, "900")
+
+    assert len(bank.add_note(maker).json()["notes"]) == 2
+
+
 def test_balance_change_is_an_event_with_actor_and_values(bank, maker):
     bank.set_balance(maker, "850")
 

@@ -75,6 +75,8 @@ def set_supporting_balance(
 def add_note(session: Session, reconciliation: Reconciliation, maker: User, body: str) -> None:
     if not body.strip():
         raise RuleViolationError("Write the note first.", code="note_empty")
+    if _repeats_last_note(session, reconciliation, maker, body.strip()):
+        return
     record_edit(session, reconciliation, maker)
     session.add(
         ReconciliationNote(
@@ -83,6 +85,19 @@ def add_note(session: Session, reconciliation: Reconciliation, maker: User, body
             body=body.strip(),
             explained_difference=reconciliation.difference,
         )
+    )
+
+
+def _repeats_last_note(session: Session, reconciliation: Reconciliation, maker: User, body: str) -> bool:
+    """A note has no version check, so a retry after a lost response would store it twice."""
+    notes = list_notes(session, reconciliation.id)
+    if not notes:
+        return False
+    last_note = notes[-1]
+    return (
+        last_note.author_id == maker.id
+        and last_note.body == body
+        and last_note.explained_difference == reconciliation.difference
     )
 
 
