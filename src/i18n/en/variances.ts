@@ -29,7 +29,7 @@ export const variances = {
   changeColumn: 'Change',
   missing: {
     title: '{{months}} not imported',
-    all: 'This comparison needs the trial balance for {{months}}. Ask your administrator to import it.',
+    all: 'To see this comparison, ask your administrator to import {{months}}.',
     activity:
       'Income and expenses can’t be compared until your administrator imports the trial balance for {{months}}.',
   },

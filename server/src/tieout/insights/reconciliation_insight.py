@@ -128,11 +128,10 @@ def _describe_difference(
 def _describe_movement(analysis: VarianceAnalysis, *, is_brief: bool) -> list[str]:
     facts = analysis.facts
     month_name = format_month(facts.comparison.current.last)
-    if facts.variance.change is None:
-        return [
-            f"The movement in {month_name} is not known, because an earlier trial balance is not imported."
-        ]
     sentences = list_explanation_sentences(analysis)
+    if facts.variance.change is None:
+        # The first sentence names the periods to import.
+        return sentences[:1]
     if not facts.is_balance:
         # The card shows the year-to-date balance, so the monthly figures need their range.
         sentences[0] = f"For {month_name} alone: {sentences[0]}"
