@@ -28,7 +28,12 @@ def create_database_if_missing(database_url: str) -> None:
 def drop_database(database_url: str) -> None:
     url = make_url(database_url)
     with _connect_to_server(url) as connection:
-        statement = sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)")
+        # WITH (FORCE) fails for an ordinary role while autovacuum is connected.
+        connection.execute(
+            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = %s AND usename = user",
+            [url.database],
+        )
+        statement = sql.SQL("DROP DATABASE IF EXISTS {}")
         connection.execute(statement.format(sql.Identifier(str(url.database))))
 
 

@@ -1,6 +1,6 @@
 import re
 from datetime import timedelta
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import pytest
 import time_machine
@@ -137,7 +137,7 @@ def test_pages_allow_only_their_own_scripts(anonymous_browser):
     assert "script-src 'self';" in anonymous_browser.get("/sign-in").headers["content-security-policy"]
 
 
-@pytest.mark.parametrize("path", ["/missing", "/users/malformed", f"/users/{uuid4()}"])
+@pytest.mark.parametrize("path", ["/missing", "/users/malformed", f"/users/{UUID(int=1)}"])
 def test_unknown_address_shows_a_not_found_page(browser, path):
     response = browser.get(path)
 

@@ -28,7 +28,13 @@ def create_empty_database():
         yield build_database_url(database_name)
     finally:
         with psycopg.connect(build_database_url("postgres"), autocommit=True) as connection:
-            connection.execute(f"DROP DATABASE {database_name} WITH (FORCE)")
+            # WITH (FORCE) fails for an ordinary role while autovacuum is connected.
+            connection.execute(
+                "SELECT pg_terminate_backend(pid, 30000) FROM pg_stat_activity "
+                "WHERE datname = %s AND usename = user",
+                [database_name],
+            )
+            connection.execute(f"DROP DATABASE {database_name}")
 
 
 @contextmanager
