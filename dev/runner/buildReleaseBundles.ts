@@ -1,6 +1,5 @@
 // `npm run bundle:release`: builds and compiles the JavaScript of both release apps, as Gradle and Xcode do.
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
-import type { SourceMapPayload } from 'node:module';
 import path from 'node:path';
 
 import { PROJECT_DIRECTORY, REACT_NATIVE_PATH } from './environment';
@@ -18,7 +17,7 @@ const HERMESC_DIRECTORY =
   process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
 const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORY}/hermesc`;
 
-function listDevelopmentSources({ sources }: SourceMapPayload): string[] {
+function listDevelopmentSources(sources: string[]): string[] {
   return sources
     .map(source => path.relative(PROJECT_DIRECTORY, source))
     .filter(source =>
@@ -53,7 +52,7 @@ function buildReleaseBundle(platform: string): void {
   ]);
 
   const sourceMap = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
-  const developmentSources = listDevelopmentSources(sourceMap);
+  const developmentSources = listDevelopmentSources(sourceMap.sources);
   if (developmentSources.length > 0) {
     throw new Error(
       `The ${platform} release bundle holds development files:\n${developmentSources.join('\n')}`,

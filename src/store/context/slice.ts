@@ -60,11 +60,12 @@ export const contextSlice = createSlice({
   },
   extraReducers: builder => {
     builder
-      .addCase(sessionStarted, (state, action) => ({
-        ...initialState,
-        userId: action.payload.id,
-        selectionsByUserId: state.selectionsByUserId,
-      }))
+      .addCase(sessionStarted, (state, { payload: user }) => {
+        if (state.userId !== user.id) {
+          state.userId = user.id;
+          state.companies = null;
+        }
+      })
       .addCase(sessionEnded, state => ({
         ...initialState,
         selectionsByUserId: state.selectionsByUserId,
