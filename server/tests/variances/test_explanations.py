@@ -171,3 +171,42 @@ def test_journal_is_not_called_a_bill(viewer, books):
     assert (
         "because of one entry: ₹9,000.00 with Nair" in get_variance(viewer, books, "Fees")["insight"]["text"]
     )
+
+
+@pytest.mark.parametrize(
+    ("group_type", "amounts", "expected"),
+    [
+        ("operating_expense", [0, 0, 0, 0, 700, 0, 0, 0], "It last had activity in Sep 2026 (₹700)."),
+        ("other_current_asset", [500, 0, -500, 0, 0, 0, 0, 0], "It last had a balance in Jun 2026 (₹500)."),
+        (
+            "other_current_asset",
+            [500, 0, 0, 0, 0, 0, 200, 0],
+            "It has closed at this balance every month since Nov 2026, after ₹500 the month before.",
+        ),
+        (
+            "operating_expense",
+            [900] * 8,
+            "It has been ₹900 every month since Jun 2026, as far back as the imports show.",
+        ),
+    ],
+)
+def test_unchanged_group_is_set_against_its_history(explain, group_type, amounts, expected):
+    text = explain("Sundry", group_type, list_monthly_entries(None, amounts), has_entries=False)
+
+    assert text.endswith(expected)
+
+
+def test_balance_that_returned_to_its_level_gives_its_range(explain):
+    entries = list_monthly_entries(None, [500, 0, 0, 0, 0, 300, 0, -300])
+
+    assert explain("Deposits", "other_current_asset", entries, mode="QoQ", has_entries=False) == (
+        "Deposits stayed at ₹500. From Sep 2026 on, the month-end balance ranged from ₹500 to ₹800."
+    )
+
+
+def test_short_history_is_not_judged(explain):
+    entries = [("2026-11-02", "Vega", 500), ("2026-12-02", "Vega", 500)]
+
+    text = explain("Deposits", "other_current_asset", entries, first_month="2026-11")
+
+    assert text.endswith("Too few earlier periods are imported to say whether that is usual.")

@@ -12,6 +12,7 @@ from tieout.variances.facts import VarianceFacts
 from tieout.variances.sources import EntryTotals
 from tieout.variances.wording import (
     Cause,
+    format_amount,
     format_count,
     format_entry_count,
     format_magnitude,
@@ -39,6 +40,8 @@ _ACCRUAL_NOUNS = {
     GroupType.GST_OUTPUT: "output tax",
     GroupType.TDS_PAYABLE: "TDS",
 }
+# A source this many times as large as the next is named alone.
+_DOMINANCE_FACTOR = 2
 
 
 def find_profit_transfer(analysis: VarianceAnalysis) -> Cause | None:
@@ -109,24 +112,33 @@ def find_settlement_cycle(analysis: VarianceAnalysis) -> Cause | None:
     facts = analysis.facts
     if facts.settlement_source is None or not analysis.contributions:
         return None
-    comparison, settlement_name = facts.comparison, name_source(facts.settlement_source)
+    comparison = facts.comparison
     noun = _ACCRUAL_NOUNS.get(facts.gl_group.type)
     subject = f"{'more' if facts.change > 0 else 'less'}{f' {noun}' if noun else ''}"
     is_year_apart = comparison.prior.shift(12) == comparison.current
     reference = "a year earlier" if is_year_apart else f"in {name_range(facts, comparison.prior)}"
     clause = f", as {subject} was booked in {name_range(facts, comparison.current)} than {reference}"
-    opponents = [item for item in analysis.contributions if item.amount * facts.change < 0]
+    if len(analysis.contributions) > 1:
+        return Cause(clause, _describe_leading_postings(analysis))
+    return Cause(
+        clause,
+        f"The balance is one month’s {name_source(analysis.contributions[0].source)}; "
+        f"{name_source(facts.settlement_source)} cleared the month before in full.",
+    )
+
+
+def _describe_leading_postings(analysis: VarianceAnalysis) -> str:
+    facts = analysis.facts
     leaders = [item for item in analysis.contributions if item.amount * facts.change > 0]
-    if len(analysis.contributions) == 1:
-        postings = f"the balance is one month’s {name_source(leaders[0].source)}"
-    else:
-        postings = f"the change is led by {list_movements(facts, leaders[:2])}"
-        if opponents and abs(opponents[0].amount) >= abs(facts.change):
-            postings = (
-                f"{list_movements(facts, leaders[:1])} was partly offset by "
-                f"{list_movements(facts, opponents[:1])}"
-            )
-    return Cause(clause, f"Earlier amounts were cleared in full by {settlement_name}, and {postings}.")
+    opponents = [item for item in analysis.contributions if item.amount * facts.change < 0]
+    if opponents and abs(opponents[0].amount) >= abs(facts.change):
+        return f"{list_movements(facts, leaders[:2])} outweighed {list_movements(facts, opponents[:1])}."
+    direction = "rise" if facts.change > 0 else "fall"
+    if leaders[1:] and leaders[0].amount / leaders[1].amount < _DOMINANCE_FACTOR:
+        return f"The {direction} is led by {list_movements(facts, leaders[:2])}."
+    top = leaders[0]
+    before, after = (format_amount(facts, totals.net) for totals in (top.prior, top.current))
+    return f"The main source is {name_source(top.source)}, which went from {before} to {after}."
 
 
 def describe_flows(analysis: VarianceAnalysis) -> Cause:

@@ -42,6 +42,7 @@ _BALANCE_FINDERS: tuple[_CauseFinder, ...] = (
 )
 # Outside these bounds a percentage tells the reader nothing.
 _MIN_PERCENT, _MAX_PERCENT = Decimal("0.05"), 1000
+_SHORT_HISTORY_SENTENCE = "Too few earlier periods are imported to say whether that is usual."
 
 
 def write_explanation(analysis: VarianceAnalysis) -> str:
@@ -49,21 +50,25 @@ def write_explanation(analysis: VarianceAnalysis) -> str:
 
 
 def list_explanation_sentences(analysis: VarianceAnalysis) -> list[str]:
-    """Return at most three sentences. The first can stand alone."""
+    """Return two or three sentences. The first can stand alone."""
     facts = analysis.facts
     current, prior = facts.variance.current, facts.variance.prior
     if current is None or prior is None:
         return _describe_missing_months(facts)
     cause = _find_cause(analysis)
-    trend = describe_trend(facts) if cause.needs_trend else None
-    clause, trend_sentence = cause.clause, trend.sentence if trend else None
-    if trend is not None and trend.clause and not clause:
-        # Without a specific cause, the conclusion is how the amount compares with history.
-        clause, trend_sentence = trend.clause, None
-    context = [cause.detail, activity_causes.describe_revenue_share(analysis), trend_sentence]
-    sentences = [f"{_write_headline(facts, current, prior)}{clause}.", *filter(None, context)]
     caveat = describe_entry_coverage(facts)
-    return [*sentences[:2], caveat] if caveat else sentences[:3]
+    details = list(filter(None, [cause.detail, activity_causes.describe_revenue_share(analysis)]))
+    clause = cause.clause
+    trend = describe_trend(facts) if cause.needs_trend else None
+    if trend is not None and trend.clause and not clause and (details or caveat):
+        # Without a specific cause, the conclusion is how the amount compares with history.
+        clause = trend.clause
+    elif trend is not None:
+        details.append(trend.sentence)
+    headline = f"{_write_headline(facts, current, prior)}{clause}."
+    if caveat:
+        return [headline, *details[:1], caveat]
+    return [headline, *(details[:2] or [_SHORT_HISTORY_SENTENCE])]
 
 
 def describe_entry_coverage(facts: VarianceFacts) -> str | None:

@@ -5,9 +5,10 @@ from decimal import Decimal
 from statistics import median
 
 from tieout.ledger.money import ZERO
-from tieout.ledger.periods import MonthRange, add_months, format_month, format_month_range
+from tieout.ledger.periods import MonthRange, add_months, format_month_range
 from tieout.variances.facts import VarianceFacts
 from tieout.variances.statistics import MINIMUM_SAMPLE_SIZE, find_usual_range
+from tieout.variances.unchanged import describe_unchanged_history
 from tieout.variances.wording import format_amount, format_count, format_magnitude, name_month, name_range
 
 _MAX_SAMPLE_SIZE = 12
@@ -44,7 +45,7 @@ def name_sample(months: MonthRange, sample_size: int, adjective: str = "previous
 def describe_trend(facts: VarianceFacts) -> Trend | None:
     """Return the most telling finding about the history, or None when there is too little of it."""
     if not facts.change:
-        sentence = _describe_constant_run(facts)
+        sentence = describe_unchanged_history(facts)
     elif facts.is_balance:
         sentence = _describe_seasonality(facts) or _describe_balance_trend(facts)
     else:
@@ -88,20 +89,6 @@ def _describe_seasonality(facts: VarianceFacts) -> str | None:
 
 def _name_direction(facts: VarianceFacts) -> str:
     return "rise" if facts.change > 0 else "fall"
-
-
-def _describe_constant_run(facts: VarianceFacts) -> str | None:
-    month = last_month = facts.comparison.current.last
-    amount = facts.get_amount(MonthRange(month, month))
-    while facts.get_amount(MonthRange(month, month).shift(-1)) == amount and amount is not None:
-        month = add_months(month, -1)
-    if MonthRange(month, last_month).month_count < _MINIMUM_STREAK_LENGTH or not amount:
-        return None
-    is_start_of_history = facts.get_amount(MonthRange(month, month).shift(-1)) is None
-    since = f"{format_month(month)}{', as far back as the imports show' if is_start_of_history else ''}"
-    if facts.is_balance:
-        return f"It has closed at this balance every month since {since}."
-    return f"It has been {format_amount(facts, amount)} every month since {since}."
 
 
 def _describe_step_change(facts: VarianceFacts) -> str | None:
