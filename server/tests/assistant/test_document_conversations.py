@@ -59,6 +59,32 @@ def test_invoice_is_compared_with_its_own_voucher(conversation):
     assert "The books agree: ₹10,493.44 as GST on PI-001047." in answer["text"]
 
 
+def test_photo_takes_the_books_spelling_of_its_invoice_number(conversation):
+    answer = conversation.ask_with_files("", {"invoice.jpg": read_sample("invoice.jpg")})
+
+    assert "on invoice PI-001047" in answer["text"]
+
+
+def test_bare_figure_that_the_document_lacks_is_not_taken_from_the_books(conversation):
+    conversation.ask_with_files("TDS?", STATEMENT)
+
+    assert conversation.ask("CGST?")["text"] == "statement.pdf shows no figure for CGST."
+
+
+def test_later_question_about_a_party_reaches_its_rows(conversation):
+    conversation.ask_with_files("", {"tds.csv": b"Vendor,TDS\nSharma Transport,75.00\nZenith,20.00\n"})
+
+    assert conversation.ask("TDS for Sharma Transport")["attachmentCitations"][0]["amount"] == "75.00"
+
+
+def test_later_question_that_the_books_refuse_reaches_the_attachment(conversation):
+    conversation.ask_with_files("", {"lease.pdf": build_text_pdf("Either party may give 90 days notice.")})
+
+    answer = conversation.ask("What is the notice period?")
+
+    assert answer["text"] == "lease.pdf says: “Either party may give 90 days notice.”"
+
+
 def test_invoice_that_is_not_booked_is_reported(conversation):
     invoice = build_text_pdf("Sharma Transport", "Invoice No: ST-77", "Total: 500.00")
 

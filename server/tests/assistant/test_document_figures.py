@@ -6,7 +6,7 @@ from datetime import date
 import pytest
 from PIL import Image, ImageDraw, ImageFont
 
-from tests.support.attachments import read_sample
+from tests.support.attachments import build_pdf, read_sample
 from tests.support.documents import DocumentConversation, build_text_pdf, build_workbook
 
 ITEMIZED_INVOICE = build_text_pdf(
@@ -58,7 +58,30 @@ Ravi Kumar Total,,"60,000",,"6,000"
 Asha Rao,194C,"20,000",1,200
 Asha Rao Total,,"20,000",,200
 """
+STATEMENT = b"""Date,Particulars,Debit,Credit
+01-10-2026,Sales Invoice 11,900.00,
+09-10-2026,Receipt NEFT,,500.00
+03-11-2026,Sales Invoice 12,700.00,
+20-11-2026,Receipt NEFT,,100.00
+02-12-2026,Sales Invoice 13,50.00,
+"""
+UNLABELLED_SUBTOTAL_INVOICE = build_text_pdf(
+    ["Item", "Qty", "Rate", "Amount"],
+    ["Paper", "10", "250.00", "2,500.00"],
+    ["Toner", "2", "3,750.00", "7,500.00"],
+    ["", "", "IGST18 (18%)", "1,800.00"],
+    ["", "", "Total", "11,800.00"],
+)
+TWO_INVOICES = build_pdf(
+    [
+        [(40, 40, "Invoice No: A-17"), (40, 70, "IGST: 180.00"), (40, 100, "Total: 1,180.00")],
+        [(40, 40, "Invoice No: A-18"), (40, 70, "IGST: 360.00"), (40, 100, "Total: 2,360.00")],
+    ]
+)
 DOCUMENTS = {
+    "statement.csv": STATEMENT,
+    "unlabelled.pdf": UNLABELLED_SUBTOTAL_INVOICE,
+    "two-invoices.pdf": TWO_INVOICES,
     "itemized.pdf": ITEMIZED_INVOICE,
     "two-rates.pdf": TWO_RATE_INVOICE,
     "register.xlsx": REGISTER,
@@ -126,6 +149,17 @@ def test_sample_gives_its_figures(conversation, file_name, question, expected):
         ("bank.csv", "How much was paid to Zen Tools in this statement?", "70.00"),
         ("deductions.csv", "total TDS in this file", "6200.00"),
         ("deductions.csv", "TDS deducted for Ravi", "6000.00"),
+        ("deductions.csv", "TDS under 194C in this file", "200.00"),
+        ("register.xlsx", "Which is the largest bill here?", "4745.00"),
+        ("register.xlsx", "Which supplier is the largest?", "5935.00"),
+        ("register.xlsx", "How many suppliers are there?", "3"),
+        ("bank.csv", "How many withdrawals?", "1"),
+        ("statement.csv", "total payments", "600.00"),
+        ("statement.csv", "largest payment", "500.00"),
+        ("statement.csv", "How many invoices are in this statement?", "3"),
+        ("statement.csv", "How much was invoiced in November in this statement?", "700.00"),
+        ("unlabelled.pdf", "What is the taxable value?", "10000.00"),
+        ("two-invoices.pdf", "GST on invoice A-18", "360.00"),
     ],
 )
 def test_question_gets_the_figure_of_the_document(conversation, file_name, question, expected):
@@ -147,6 +181,7 @@ def test_question_gets_the_figure_of_the_document(conversation, file_name, quest
         ("register.xlsx", REGISTER, "GST for Zenith Metals in this sheet"),
         ("register.xlsx", REGISTER, "average GST in this sheet"),
         ("register.xlsx", REGISTER, "GST in this sheet excluding Mehta Tools"),
+        ("bank.csv", DOCUMENTS["bank.csv"], "largest receipt in this statement"),
     ],
     ids=lambda value: value if isinstance(value, str) else "",
 )
@@ -191,6 +226,46 @@ def test_totals_of_several_invoices_are_added(conversation):
     answer = conversation.ask_with_files("total", {"a.pdf": ITEMIZED_INVOICE, "b.pdf": TWO_RATE_INVOICE})
 
     assert list_values(answer) == ["15200.00", "11800.00", "3400.00"]
+
+
+def test_invoices_of_one_file_are_added(conversation):
+    answer = conversation.ask_with_files("total", {"invoices.pdf": TWO_INVOICES})
+
+    assert list_values(answer) == ["3540.00", "1180.00", "2360.00"]
+
+
+@pytest.mark.parametrize(
+    ("content", "expected"),
+    [
+        (ITEMIZED_INVOICE, "18% (IGST)"),
+        (TWO_RATE_INVOICE, "5% (CGST 2.5% plus SGST 2.5%) and 18% (CGST 9% plus SGST 9%)"),
+    ],
+    ids=["interstate", "two rates"],
+)
+def test_gst_rate_comes_from_its_components(conversation, content, expected):
+    answer = conversation.ask_with_files("What is the GST rate?", {"bill.pdf": content})
+
+    assert answer["text"] == f"bill.pdf shows GST at {expected}."
+
+
+def test_row_is_not_quoted_for_a_sum_that_was_not_understood(conversation):
+    answer = conversation.ask_with_files(
+        "GST in this sheet other than Mehta Tools", {"register.xlsx": REGISTER}
+    )
+
+    assert answer["text"] == "I could not find that in register.xlsx."
+
+
+def test_passage_continues_to_the_end_of_its_sentence(conversation):
+    contract = build_text_pdf(
+        "The Licensee has paid to the Licensor a refundable security deposit of Rs.",
+        "14,40,000 in all.",
+        "Rent is paid monthly.",
+    )
+
+    answer = conversation.ask_with_files("How much is the security deposit?", {"lease.pdf": contract})
+
+    assert answer["text"].endswith("security deposit of Rs. 14,40,000 in all.”")
 
 
 def test_passage_is_quoted_with_its_page(conversation):

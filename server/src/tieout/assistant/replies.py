@@ -12,6 +12,7 @@ from tieout.assistant.answers.writer import AnswerWriter
 from tieout.assistant.documents.questions import has_document_reference, remove_document_references
 from tieout.assistant.documents.routing import (
     answer_follow_up,
+    answer_refused_question,
     answer_with_attachments,
     select_named_attachments,
 )
@@ -48,7 +49,7 @@ class ConversationState:
     dialogue: Dialogue = field(default_factory=Dialogue)
     # The attachments that the conversation last used.
     attachment_ids: tuple[UUID, ...] = ()
-    # Whether the latest answer cited them.
+    # Whether they are the current subject: no answer from the books alone has followed them.
     is_about_attachments: bool = False
 
 
@@ -83,23 +84,33 @@ def compose_reply(
     state = load_state(stored_state)
     attachments, text = _select_attachments(question, state)
     title = join_words([attachment.file_name for attachment in attachments]) or text
+    discussed_attachments = _list_latest_attachments(question, state) if state.is_about_attachments else []
     dialogue = state.dialogue
+    is_about_attachments = bool(attachments or discussed_attachments)
     try:
-        content = _answer_from_attachments(writer, user, text, attachments, question, state)
+        content = None
+        if attachments:
+            content = answer_with_attachments(writer, user, text, attachments, dialogue)
+        elif discussed_attachments:
+            content = answer_follow_up(writer, text, discussed_attachments)
         if content is None:
             query = parse_question(text, dialogue, writer.ledger, context.month)
             dialogue, title = Dialogue(query.frame), build_title(query)
             content = answer_query(query, writer.ledger, user, context.month)
+            is_about_attachments = False
         elif book_query := _find_book_query(writer, text, dialogue):
             dialogue = Dialogue(book_query.frame)
             title = build_title(book_query) if any(item.party_name for item in book_query.measures) else title
         else:
             dialogue = Dialogue()
     except UnanswerableError as error:
-        dialogue = replace(dialogue, clarification=error.clarification)
-        content = build_refusal(error, session, context)
+        content = None
+        if discussed_attachments and not attachments:
+            content = answer_refused_question(writer, text, discussed_attachments)
+        dialogue = Dialogue() if content else replace(dialogue, clarification=error.clarification)
+        content = content or build_refusal(error, session, context)
     attachment_ids = tuple(attachment.id for attachment in attachments) or state.attachment_ids
-    state = ConversationState(dialogue, attachment_ids, bool(attachments or content.attachment_citations))
+    state = ConversationState(dialogue, attachment_ids, is_about_attachments)
     return Reply(content, title, _STATE_ADAPTER.dump_python(state, mode="json"))
 
 
@@ -123,22 +134,6 @@ def _select_attachments(question: Question, state: ConversationState) -> tuple[l
 
 def _list_latest_attachments(question: Question, state: ConversationState) -> list[Attachment]:
     return [item for item in question.earlier_attachments if item.id in state.attachment_ids]
-
-
-def _answer_from_attachments(
-    writer: AnswerWriter,
-    user: User,
-    text: str,
-    attachments: list[Attachment],
-    question: Question,
-    state: ConversationState,
-) -> MessageContent | None:
-    """Return None for a question about the books alone."""
-    if attachments:
-        return answer_with_attachments(writer, user, text, attachments, state.dialogue)
-    if state.is_about_attachments:
-        return answer_follow_up(writer, text, _list_latest_attachments(question, state))
-    return None
 
 
 def _find_book_query(writer: AnswerWriter, text: str, dialogue: Dialogue) -> Query | None:

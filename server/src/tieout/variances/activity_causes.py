@@ -19,6 +19,7 @@ from tieout.variances.wording import (
     format_entry_count,
     format_magnitude,
     format_movement,
+    format_net_amount,
     list_movements,
     locate_entry,
     name_month,
@@ -170,9 +171,7 @@ def _describe_dominant_source(
     facts: VarianceFacts, leaders: Sequence[Contribution], opponents: Sequence[Contribution]
 ) -> Cause:
     top = leaders[0]
-    after, before = (
-        format_amount(facts, totals.net) if totals.count else "nil" for totals in (top.current, top.prior)
-    )
+    before, after = (format_net_amount(facts, totals) for totals in (top.prior, top.current))
     counts = ""
     if top.current.count and top.prior.count and top.current.count != top.prior.count:
         counts = f" ({format_entry_count(top.current.count)} against {format_count(top.prior.count)})"

@@ -12,11 +12,11 @@ from tieout.variances.facts import VarianceFacts
 from tieout.variances.sources import EntryTotals
 from tieout.variances.wording import (
     Cause,
-    format_amount,
     format_count,
     format_entry_count,
     format_magnitude,
     format_movement,
+    format_net_amount,
     list_movements,
     locate_entry,
     name_month,
@@ -137,7 +137,7 @@ def _describe_leading_postings(analysis: VarianceAnalysis) -> str:
     if leaders[1:] and leaders[0].amount / leaders[1].amount < _DOMINANCE_FACTOR:
         return f"The {direction} is led by {list_movements(facts, leaders[:2])}."
     top = leaders[0]
-    before, after = (format_amount(facts, totals.net) for totals in (top.prior, top.current))
+    before, after = (format_net_amount(facts, totals) for totals in (top.prior, top.current))
     return f"The main source is {name_source(top.source)}, which went from {before} to {after}."
 
 

@@ -13,7 +13,7 @@ from tieout.ledger.periods import MonthRange, add_months, format_month_range
 from tieout.text import shorten_text
 from tieout.variances.drivers import Contribution
 from tieout.variances.facts import VarianceFacts
-from tieout.variances.sources import GENERIC_LABEL_PREFIX, Source, SourceKind
+from tieout.variances.sources import GENERIC_LABEL_PREFIX, EntryTotals, Source, SourceKind
 
 _MAX_NARRATION_LENGTH = 60
 _NUMBER_WORDS = ("no", "one", "two", "three", "four", "five", "six", "seven", "eight", "nine")
@@ -47,6 +47,10 @@ def format_magnitude(facts: VarianceFacts, amount: Decimal) -> str:
 
 def format_amount(facts: VarianceFacts, amount: Decimal) -> str:
     return format_short_money(amount, facts.currency)
+
+
+def format_net_amount(facts: VarianceFacts, totals: EntryTotals) -> str:
+    return format_amount(facts, totals.net) if totals.count else "nil"
 
 
 def format_movement(facts: VarianceFacts, amount: Decimal) -> str:

@@ -3,10 +3,12 @@
 from dataclasses import replace
 
 from tieout.assistant.answers.writer import AnswerWriter, build_figure, count_nouns
-from tieout.assistant.documents.document import Document, build_document, list_name_stems
+from tieout.assistant.documents.document import Document, build_documents, list_name_stems
+from tieout.assistant.documents.invoice_numbers import correct_invoice_number
 from tieout.assistant.documents.labels import AmountKind, normalize_text
 from tieout.assistant.documents.passages import Passage, find_passage, quote_opening
 from tieout.assistant.documents.questions import Aggregate, DocumentQuestion, parse_document_question
+from tieout.assistant.documents.rates import answer_rates
 from tieout.assistant.documents.selection import select_figures
 from tieout.assistant.documents.wording import build_citation, write_answer
 from tieout.assistant.query import Operation, Query
@@ -29,9 +31,10 @@ def load_documents(ledger: LedgerReader, attachments: list[Attachment]) -> list[
     """Leave out the attachments that could not be read."""
     names = get_name_index(ledger)
     return [
-        build_document(attachment, pages, names, ledger.company.currency)
+        correct_invoice_number(ledger, document)
         for attachment in attachments
         if (pages := load_pages(ledger.session, attachment.id))
+        for document in build_documents(attachment, pages, names, ledger.company.currency)
     ]
 
 
@@ -58,12 +61,15 @@ def answer_from_figures(
     writer: AnswerWriter, question: DocumentQuestion, documents: list[Document]
 ) -> MessageContent | None:
     """Return None when no document has figures for the whole question."""
+    if question.is_rate_request:
+        return answer_rates(writer, question, documents)
     names = get_name_index(writer.ledger)
     selections = [
         selection
         for document in documents
         for selection in select_figures(document, question, names)
-        if selection.findings or (selection.missing_kinds and question.has_document_reference)
+        if selection.findings
+        or (selection.missing_kinds and question.is_about_document and document.has_figures)
     ]
     if any(selection.findings for selection in selections):
         selections = [selection for selection in selections if selection.findings]
@@ -89,7 +95,17 @@ def answer_from_text(question: DocumentQuestion, text: str, documents: list[Docu
         return _build_quotation(sentences, openings)
     kind_stems = list_name_stems(" ".join(question.kinds))
     keywords = question.keywords or question.other_stems or kind_stems
-    passage = find_passage(documents, keywords, tuple(normalize_text(text).split()))
+    if question.is_rate_request:
+        # The word "rate" alone would find a table's header.
+        keywords = (*kind_stems, *question.other_stems)
+    # One row of a table must not pass for a sum of rows, so a question for a figure needs an exact line.
+    has_tables = any(document.tables for document in documents)
+    passage = None
+    if not (has_tables and (question.ranges or question.aggregate is not Aggregate.SUM)):
+        context_words = tuple(normalize_text(text).split())
+        passage = find_passage(
+            documents, keywords, context_words, needs_all_keywords=has_tables and bool(question.kinds)
+        )
     if passage is None:
         names = join_words([document.name for document in documents], "or")
         raise UnanswerableError(Outcome.NO_DATA, f"I could not find that in {names}.", ["Summarise the file"])

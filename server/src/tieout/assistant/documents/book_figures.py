@@ -7,10 +7,11 @@ from datetime import date, timedelta
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, or_, select
+from sqlalchemy import select
 
 from tieout.assistant.answers.evaluation import evaluate_measure, find_value, get_default_range
 from tieout.assistant.answers.writer import AnswerWriter, describe_range, format_label
+from tieout.assistant.documents.invoice_numbers import build_number_condition
 from tieout.assistant.documents.labels import GST_COMPONENTS, AmountKind
 from tieout.assistant.documents.selection import Selection
 from tieout.assistant.query import Measure, Metric
@@ -181,12 +182,7 @@ def _load_invoice_postings(
         LedgerEntry.voucher_account_ids,
     ).where(
         LedgerEntry.party_id == party_id,
-        or_(
-            *(
-                _fold_number(column) == _fold_number(number)
-                for column in (LedgerEntry.voucher, LedgerEntry.reference)
-            )
-        ),
+        build_number_condition(number),
     )
     if days is not None:
         query = query.where(
@@ -198,11 +194,6 @@ def _load_invoice_postings(
         for voucher, account_id, day, amount, voucher_account_ids in ledger.session.execute(query)
         if not any(accounts[key].type in _SETTLEMENT_TYPES for key in voucher_account_ids)
     ]
-
-
-def _fold_number(number: object) -> ColumnElement[str]:
-    """Text recognition confuses I with l and 1, and O with 0."""
-    return func.translate(func.upper(number), "ILO", "110")
 
 
 def _belongs_to_kind(account: Account, kind: AmountKind, is_sale: bool) -> bool:

@@ -1,7 +1,7 @@
 """What an attachment is about: its tables, labelled amounts, party, dates and invoice number."""
 
 import re
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import date
 
 from tieout.assistant.documents.labelled_amounts import LabelledAmount, list_labelled_amounts
@@ -52,6 +52,8 @@ class Document:
     days: tuple[date, date] | None
     # Set when the document names currencies, but not the company's.
     foreign_currency: str | None
+    # Whether `pages` are only one of the file's invoices.
+    is_excerpt: bool = False
 
     @property
     def name(self) -> str:
@@ -62,11 +64,39 @@ class Document:
         return self.attachment.mime.startswith("image/")
 
     @property
+    def has_figures(self) -> bool:
+        return bool(self.tables) or any(item.kind for item in self.labelled_amounts)
+
+    @property
     def months(self) -> MonthRange | None:
         return MonthRange(get_month_of(self.days[0]), get_month_of(self.days[1])) if self.days else None
 
 
-def build_document(
+def build_documents(
+    attachment: Attachment, pages: list[DocumentPage], names: NameIndex, currency: str
+) -> list[Document]:
+    """Return one document, or one for each invoice of a file whose invoices start on separate pages."""
+    excerpts = [_build_document(attachment, group, names, currency) for group in _group_by_invoice(pages)]
+    if excerpts and all(
+        excerpt.invoice_number and any(item.kind is AmountKind.TOTAL for item in excerpt.labelled_amounts)
+        for excerpt in excerpts
+    ):
+        return [replace(excerpt, is_excerpt=True) for excerpt in excerpts]
+    return [_build_document(attachment, pages, names, currency)]
+
+
+def _group_by_invoice(pages: list[DocumentPage]) -> list[list[DocumentPage]]:
+    """A page without an invoice number continues the previous invoice. Return no groups for only one."""
+    groups: dict[str | None, list[DocumentPage]] = {}
+    number = None
+    for page in pages:
+        if match := _INVOICE_NUMBER.search(page.text):
+            number = match[1]
+        groups.setdefault(number, []).append(page)
+    return list(groups.values()) if len(groups) > 1 and None not in groups else []
+
+
+def _build_document(
     attachment: Attachment, pages: list[DocumentPage], names: NameIndex, currency: str
 ) -> Document:
     cells = [cell for page in pages for row in page.rows[:_MAX_SAMPLE_ROW_COUNT] for cell in row]

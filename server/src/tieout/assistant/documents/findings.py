@@ -42,6 +42,7 @@ def list_document_findings(document: Document, table: Table | None) -> list[Find
     findings |= {kind: _build_labelled_finding(kind, items) for kind, items in groups.items()}
     _derive_gst(findings)
     _resolve_totals(findings, groups)
+    _derive_taxable_value(findings, column_findings)
     _derive_total(findings)
     if document.is_photo:
         _verify_arithmetic(findings, document)
@@ -70,18 +71,24 @@ def list_row_findings(table: Table, rows: list[Row]) -> list[Finding]:
     return [*(findings[kind] for kind in AmountKind if kind in findings), *other_findings]
 
 
-def _sum_column(table: Table, rows: list[Row], column: Column) -> Finding:
+def sum_rows(finding: Finding, rows: list[Row]) -> Finding:
+    """Return `finding` with the sum of its columns over `rows`."""
     page_amounts: dict[str, Decimal] = defaultdict(Decimal)
     for row in rows:
-        page_amounts[row.page_label] += row.amounts.get(column.index, ZERO)
+        page_amounts[row.page_label] += sum(row.amounts.get(index, ZERO) for index in finding.column_indexes)
+    return replace(finding, page_amounts=page_amounts)
+
+
+def _sum_column(table: Table, rows: list[Row], column: Column) -> Finding:
     doubt = f"the “{column.heading}” column has an unreadable cell or does not add up to its total"
-    return Finding(
+    finding = Finding(
         column.heading,
         column.kind,
-        page_amounts,
+        {},
         doubt=None if table.is_column_reliable(column) else doubt,
         column_indexes=(column.index,),
     )
+    return sum_rows(finding, rows)
 
 
 def _build_labelled_finding(kind: AmountKind, items: list[LabelledAmount]) -> Finding:
@@ -130,6 +137,18 @@ def _resolve_totals(
         before, after = next((pair for pair in reversed(pairs) if pair[1] in totals), pairs[-1])
         findings[AmountKind.TAXABLE] = _build_labelled_finding(AmountKind.TAXABLE, [before])
         findings[AmountKind.TOTAL] = _build_labelled_finding(AmountKind.TOTAL, [after])
+
+
+def _derive_taxable_value(findings: dict[AmountKind, Finding], column_findings: list[Finding]) -> None:
+    """An invoice can leave its subtotal unlabelled. It is the column that adds up to the total less GST."""
+    gst, total = findings.get(AmountKind.GST), findings.get(AmountKind.TOTAL)
+    if AmountKind.TAXABLE in findings or not gst or not total or gst.doubt or total.doubt:
+        return
+    for column in column_findings:
+        if column.kind is None and is_close(column.amount + gst.amount, total.amount):
+            findings[AmountKind.TAXABLE] = replace(
+                column, label=AmountKind.TAXABLE, kind=AmountKind.TAXABLE, doubt=None
+            )
 
 
 def _derive_total(findings: dict[AmountKind, Finding]) -> None:

@@ -19,7 +19,8 @@ _DOCUMENT_NOUN = r"(?:invoice|bill|statement|sheet|report|register|receipt|list|
 _DOCUMENT_REFERENCE = re.compile(
     r"\b(?:attach(?:ed|ments?)|uploaded|files?|pdfs?|photos?|images?|pictures?|scans?|doc(?:ument)?s?"
     rf"|spreadsheets?|workbooks?|excel|csv|xlsx)\b|\b(?:this|that|the|these|those|their) {_DOCUMENT_NOUN}\b"
-    r"|\b(?:in|on|from|per) (?:it|here|this|these)\s*(?:[?.,]|$)|\b(?:it|this) (?:says?|shows?|mentions?)\b",
+    r"|\b(?:in|on|from|per) (?:it|this|these)\s*(?:[?.,]|$)|\bhere\s*(?:[?.,]|$)"
+    r"|\b(?:it|this) (?:says?|shows?|mentions?)\b",
     re.IGNORECASE,
 )
 _COMPARISON = re.compile(
@@ -38,17 +39,21 @@ _FIRST_PERSON = re.compile(r"\b(?:we|our)\b", re.IGNORECASE)
 _SUMMARY = re.compile(r"\b(?:summar\w+|overview|gist|describe|explain|read|analy[sz]e|review)\b")
 _CONJOINED_TOTAL = re.compile(r"\band (?:the )?total$|\btotal and\b")
 _BILLED = re.compile(r"\b(?:spend|spent|billed|purchases?|purchased)\b")
+_RATE = re.compile(r"\b(?:rates?|percent(?:age)?)\b")
+_PARTY_NOUN = re.compile(r"\b(?:who|suppliers?|vendors?|customers?|party|parties|deductees?)\b")
+_INVOICE_NOUN = re.compile(r"\b(?:invoice[sd]?|bills?)\b")
+_SECTION_PREFIX = re.compile(r"\b(?:(?:under|section|sec) )+(?=19\d|10\d\d)")
 _ROW_WORDS = frozenset({"row", "line", "entry", "transaction", "item", "list"})
 _FILLER_TEXT = """
-    a about according across add against agree all also altogether amount an and any are as at attached
-    attachment be between bill book booked both by can charged check combined come compare could
-    cross csv customer deduct deducted did difference discrepancy do doc document does each excel figure
-    file find for from get give given had has have here how i if image in invoice is it its just kindly know
-    ledger look many match matched matches me mention mentioned mismatch much need of ok on our out overall
-    party pdf per photo picture please pls reconcile record recorded register report s same say scan see
-    sheet show shown spreadsheet stated statement sum supplier tallies tally tell than that the their them
-    there these they this those tie to total up uploaded us value vendor verify versus vs want was we were
-    what whether with workbook xlsx you
+    a about according across add against agree agreement all also altogether amount an and any are as at
+    attached attachment be between bill book booked both by can charged check combined come compare contract
+    could cross csv customer deduct deducted did difference discrepancy do doc document does each excel
+    figure file find for from get give given had has have here how i if image in invoice invoiced is it its
+    just kindly know ledger look many match matched matches me mention mentioned mismatch much need of ok on
+    our out overall party pdf per photo picture please pls reconcile record recorded register report s same
+    say scan see sheet show shown spreadsheet stated statement sum supplier tallies tally tell than that the
+    their them there these they this those tie to total up uploaded us value vendor verify versus vs want
+    was we were what whether with workbook xlsx you
 """
 _FILLER_STEMS = frozenset(map(get_stem, _FILLER_TEXT.split())) | _ROW_WORDS
 
@@ -79,11 +84,26 @@ class DocumentQuestion:
     other_stems: Phrase
     # The significant stems as they were typed, for finding a passage.
     keywords: Phrase
+    # Whether `aggregate` applies to the parties instead of single rows.
+    is_per_party: bool
+    is_rate_request: bool
     is_row_request: bool
     is_issuer_request: bool
     has_document_reference: bool
+    has_invoice_noun: bool
     is_comparison: bool
     is_first_person: bool
+
+    @property
+    def has_own_subject(self) -> bool:
+        """Whether it names something besides a figure and a party, which the books may have too."""
+        return bool(self.ranges or self.other_stems or self.is_first_person)
+
+    @property
+    def is_about_document(self) -> bool:
+        """A bare "taxable value?" that a document lacks must not get the whole company's figure."""
+        is_bare = bool(self.kinds) and not (self.has_own_subject or self.party_candidates)
+        return self.has_document_reference or is_bare
 
 
 def has_document_reference(text: str) -> bool:
@@ -109,11 +129,19 @@ def parse_document_question(
     tagged_indexes = {index for term in tagged_terms for index in range(term.start, term.end)}
     words = " ".join(token.text for index, token in enumerate(tokens) if index not in tagged_indexes)
 
+    words = _SECTION_PREFIX.sub("", words)
+
     aggregate = Aggregate.SUM
     for candidate, pattern in _AGGREGATE_PATTERNS.items():
         if pattern.search(words):
             aggregate, words = candidate, pattern.sub(" ", words)
+    is_per_party = aggregate is not Aggregate.SUM and bool(_PARTY_NOUN.search(words))
+    if is_per_party:
+        words = re.sub(r"\bwhich\b", " ", _PARTY_NOUN.sub(" ", words))
     kinds, remainder = _extract_kinds(words)
+    is_rate_request = bool(kinds) and bool(_RATE.search(remainder))
+    if is_rate_request:
+        remainder = _RATE.sub(" ", remainder)
     stems = list_name_stems(_SUMMARY.sub(" ", remainder))
     return DocumentQuestion(
         kinds=kinds,
@@ -122,9 +150,12 @@ def parse_document_question(
         ranges=tuple(time.months for time in times),
         other_stems=tuple(stem for stem in stems if stem not in _FILLER_STEMS),
         keywords=tuple(token.stem for token in typed_tokens if token.stem not in _FILLER_STEMS | STOP_STEMS),
-        is_issuer_request=bool(_ISSUER_REQUEST.search(text)),
+        is_per_party=is_per_party,
+        is_rate_request=is_rate_request,
+        is_issuer_request=bool(_ISSUER_REQUEST.search(text)) and not is_per_party,
         is_row_request=not _ROW_WORDS.isdisjoint(stems),
         has_document_reference=bool(_DOCUMENT_REFERENCE.search(text)),
+        has_invoice_noun=bool(_INVOICE_NOUN.search(words)),
         is_comparison=bool(_COMPARISON.search(text)),
         is_first_person=bool(_FIRST_PERSON.search(text)),
     )

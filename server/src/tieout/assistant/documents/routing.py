@@ -6,6 +6,7 @@ from tieout.assistant.answers.dispatch import answer_query
 from tieout.assistant.answers.writer import AnswerWriter
 from tieout.assistant.documents import answers
 from tieout.assistant.documents.document import Document
+from tieout.assistant.documents.labels import AmountKind
 from tieout.assistant.documents.questions import remove_document_references
 from tieout.assistant.refusals import UnanswerableError
 from tieout.assistant.schemas import MessageContent, Outcome
@@ -45,19 +46,41 @@ def answer_with_attachments(
 
 
 def answer_follow_up(writer: AnswerWriter, text: str, attachments: list[Attachment]) -> MessageContent | None:
-    """Answer a question such as "and the CGST?", which only names another figure of the same documents."""
+    """Answer a question that names only a figure, a party or rows of the documents just discussed.
+
+    Return None for any other question, which goes to the books first.
+    """
     documents = answers.load_documents(writer.ledger, attachments)
+    if not documents:
+        return None
     question = answers.read_question(writer, text, documents)
     if question.is_issuer_request:
         return answers.name_issuers(documents)
     is_continuation = bool(re.match(r"\s*(?:and|what about|how about)\b", text, re.IGNORECASE))
-    has_own_subject = (
-        question.ranges or question.party_candidates or question.other_stems or question.is_first_person
-    )
-    if has_own_subject and not (is_continuation and question.kinds):
+    is_party_balance = question.party_candidates and AmountKind.CLOSING_BALANCE in question.kinds
+    if (question.has_own_subject or is_party_balance) and not (is_continuation and question.kinds):
         return None
-    is_complete = question.kinds or question.is_comparison or question.is_row_request
-    return answers.answer_from_figures(writer, question, documents) if is_complete else None
+    if not (question.kinds or question.is_comparison or question.is_row_request):
+        return None
+    content = answers.answer_from_figures(writer, question, documents)
+    if content is None and question.is_about_document:
+        return answers.answer_from_text(question, text, documents)
+    return content
+
+
+def answer_refused_question(
+    writer: AnswerWriter, text: str, attachments: list[Attachment]
+) -> MessageContent | None:
+    """Look in the documents just discussed for what the books cannot answer. Return None if they lack it."""
+    documents = answers.load_documents(writer.ledger, attachments)
+    question = answers.read_question(writer, text, documents)
+    if not (question.kinds or question.other_stems):
+        return None
+    try:
+        content = answers.answer_from_figures(writer, question, documents)
+        return content or answers.answer_from_text(question, text, documents)
+    except UnanswerableError:
+        return None
 
 
 def _answer_with_documents(
@@ -68,7 +91,7 @@ def _answer_with_documents(
         return answers.name_issuers(documents)
     content = answers.answer_from_figures(writer, question, documents)
     is_unmatched = content is not None and not content.citations
-    is_about_books = question.is_comparison or not question.has_document_reference
+    is_about_books = question.is_comparison or not question.is_about_document
     if content is not None and not (is_unmatched and question.is_comparison and question.other_stems):
         return content
     if not text or not is_about_books:

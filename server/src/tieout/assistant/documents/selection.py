@@ -1,19 +1,20 @@
 """Selects the rows and figures of a document that a question asks for."""
 
 from dataclasses import dataclass, replace
-from decimal import Decimal
 
+from tieout.assistant.documents.aggregates import find_extreme_group, group_rows
 from tieout.assistant.documents.document import Document, contains_name, list_name_stems
-from tieout.assistant.documents.findings import Finding, list_document_findings, list_row_findings
+from tieout.assistant.documents.findings import Finding, list_document_findings, list_row_findings, sum_rows
 from tieout.assistant.documents.labels import AmountKind
 from tieout.assistant.documents.questions import Aggregate, DocumentQuestion
+from tieout.assistant.documents.sides import filter_by_side
 from tieout.assistant.documents.tables import Row, Table
 from tieout.assistant.refusals import ask_to_choose
 from tieout.assistant.understanding.names import NameIndex
 from tieout.assistant.understanding.vocabulary import Phrase
-from tieout.ledger.money import ZERO
 from tieout.ledger.periods import MonthRange, get_month_of
 
+_BALANCE_KINDS = (AmountKind.OPENING_BALANCE, AmountKind.CLOSING_BALANCE)
 # Other names under which a document can show what was asked for.
 _ALTERNATIVE_KINDS = {
     AmountKind.TOTAL: (AmountKind.DUE,),
@@ -34,6 +35,8 @@ class Selection:
     # The words that selected the rows, other than a party of the books.
     row_filter: str | None = None
     months: MonthRange | None = None
+    # The answer to "how many".
+    count: int | None = None
 
 
 def select_figures(document: Document, question: DocumentQuestion, names: NameIndex) -> list[Selection]:
@@ -50,14 +53,6 @@ def select_figures(document: Document, question: DocumentQuestion, names: NameIn
         tables = tables[:1]
     selections = (_select_in_table(document, table, question, party_name, names) for table in tables)
     return [selection for selection in selections if selection is not None]
-
-
-def list_row_amounts(selection: Selection, finding: Finding) -> list[tuple[Decimal, Row]]:
-    """Return what each selected row contributes to `finding`."""
-    return [
-        (sum((row.amounts.get(index, ZERO) for index in finding.column_indexes), ZERO), row)
-        for row in selection.rows
-    ]
 
 
 def _resolve_party(document: Document, question: DocumentQuestion, names: NameIndex) -> str | None:
@@ -100,8 +95,10 @@ def _select_in_table(
         return Selection(document, table, [], label_findings) if is_plain else None
     if stems and table:
         rows = _filter_by_words(table, rows, stems)
+    side_rows = filter_by_side(table, rows, question) if table else rows
 
-    is_filtered = is_other_party or is_narrower or bool(stems)
+    is_filtered = is_other_party or is_narrower or bool(stems) or len(side_rows) < len(rows)
+    rows = side_rows
     if (is_filtered or question.aggregate is not Aggregate.SUM) and not rows:
         return None
     if table and (is_filtered or question.aggregate is not Aggregate.SUM):
@@ -112,7 +109,7 @@ def _select_in_table(
     selection = Selection(
         document, table, rows, selected, missing_kinds, party_name, " ".join(stems) or None, months
     )
-    return _select_extreme_row(selection, question.aggregate)
+    return _apply_aggregate(selection, question)
 
 
 def _split_stems(document: Document, table: Table | None, stems: Phrase) -> tuple[list[str], Phrase]:
@@ -124,7 +121,9 @@ def _split_stems(document: Document, table: Table | None, stems: Phrase) -> tupl
     if headings or stems == ("charge",):
         # "Freight charges" can be headed "Freight".
         stems = tuple(stem for stem in stems if stem != "charge")
-    # The issuer's name stands for the whole document.
+    # The invoice's number and the issuer's name stand for the whole document.
+    if stems and list_name_stems(document.invoice_number or "")[-len(stems) :] == stems:
+        return headings, ()
     title_lines = document.heading.splitlines()[:2]
     is_issuer = any(list_name_stems(line)[: len(stems)] == stems for line in title_lines)
     if stems and is_issuer and not _match_labels(document, stems):
@@ -187,6 +186,8 @@ def _select_findings(
     is_general = kinds in ((AmountKind.TOTAL,), (AmountKind.PAID,))
     has_sides = AmountKind.DEBIT in by_kind or kinds == (AmountKind.TOTAL,)
     if not kinds or (is_general and has_sides and by_kind.keys().isdisjoint({*kinds, AmountKind.DUE})):
+        if kinds and AmountKind.DEBIT in by_kind:
+            findings = [finding for finding in findings if finding.kind not in _BALANCE_KINDS]
         return [finding for finding in findings if finding.amount or finding.doubt] or findings, ()
     matches = {
         kind: next(
@@ -198,15 +199,20 @@ def _select_findings(
     return [finding for finding in matches.values() if finding is not None], missing_kinds
 
 
-def _select_extreme_row(selection: Selection, aggregate: Aggregate) -> Selection | None:
-    table = selection.table
-    if aggregate in (Aggregate.SUM, Aggregate.COUNT) or table is None or not selection.findings:
+def _apply_aggregate(selection: Selection, question: DocumentQuestion) -> Selection | None:
+    """Count the rows or parties of `selection`, or narrow it to the largest or smallest of them."""
+    if question.aggregate is Aggregate.SUM or selection.table is None or not selection.findings:
         return selection
-    finding = selection.findings[0]
-    candidates = [(amount, row) for amount, row in list_row_amounts(selection, finding) if amount]
-    if not candidates:
+    totals = [item for item in selection.findings if item.kind is AmountKind.TOTAL and not question.kinds]
+    finding = (totals or selection.findings)[0]
+    groups = group_rows(selection.table, selection.rows, question)
+    if question.aggregate is Aggregate.COUNT:
+        # "How many withdrawals" counts only the rows that have one.
+        count = sum(not question.kinds or bool(sum_rows(finding, group.rows).amount) for group in groups)
+        return replace(selection, count=count) if groups else None
+    group = find_extreme_group(groups, finding, question.aggregate)
+    if group is None:
         return None
-    choose = max if aggregate is Aggregate.LARGEST else min
-    amount, row = choose(candidates, key=lambda candidate: candidate[0])
-    finding = replace(finding, page_amounts={row.page_label: amount})
-    return replace(selection, rows=[row], findings=[finding], row_filter=" ".join(row.texts))
+    return replace(
+        selection, rows=group.rows, findings=[sum_rows(finding, group.rows)], row_filter=group.name
+    )

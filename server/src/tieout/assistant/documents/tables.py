@@ -31,12 +31,14 @@ _TOTAL_LABEL = re.compile(
 @dataclass(frozen=True, slots=True)
 class Row:
     page_label: str
-    texts: list[str]
     day: date | None
-    # By column index. An empty cell is absent.
+    # Both are keyed by column index. An empty cell is absent.
     amounts: dict[int, Decimal]
-    # The columns that `texts` come from.
-    text_indexes: frozenset[int]
+    text_cells: dict[int, str]
+
+    @property
+    def texts(self) -> list[str]:
+        return list(self.text_cells.values())
 
 
 @dataclass(frozen=True, slots=True)
@@ -61,6 +63,15 @@ class Table:
     def has_party_column(self) -> bool:
         return any(map(_PARTY_HEADING.search, self.headings))
 
+    def find_party_column_index(self) -> int | None:
+        """Return None unless exactly one heading names the parties, leaving out "Supplier Invoice No"."""
+        indexes = [
+            index
+            for index, heading in enumerate(self.headings)
+            if _PARTY_HEADING.search(heading) and not _NON_AMOUNT_HEADING.search(normalize_text(heading))
+        ]
+        return indexes[0] if len(indexes) == 1 else None
+
     def list_columns(self) -> list[Column]:
         """Return the columns that can be added up."""
         indexes = sorted({index for row in self.rows for index in row.amounts})
@@ -77,7 +88,7 @@ class Table:
 
     def is_column_reliable(self, column: Column) -> bool:
         """Whether every cell was read, and the rows add up to a printed total where there is one."""
-        if any(column.index in row.text_indexes for row in self.rows):
+        if any(column.index in row.text_cells for row in self.rows):
             return False
         printed_totals = [row.amounts[column.index] for row in self.total_rows if column.index in row.amounts]
         if not printed_totals:
@@ -180,9 +191,7 @@ def _parse_row(
                 amounts[index] = amount
         except UnreadableValueError:
             texts[index] = cell
-    return Row(
-        page_label, [" ".join(text.split()) for text in texts.values()], day, amounts, frozenset(texts)
-    )
+    return Row(page_label, day, amounts, {index: " ".join(text.split()) for index, text in texts.items()})
 
 
 def _add_row(table: Table, row: Row) -> bool:

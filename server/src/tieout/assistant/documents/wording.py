@@ -13,10 +13,10 @@ from tieout.assistant.answers.writer import (
 )
 from tieout.assistant.documents.book_figures import BookFigure, find_book_figure
 from tieout.assistant.documents.document import Document
-from tieout.assistant.documents.findings import Finding
+from tieout.assistant.documents.findings import Finding, sum_rows
 from tieout.assistant.documents.labels import GST_COMPONENTS, AmountKind
 from tieout.assistant.documents.questions import Aggregate, DocumentQuestion
-from tieout.assistant.documents.selection import Selection, list_row_amounts
+from tieout.assistant.documents.selection import Selection
 from tieout.assistant.schemas import AnswerTable, AttachmentCitation, Figure, MessageContent, Outcome
 from tieout.ledger.metrics.results import FigureUnit, MetricUnavailableError, Source, join_words
 from tieout.ledger.money import ZERO, round_half_up
@@ -52,8 +52,8 @@ def build_citation(document: Document, page_label: str, amount: Decimal | None) 
 def write_answer(
     writer: AnswerWriter, question: DocumentQuestion, selections: list[Selection]
 ) -> MessageContent:
-    if question.aggregate is Aggregate.COUNT:
-        return _write_row_count(writer, selections)
+    if counts := [(selection, selection.count) for selection in selections if selection.count is not None]:
+        return _write_counts(writer, counts, question.is_per_party)
     draft = _Draft()
     is_specific = bool(question.kinds or question.other_stems) or question.aggregate is not Aggregate.SUM
     is_about_books = question.is_comparison or question.is_first_person or bool(question.party_candidates)
@@ -90,6 +90,8 @@ def _name_figure(finding: Finding) -> str:
 
 def _name_selection(selection: Selection, has_siblings: bool) -> str:
     table = selection.table
+    if selection.document.is_excerpt:
+        return f"{selection.document.name}, {selection.document.pages[0].label}"
     is_sheet = has_siblings and table is not None and table.page_label.startswith('sheet "')
     return f"{selection.document.name}, {table.page_label}" if table and is_sheet else selection.document.name
 
@@ -200,7 +202,7 @@ def _build_row_table(question: DocumentQuestion, selections: list[Selection]) ->
     finding = next((item for item in findings if item.kind is AmountKind.TOTAL), None) or max(
         findings, key=lambda item: abs(item.amount)
     )
-    row_amounts = list_row_amounts(selection, finding)[:_MAX_LISTED_ROW_COUNT]
+    row_amounts = [(sum_rows(finding, [row]).amount, row) for row in selection.rows[:_MAX_LISTED_ROW_COUNT]]
     is_cut = len(row_amounts) < len(selection.rows)
     return build_table(
         f"{finding.label}, first {len(row_amounts)} rows" if is_cut else f"{finding.label} by row",
@@ -209,19 +211,18 @@ def _build_row_table(question: DocumentQuestion, selections: list[Selection]) ->
     )
 
 
-def _write_row_count(writer: AnswerWriter, selections: list[Selection]) -> MessageContent:
-    names = [_name_selection(selection, len(selections) > 1) for selection in selections]
-    counts = [len(selection.rows) for selection in selections]
-    figures = [
-        build_figure(f"Rows · {name}", Decimal(count), FigureUnit.COUNT)
-        for name, count in zip(names, counts, strict=True)
-    ]
-    sentences = [
-        f"{name} has {count_nouns(count, 'such row')}." for name, count in zip(names, counts, strict=True)
-    ]
+def _write_counts(
+    writer: AnswerWriter, counts: list[tuple[Selection, int]], is_per_party: bool
+) -> MessageContent:
+    label, singular, plural = ("Parties", "party", "parties") if is_per_party else ("Rows", "row", "rows")
+    sentences, figures = [], []
+    for selection, count in counts:
+        name = _name_selection(selection, has_siblings=len(counts) > 1)
+        sentences.append(f"{name} has {count_nouns(count, f'such {singular}', f'such {plural}')}.")
+        figures.append(build_figure(f"{label} · {name}", Decimal(count), FigureUnit.COUNT))
     content = writer.build_answer(sentences, figures, [], headline=figures[0] if len(figures) == 1 else None)
     content.attachment_citations = [
-        build_citation(selection.document, selection.rows[0].page_label, None) for selection in selections
+        build_citation(selection.document, selection.rows[0].page_label, None) for selection, _ in counts
     ]
     return content
 
