@@ -12,7 +12,9 @@ from tieout.jobs import runner
 from tieout.jobs.execution import JobType
 from tieout.jobs.queue import enqueue_job
 
-OTHER_CONNECTIONS = "FROM pg_stat_activity WHERE datname = current_database() AND pid <> pg_backend_pid()"
+OTHER_CONNECTIONS = (
+    "FROM pg_stat_activity WHERE datname = current_database() AND usename = user AND pid <> pg_backend_pid()"
+)
 
 
 @pytest.fixture(scope="module")
