@@ -99,7 +99,7 @@ function ProgressBar({ counts }: { counts: StatusCount[] }) {
 function CountButton({ status, count }: StatusCount) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isCompact } = useWindowClass();
+  const { isCompact, isLargeText } = useWindowClass();
   const openList = useOpenFilteredList();
   const statusName = t(`reconciliations.statuses.${status}`);
   return (
@@ -110,6 +110,7 @@ function CountButton({ status, count }: StatusCount) {
       style={({ pressed }) => [
         styles.count,
         isCompact && styles.compactCount,
+        isLargeText && styles.largeTextCount,
         pressed && styles.pressed,
       ]}
     >
@@ -169,6 +170,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   // Wraps the five counts as three and two, where they would not fit on one line.
   compactCount: { flexGrow: 0, minWidth: '33%', paddingHorizontal: spacing.sm },
+  largeTextCount: { minWidth: '50%' },
   pressed: { backgroundColor: colors.surfaceMuted },
   skeleton: { gap: spacing.md },
   skeletonTitle: { alignItems: 'center', marginBottom: spacing.sm },
