@@ -105,12 +105,24 @@ test('reconciliation of a checker', async ({ page, recorder, network }) => {
     await getButton(page.getByRole('dialog'), 'Return').click();
   });
 
-  const restore = await network.failRequests(/\/approve$/);
+  let restore = await network.failRequests(/\/approve$/);
   await recorder.captureSheet('reconciliation-approve-failed', approve);
   await restore();
 
-  await network.holdRequests(/\/approve$/);
-  await recorder.captureSheet('reconciliation-approve-busy', approve);
+  // The sheet cannot be closed until its request has ended.
+  await recorder.captureState(
+    'reconciliation-approve-busy',
+    async () => {
+      restore = await network.holdRequests(/\/approve$/);
+      await approve();
+    },
+    async () => {
+      await restore();
+      await expect(page.getByText('The server is unavailable')).toBeVisible();
+      await getButton(page, 'Close').click();
+      await expect(page.getByRole('dialog')).toBeHidden();
+    },
+  );
 
   await openNext(page, 'Prepaid Insurance');
   await recorder.captureScreen('reconciliation-approved');
