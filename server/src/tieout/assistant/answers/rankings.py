@@ -5,7 +5,7 @@ from decimal import Decimal
 from tieout.assistant.answers.evaluation import evaluate_measure
 from tieout.assistant.answers.sentences import state_value
 from tieout.assistant.answers.splits import UNALLOCATED_LABEL, Part, split_measure
-from tieout.assistant.answers.trends import PERIOD_LENGTHS, list_period_values
+from tieout.assistant.answers.trends import PERIOD_LENGTHS, describe_missing_periods, list_period_values
 from tieout.assistant.answers.values import get_single_range
 from tieout.assistant.answers.writer import (
     MAX_TABLE_ROW_COUNT,
@@ -95,7 +95,8 @@ def _describe_ranking(
 
 def _rank_periods(writer: AnswerWriter, query: Query) -> MessageContent:
     measure = query.measures[0]
-    periods = [(months, value) for months, value in list_period_values(writer, query) if value is not None]
+    all_periods = list_period_values(writer, query)
+    periods = [(months, value) for months, value in all_periods if value is not None]
     span = format_month_range(MonthRange(periods[0][0].first, periods[-1][0].last))
     is_ascending = query.order is Order.SMALLEST
     periods.sort(key=lambda period: period[1].value, reverse=not is_ascending)
@@ -105,12 +106,11 @@ def _rank_periods(writer: AnswerWriter, query: Query) -> MessageContent:
     ]
     months, value = shown[0]
     sentence = (
-        f"Within {span}, {measure.label} peaked {describe_range(measure, months)}"
-        if not is_ascending
-        else f"Within {span}, {measure.label} fell lowest {describe_range(measure, months)}"
+        f"Within {span}, the {'low' if is_ascending else 'high'} for {measure.label} was "
+        f"{writer.format_value(value.value, value.unit)} {describe_range(measure, months)}."
     )
     return writer.build_answer(
-        [f"{sentence}, at {writer.format_value(value.value, value.unit)}.", *value.notes],
+        [sentence, *describe_missing_periods(measure, all_periods), *value.notes],
         figures,
         (source for _, value in shown for source in value.sources),
         headline=build_figure(format_label(measure, months), value.value, value.unit),

@@ -42,7 +42,11 @@ def state_value(writer: AnswerWriter, measure: Measure, months: MonthRange, valu
         "{label} stood at {amount} {range}." if measure.is_balance else "{label} came to {amount} {range}."
     )
     if isinstance(measure.metric, Ratio):
-        template = "{label} was {amount} {range}."
+        template = (
+            "{label} came to {amount} {range}."
+            if value.unit is FigureUnit.DAYS
+            else "{label} was {amount} {range}."
+        )
     elif amount < 0 and measure.metric in _NEGATIVE_TEMPLATES and not measure.gst_component:
         template, amount = _NEGATIVE_TEMPLATES[measure.metric], -amount
     elif not measure.account_ids:

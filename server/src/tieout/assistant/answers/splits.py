@@ -45,14 +45,14 @@ def split_measure(
     return sorted((part for part in parts if part.amount), key=lambda part: (-part.amount, part.label))
 
 
-def _label_component(line: FlowLine) -> str:
+def _get_component_label(line: FlowLine) -> str:
     return find_gst_component(line.account.name) or line.account.name
 
 
 _LINE_LABELERS: dict[Dimension, Callable[[FlowLine], str]] = {
     Dimension.LEDGER: lambda line: line.account.name,
     Dimension.SECTION: lambda line: line.tds_section or "Section not recorded",
-    Dimension.COMPONENT: _label_component,
+    Dimension.COMPONENT: _get_component_label,
 }
 
 

@@ -11,7 +11,7 @@ from tieout.assistant.answers.writer import (
     format_label,
     format_range,
 )
-from tieout.assistant.query import Dimension, Query
+from tieout.assistant.query import Dimension, Measure, Query
 from tieout.assistant.refusals import UnanswerableError
 from tieout.assistant.schemas import AnswerChart, ChartPoint, MessageContent, Outcome
 from tieout.ledger.metrics.results import MetricValue, join_words
@@ -44,8 +44,7 @@ def answer_trend(writer: AnswerWriter, query: Query) -> MessageContent:
             f"{measure.label} went from {describe_period(periods[0])} to {describe_period(periods[-1])}.",
             f"The high was {describe_period(highest)} and the low {describe_period(lowest)}.",
         ]
-    if missing := [format_range(measure, months) for months, value in all_periods if value is None]:
-        sentences.append(f"There is no figure for {join_words(missing)}.")
+    sentences.extend(describe_missing_periods(measure, all_periods))
     points = [
         ChartPoint(
             label=_format_point_label(writer, query, months), value=value and round_half_up(value.value)
@@ -77,6 +76,13 @@ def list_period_values(writer: AnswerWriter, query: Query) -> list[tuple[MonthRa
         # Raises the error that says what is missing.
         evaluate_measure(writer.ledger, query.measures[0], periods[-1])
     return list(zip(periods, values, strict=True))
+
+
+def describe_missing_periods(
+    measure: Measure, periods: list[tuple[MonthRange, MetricValue | None]]
+) -> list[str]:
+    labels = [format_range(measure, months) for months, value in periods if value is None]
+    return [f"There is no figure for {join_words(labels)}."] if labels else []
 
 
 def _get_span(writer: AnswerWriter, query: Query, length: int) -> MonthRange:

@@ -28,7 +28,7 @@ from tieout.ledger.money import ZERO
 from tieout.ledger.periods import MonthRange, format_month_range
 
 _MAX_PART_COUNT = 6
-_DEFAULT_SPLITS = {
+_DEFAULT_SPLITS: dict[str, Dimension] = {
     Flow.TDS_DEDUCTED: Dimension.SECTION,
     Flow.GST_OUTPUT: Dimension.COMPONENT,
     Flow.GST_INPUT: Dimension.COMPONENT,
@@ -197,7 +197,7 @@ def _describe_ratio_basis(ratio: Ratio, months: MonthRange) -> list[str]:
 
 def _list_parts(writer: AnswerWriter, measure: Measure, months: MonthRange) -> list[tuple[str, Decimal]]:
     """Split a tax by section or component, when that says more than the total does."""
-    dimension = next((value for key, value in _DEFAULT_SPLITS.items() if key is measure.metric), None)
+    dimension = _DEFAULT_SPLITS.get(measure.metric)
     if dimension is None:
         return []
     parts = [(part.label, part.amount) for part in split_measure(writer.ledger, measure, months, dimension)]

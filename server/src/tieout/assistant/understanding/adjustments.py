@@ -51,6 +51,11 @@ def _get_total_account_ids(total: Total, scope: Scope) -> frozenset[int]:
 
 def _apply_tax_adjustments(measure: Measure, scope: Scope) -> Measure:
     frame = scope.frame
+    is_reverse_charge_counted = measure.metric is not Flow.GST_OUTPUT
+    if select_terms(frame.excluded, Kind.SECTION, Kind.COMPONENT) or (
+        is_reverse_charge_counted and has_term(frame.excluded, Kind.DIRECTION, "reverse_charge")
+    ):
+        raise _build_refusal(measure, frame.excluded)
     if measure.metric in _GST_INCLUSIVE_METRICS and has_term(frame.excluded, Kind.TAX, "gst"):
         raise _build_refusal(measure, frame.excluded)
     if measure.metric is Flow.PAID and has_term(frame.included, Kind.TAX, "tds"):

@@ -4,6 +4,7 @@ from dataclasses import dataclass, replace
 from itertools import groupby
 
 from tieout.assistant.understanding.terms import (
+    OWED_ACTIONS,
     SUBJECT_KINDS,
     Kind,
     Term,
@@ -18,26 +19,19 @@ from tieout.ledger.metrics.totals import DERIVED_TOTALS
 NETTING = "netting"
 
 _NETTING_WORDS = ("net of", "after")
+_DEPENDENT_SUBJECTS = ("expense", "cost", "bank")
 _NETTED_TOPICS = ("returns", "discount")
 _REQUEST_WORDS = frozenset(
     {"what", "how", "which", "who", "why", "where", "show", "give", "tell", "need", "needs", "want", "wants"}
     | {"can", "could", "please", "kindly", "list", "pull"}
 )
 _AUXILIARY_WORDS = frozenset({"is", "are", "was", "were", "has", "have", "had", "did", "do", "does"})
-_STATEMENT_WORDS = _AUXILIARY_WORDS | {"i", "we", "he", "she", "they", "am", "will", "says", "said", "called"}
-_STATEMENT_WORDS |= {
-    "asked",
-    "asking",
-    "calling",
-    "looks",
-    "looked",
-    "seems",
-    "thinks",
-    "keeps",
-    "just",
-    "got",
-}
-_STATEMENT_WORDS |= {"raised", "sent", "gave", "told", "claims", "went"}
+_STATEMENT_WORDS = (
+    _AUXILIARY_WORDS
+    | {"i", "we", "he", "she", "they", "am", "will", "says", "said", "called", "asked", "asking", "calling"}
+    | {"looks", "looked", "seems", "thinks", "keeps", "just", "got", "raised", "sent", "gave", "told"}
+    | {"claims", "went"}
+)
 _SCOPE_END_WORDS = _REQUEST_WORDS | {"but", "only", "just", "i", "so", "is", "was", "did", "do", "does"}
 _SETTLING_ACTIONS = {
     "paid": "outstanding",
@@ -125,7 +119,7 @@ def _remove_background(terms: list[Term]) -> list[Term]:
         # In "Prime says we owe them 2 lakh, is that right?", the statement is the question.
         ignored_kinds = (Kind.NUMBER, Kind.UNKNOWN) if request and has_party else ()
         return [term for term in terms if term.kind not in ignored_kinds or _is_beside_party(term, terms)]
-    has_subject = any(map(is_subject_term, request))
+    has_subject = _has_own_subject(request)
     has_pronoun = has_term(request, Kind.REFERENCE, "party", "subject")
     request_kinds = {term.kind for term in request}
     removed_kinds = {*_BACKGROUND_KINDS, *request_kinds.intersection((Kind.ACTION, Kind.TIME, Kind.PARTY))}
@@ -133,6 +127,8 @@ def _remove_background(terms: list[Term]) -> list[Term]:
         removed_kinds |= {*SUBJECT_KINDS, Kind.TAX, Kind.ACTION, Kind.ROLE, Kind.PROVIDER}
     if has_party or (has_subject and not has_pronoun):
         removed_kinds.add(Kind.UNKNOWN)
+    if _asks_about_present(request, terms):
+        removed_kinds.add(Kind.TIME)
     if has_party:
         removed_kinds.discard(Kind.PROVIDER)
     return [
@@ -140,6 +136,23 @@ def _remove_background(terms: list[Term]) -> list[Term]:
         for term in terms
         if term in request or term.kind not in removed_kinds or _is_beside_party(term, terms)
     ]
+
+
+def _has_own_subject(request: list[Term]) -> bool:
+    """In "I am checking the rent, what was the cost?", the cost is that of the rent."""
+    is_overall = any(term.text in ("overall", "all", "our") for term in request)
+    subjects = [
+        term for term in request if is_subject_term(term) or term.matches(Kind.DIRECTION, "input", "output")
+    ]
+    return any(is_overall or term.text not in _DEPENDENT_SUBJECTS for term in subjects)
+
+
+def _asks_about_present(request: list[Term], terms: list[Term]) -> bool:
+    """In "They sent a bill in May, what do we owe them?", May is the month of the bill only."""
+    words = {term.text for term in request}
+    has_event = any(term.kind is Kind.ACTION and term not in request for term in terms)
+    is_owed_now = has_term(request, Kind.ACTION, *OWED_ACTIONS) and not words.isdisjoint(("do", "does"))
+    return (has_event and is_owed_now) or not words.isdisjoint(("current", "currently"))
 
 
 def _is_beside_party(term: Term, terms: list[Term]) -> bool:

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 
 from tieout.assistant.refusals import Clarification
 from tieout.assistant.understanding.names import LEGAL_FORM_STEMS
-from tieout.assistant.understanding.terms import Kind, Term, Token, has_term, select_terms
+from tieout.assistant.understanding.terms import Kind, Term, Token, has_term, is_measure_term, select_terms
 from tieout.assistant.understanding.tokens import split_tokens
 from tieout.assistant.understanding.vocabulary import STOP_STEMS, TOPICS, find_topics
 
@@ -40,6 +40,9 @@ def complete_question(clarification: Clarification, reply: list[Term]) -> str | 
     times = [term.text for term in select_terms(reply, Kind.TIME)]
     if filling is None and times and " ".join(times).capitalize() in clarification.choices:
         filling = ""
+    if filling is None and times and not any(map(is_measure_term, reply)):
+        # "And last month?" keeps the unresolved name, instead of continuing an earlier question.
+        filling = " ".join(clarification.words[index] for index in clarification.gap_indexes)
     if filling is None:
         return None
     first_index = min(clarification.gap_indexes, default=len(clarification.words))
@@ -76,7 +79,7 @@ def _is_described(choice: str, terms: list[Term]) -> bool:
     """Whether each of `terms` is in the name `choice` or shares a topic with it."""
     stems = [token.stem for token in split_tokens(choice)]
     topics = find_topics(stems)
-    described_terms = [term for term in terms if not STOP_STEMS.issuperset(term.stems)]
+    described_terms = [term for term in terms if set(term.stems) - STOP_STEMS - LEGAL_FORM_STEMS]
     return bool(described_terms) and all(
         (set(term.stems) - LEGAL_FORM_STEMS).issubset(stems)
         or not TOPICS.get(term.stems, set()).isdisjoint(topics)

@@ -8,13 +8,15 @@ from rapidfuzz import fuzz, process, utils
 from tieout.assistant.refusals import UnanswerableError, ask_for_name
 from tieout.assistant.schemas import Outcome
 from tieout.assistant.understanding.names import NameIndex
-from tieout.assistant.understanding.party_names import GUESSED, describes_party
+from tieout.assistant.understanding.party_names import GUESSED
 from tieout.assistant.understanding.terms import (
     OPTIONAL_NAME_WORD,
+    TAX_KINDS,
     Kind,
     Term,
     has_term,
     is_measure_term,
+    select_terms,
 )
 from tieout.assistant.understanding.vocabulary import COMMAND_WORDS, MEANINGS, NAME_ENDINGS
 
@@ -28,39 +30,9 @@ _PREPOSITIONS = frozenset(
 )
 _DETERMINERS = frozenset({"the", "our", "a", "an", "my", "this", "that", "mr", "all", "new"})
 _POLITE_WORDS = frozenset(
-    {
-        "please",
-        "pls",
-        "plz",
-        "kindly",
-        "can",
-        "could",
-        "would",
-        "will",
-        "you",
-        "ok",
-        "okay",
-        "now",
-        "just",
-        "go",
-    }
-    | {
-        "ahead",
-        "and",
-        "then",
-        "also",
-        "hi",
-        "hey",
-        "hello",
-        "i",
-        "want",
-        "to",
-        "help",
-        "me",
-        "let",
-        "us",
-        "lets",
-    }
+    {"please", "pls", "plz", "kindly", "can", "could", "would", "will", "you", "ok", "okay", "now", "just"}
+    | {"go", "ahead", "and", "then", "also", "hi", "hey", "hello", "i", "want", "to", "help", "me"}
+    | {"let", "us", "lets"}
 )
 _PERIOD_QUALIFIERS = (
     "first",
@@ -84,6 +56,7 @@ _UNSUPPORTED_MESSAGES = {
     "master_data": "The imported books hold no contact, registration or credit details.",
     "portal": "I can see only the books, not returns, portals or statements that are not attached.",
     "days": "I work in whole months, not days or weeks.",
+    "all_time": "Name a period, such as “since April 2025” or “last year”.",
     "cash_flow": "I cannot work that out from the trial balance. I can show how cash and bank changed.",
     "classification": "The books do not classify amounts that way.",
     "threshold": "I cannot filter by amount. I can rank ledgers, parties or entries by size.",
@@ -104,6 +77,19 @@ def validate_support(terms: list[Term]) -> None:
         ]
         if is_verb and all(_POLITE_WORDS.issuperset(other.words) for other in clause):
             raise UnanswerableError(Outcome.UNSUPPORTED, _COMMAND_MESSAGE)
+
+
+def validate_split(terms: list[Term]) -> None:
+    """Refuse "by campaign" and "team wise", which would otherwise be answered with the total."""
+    for first, second, third in zip(terms, terms[1:], terms[2:], strict=False):
+        follows_figure = is_measure_term(first) or first.kind is Kind.TIME
+        is_by_part = second.text in ("by", "per") and _is_unrecorded_part(third)
+        if follows_figure and (is_by_part or (third.text == "wise" and _is_unrecorded_part(second))):
+            raise UnanswerableError(Outcome.UNSUPPORTED, _UNSUPPORTED_MESSAGES["segment"])
+
+
+def _is_unrecorded_part(term: Term) -> bool:
+    return term.kind is Kind.TOPIC or term.matches(Kind.WORD, "context")
 
 
 def validate_confidence(terms: list[Term], names: NameIndex, *, is_follow_up: bool) -> None:
@@ -187,7 +173,7 @@ def _is_foreign_ending(previous: Term, term: Term, names: NameIndex) -> bool:
     ):
         return False
     return term.kind is not Kind.ROLE and not any(
-        describes_party(term, name, names) for name in previous.candidates
+        term.stems[0] in names.party_phrases[name] for name in previous.candidates
     )
 
 
@@ -206,6 +192,11 @@ def _is_qualifying_total(terms: list[Term], index: int) -> bool:
         term.kind is Kind.TOPIC and is_measure_term(term) for term in terms
     ):
         return False
+    if terms[index].text in ("govt", "government") and select_terms(terms, *TAX_KINDS):
+        return False
+    earlier_terms = [term for term in terms[:index] if term.text not in _DETERMINERS]
+    if earlier_terms and earlier_terms[-1].words[-1] in ("owe", "owed", "pay", "paid"):
+        return earlier_terms[-1].clause_index == terms[index].clause_index
     following = terms[index + 1 : index + 2]
     is_followed_by_total = bool(following) and following[0].clause_index == terms[index].clause_index
     if is_followed_by_total and MEANINGS.get(following[0].stems) in (

@@ -4,8 +4,8 @@ from dataclasses import replace
 
 from tieout.assistant.refusals import ask_for_name
 from tieout.assistant.schemas import Outcome
+from tieout.assistant.understanding.follow_up_ranges import inherit_times, is_comparison
 from tieout.assistant.understanding.frames import Frame, Segment, inherit_terms
-from tieout.assistant.understanding.ranges import TimeReference
 from tieout.assistant.understanding.terms import (
     SUBJECT_KINDS,
     Kind,
@@ -15,14 +15,10 @@ from tieout.assistant.understanding.terms import (
     is_subject_term,
     select_terms,
 )
-from tieout.assistant.understanding.time_phrases import TimeUnit
+from tieout.assistant.understanding.time_phrases import Clock
 from tieout.assistant.understanding.vocabulary import MEANINGS
-from tieout.ledger.periods import MonthRange
 
 _SENTENCE_WORDS = frozenset({"what", "how", "which", "who", "why", "show", "give", "tell", "list", "compare"})
-_WHOLE_WORDS = ("whole", "full", "entire", "all", "complete")
-_PAST_WORDS = ("was", "were", "did")
-_COMPARISON_OPERATIONS = ("compare", "change", "increase", "decrease", "difference", "explain")
 _RANKING_OPERATIONS = ("top", "bottom", "breakdown")
 _NEUTRAL_OPERATIONS = ("sum", "greeting", "list", "separate")
 _STANDALONE_OPERATIONS = ("help", "summary", "balance_sheet", "ratios")
@@ -73,14 +69,14 @@ def complete_modifiers(terms: list[Term], previous: Frame) -> list[Term]:
     return completed
 
 
-def inherit_frame(frame: Frame, terms: list[Term], previous: Frame) -> Frame:
+def inherit_frame(frame: Frame, terms: list[Term], previous: Frame, clock: Clock) -> Frame:
     """Return `frame`, which was built from `terms`, with what it leaves out taken from `previous`."""
     is_standalone = has_term(terms, Kind.CLOSE) or has_term(terms, Kind.OPERATION, *_STANDALONE_OPERATIONS)
     has_own_subject = any(map(is_subject_term, terms))
     return Frame(
         segments=frame.segments if is_standalone else _inherit_segments(frame, terms, previous),
         controls=frame.controls if is_standalone else _inherit_controls(frame, terms, previous),
-        times=frame.times if _asks_for_present_balance(terms) else _inherit_times(frame, terms, previous),
+        times=inherit_times(frame, terms, previous, clock),
         included=frame.included or (() if has_own_subject or frame.excluded else previous.included),
         excluded=frame.excluded or (() if has_own_subject or frame.included else previous.excluded),
     )
@@ -94,24 +90,6 @@ def validate_pronouns(terms: list[Term], frame: Frame) -> None:
     has_referent = select_terms(measured, Kind.PARTY, Kind.ROLE, *(() if is_possessive else SUBJECT_KINDS))
     if pronouns and measured and not has_referent:
         raise ask_for_name(Outcome.NEEDS_CLARIFICATION, "Which vendor or customer do you mean?", pronouns, [])
-
-
-def _asks_for_present_balance(terms: list[Term]) -> bool:
-    """After last year's purchases, "what do we owe them?" is about now."""
-    words = {word for term in terms for word in term.words}
-    is_present = not words.isdisjoint(("do", "does", "still", "currently", "current")) and "then" not in words
-    is_owed = has_term(terms, Kind.ACTION, "payable", "receivable", "outstanding")
-    return is_present and is_owed and not has_term(terms, Kind.TIME)
-
-
-def inherit_range(frame: Frame, terms: list[Term], previous: Frame) -> Frame:
-    """After "sales in Q2", a new question in the past tense, "what were the expenses?", stays in Q2."""
-    is_past = any(word in _PAST_WORDS for term in terms for word in term.words)
-    return (
-        replace(frame, times=previous.times)
-        if is_past and not frame.times and len(previous.times) == 1
-        else frame
-    )
 
 
 def _inherit_segments(frame: Frame, terms: list[Term], previous: Frame) -> tuple[Segment, ...]:
@@ -171,7 +149,7 @@ def _inherit_controls(frame: Frame, terms: list[Term], previous: Frame) -> tuple
     if own_controls and all(term.kind is Kind.NUMBER for term in own_controls):
         return (*frame.controls, *(term for term in previous.controls if term.kind is not Kind.NUMBER))
     if own_controls and all(term.matches(Kind.OPERATION, "percent", "explain") for term in own_controls):
-        comparisons = [term for term in previous.controls if _is_comparison(term)]
+        comparisons = [term for term in previous.controls if is_comparison(term)]
         return (*frame.controls, *comparisons)
     if own_controls:
         return frame.controls
@@ -191,42 +169,6 @@ def _inherit_controls(frame: Frame, terms: list[Term], previous: Frame) -> tuple
     return (*frame.controls, *(term for term in controls if not _is_subject_modifier(term, terms)))
 
 
-def _is_comparison(term: Term) -> bool:
-    is_operation = term.matches(Kind.OPERATION, *_COMPARISON_OPERATIONS)
-    return is_operation or term.kind is Kind.MODE or term.matches(Kind.CONNECTIVE, "versus")
-
-
 def _is_subject_modifier(control: Term, terms: list[Term]) -> bool:
     """The "percent" of "GP percent" belongs to its subject, and goes when that is replaced."""
     return control.matches(Kind.OPERATION, "percent", "opening") and any(map(is_subject_term, terms))
-
-
-def _inherit_times(frame: Frame, terms: list[Term], previous: Frame) -> tuple[TimeReference, ...]:
-    times = [time for time in frame.times if time.unit is not TimeUnit.SAME or time.step_month_count]
-    if not times:
-        return previous.times
-    base = next((time for time in reversed(previous.times) if time.unit is not TimeUnit.NOW), None)
-    if len(times) > 1 or base is None:
-        return tuple(times)
-    (time,) = times
-    words = {word for term in terms for word in term.words}
-    is_part_of_year = base.unit in (TimeUnit.MONTH, TimeUnit.QUARTER, TimeUnit.HALF)
-    if time.unit is TimeUnit.YEAR and is_part_of_year and "same" in words and words.isdisjoint(_WHOLE_WORDS):
-        # After July, "the same for last year" is last year's July.
-        year_count = (MonthRange(base.months.first, time.months.first).month_count + 10) // 12
-        return (replace(base, months=base.months.shift(12 * year_count)),)
-    if any(map(_is_comparison, frame.controls)) and time.is_base and not any(map(is_measure_term, terms)):
-        return (replace(base, is_base=False), time)
-    is_same_unit = (
-        time.unit in (base.unit, TimeUnit.SAME) or time.step_month_count == 12 > time.months.month_count
-    )
-    if time.step_month_count and is_same_unit and time.unit is not TimeUnit.YEAR:
-        # "And the month before?" counts back from the month that was asked about.
-        return (
-            replace(
-                base, months=base.months.shift(-time.step_month_count), endpoints=None, step_month_count=0
-            ),
-        )
-    if time.step_month_count and time.unit is base.unit:
-        return (replace(time, months=base.months.shift(-12)) if base.months.month_count == 12 else time,)
-    return (time,)

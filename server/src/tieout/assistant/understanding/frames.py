@@ -1,5 +1,6 @@
 """Groups terms into the measures of a question, and fills in what a follow-up leaves out."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from itertools import pairwise
@@ -29,6 +30,10 @@ _QUALIFIER_KINDS = (Kind.PARTY, Kind.SECTION, Kind.COMPONENT, Kind.DIRECTION, Ki
 _CONTROL_KINDS = (Kind.OPERATION, Kind.MODE, Kind.DIMENSION, Kind.CLOSE, Kind.CONNECTIVE, Kind.NUMBER)
 _TAX_ACTIONS = ("deducted", "deposited")
 _GST_TERM = Term(Kind.TAX, "gst", ("gst",))
+_DIFFERENCE_TERM = Term(Kind.OPERATION, "difference", ("difference",))
+_HOW_MUCH_MORE_PATTERN = re.compile(
+    r"how much (more|extra|higher|lower|bigger) .*\b(than|vs|versus|compared)\b"
+)
 _TOTAL_ACTIONS = ("purchase", "payable", "receivable")
 
 
@@ -59,6 +64,8 @@ def build_frame(focus: Focus, times: Sequence[TimeReference], names: NameIndex) 
         or term in connectives
         or term.value in ("versus", "divided", "plus")
     ]
+    if _asks_by_how_much(terms):
+        controls.append(_DIFFERENCE_TERM)
     time_starts = {term.start for term in select_terms(terms, Kind.TIME)}
     return Frame(
         segments=_share_terms([segment for segment in segments if segment]),
@@ -102,6 +109,11 @@ def inherit_terms(segment: Segment, source: Segment, *, should_keep_party: bool)
         if not is_source_tax:
             inherited_kinds -= {*SUBJECT_KINDS}
     return (*segment, *(term for term in source if term.kind in inherited_kinds))
+
+
+def _asks_by_how_much(terms: list[Term]) -> bool:
+    """Whether the question is "how much more than in May", and not "how much more do we owe"."""
+    return bool(_HOW_MUCH_MORE_PATTERN.search(" ".join(term.text for term in terms)))
 
 
 def _takes_action(source: Segment, action: str) -> bool:

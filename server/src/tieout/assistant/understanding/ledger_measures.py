@@ -43,7 +43,7 @@ def resolve_ledger_measure(segment: Sequence[Term], scope: Scope) -> Measure | N
         return None
     account_ids = frozenset(key for ledger in ledgers for key in ledger.account_ids)
     label = join_words([ledger.name for ledger in ledgers])
-    if has_term(segment, Kind.GENERIC, "net_block"):
+    if has_term(segment, Kind.GENERIC, "net_block") and ledgers[0].type is GroupType.FIXED_ASSET:
         return _deduct_depreciation(label, account_ids, scope)
     return build_account_measure(label, account_ids, ledgers[0].type, segment)
 
@@ -99,10 +99,10 @@ def _find_movement(group_type: GroupType, actions: set[str]) -> tuple[Metric, st
 
 
 def _deduct_depreciation(label: str, account_ids: frozenset[int], scope: Scope) -> Measure:
-    fixed_asset_ids = scope.get_account_ids([GroupType.FIXED_ASSET])
-    if fixed_asset_ids - scope.get_topic_account_ids("accumulated_depreciation") != account_ids:
+    if scope.get_gross_block_account_ids() != account_ids:
         message = f"The books do not show accumulated depreciation for {label} alone."
         raise UnanswerableError(Outcome.NO_DATA, message, [f"Gross block of {label}", "Net fixed assets"])
+    fixed_asset_ids = scope.get_account_ids([GroupType.FIXED_ASSET])
     return Measure(Metric.ACCOUNTS, f"{label}, net of depreciation", True, fixed_asset_ids)
 
 

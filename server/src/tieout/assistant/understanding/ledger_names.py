@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 
 from tieout.assistant.understanding.names import LedgerName, NameIndex, list_significant_stems
-from tieout.assistant.understanding.terms import OPTIONAL_NAME_WORD, Kind, Term, select_terms
+from tieout.assistant.understanding.terms import OPTIONAL_NAME_WORD, OWED_ACTIONS, Kind, Term, select_terms
 from tieout.assistant.understanding.vocabulary import MEANINGS, TOPICS
 from tieout.ledger.group_types import TYPES_BY_CATEGORY, Category, GroupType
 from tieout.ledger.metrics.totals import TYPE_TOTALS
@@ -40,33 +40,14 @@ _TYPES_BY_MEANING: dict[tuple[Kind, str], Sequence[GroupType]] = {
 }
 # A ledger that disagrees with one of these is not the one that was asked for.
 _BINDING_KINDS = (Kind.TOTAL, Kind.RATIO, Kind.TAX)
-_BINDING_ACTIONS = ("payable", "receivable", "outstanding")
+# "Interest received" is never an expense, and "interest paid" never an income.
+_OPPOSITE_ACTIONS = {Category.EXPENSE: ("received", "earned"), Category.INCOME: ("paid", "paid_out", "spend")}
 
 # Words that make "Rent Deposit" and "Prepaid Rent" other things than rent.
 _NATURE_STEMS = frozenset(
-    {
-        "payable",
-        "receivable",
-        "prepaid",
-        "accrued",
-        "advance",
-        "provision",
-        "deposit",
-        "interest",
-        "outstanding",
-    }
-    | {
-        "accumulated",
-        "depreciation",
-        "return",
-        "discount",
-        "deferred",
-        "unbilled",
-        "tds",
-        "gst",
-        "stock",
-    }
-    | {"inventory", "recovered", "recovery"}
+    {"payable", "receivable", "prepaid", "accrued", "advance", "provision", "deposit", "outstanding"}
+    | {"interest", "finance", "accumulated", "depreciation", "return", "discount", "deferred", "unbilled"}
+    | {"tds", "gst", "stock", "inventory", "recovered", "recovery"}
 )
 # Phrases whose words do not count singly: "Professional Tax" is not a professional fee.
 _COMPOUND_TOPICS = {"profession_tax", "bank_charges", "state_insurance", "director_pay"}
@@ -158,12 +139,14 @@ def _agrees(ledger: LedgerName, term: Term) -> bool:
 
 
 def _conflicts(ledger: LedgerName, term: Term) -> bool:
-    is_binding = term.kind in _BINDING_KINDS or term.matches(Kind.ACTION, *_BINDING_ACTIONS)
+    is_binding = term.kind in _BINDING_KINDS or term.matches(Kind.ACTION, *OWED_ACTIONS)
     if term.matches(Kind.ROLE, "vendor", "customer") and ledger.topics.keys() & {
         "advance",
         "deposit",
         "loan",
     }:
+        is_binding = True
+    if term.kind is Kind.ACTION and term.value in _OPPOSITE_ACTIONS.get(ledger.type.category, ()):
         is_binding = True
     return is_binding and not _agrees(ledger, term)
 
@@ -180,7 +163,7 @@ def _list_unmatched_stems(ledger: LedgerName, terms: Sequence[Term]) -> set[str]
 def _score_ledger(ledger: LedgerName, terms: Sequence[Term]) -> tuple[int, ...]:
     """Scores compare by each criterion in turn."""
     # "Salary paid" prefers the expense, but "loan paid" must not prefer the interest on the loan.
-    firm_terms = [term for term in terms if term.kind is not Kind.ACTION or term.value in _BINDING_ACTIONS]
+    firm_terms = [term for term in terms if term.kind is not Kind.ACTION or term.value in OWED_ACTIONS]
     topics = [term for term in select_terms(terms, Kind.TOPIC) if term.value != OPTIONAL_NAME_WORD]
     return (
         sum(_agrees(ledger, term) for term in firm_terms),

@@ -4,6 +4,7 @@ from collections import defaultdict
 from collections.abc import Iterable
 from dataclasses import dataclass
 from functools import lru_cache, partial
+from itertools import pairwise
 
 from tieout.assistant.understanding.tokens import split_tokens
 from tieout.assistant.understanding.vocabulary import STOP_STEMS, Phrase, find_topics
@@ -14,6 +15,7 @@ from tieout.ledger.metrics.snapshot import LedgerReader
 LEGAL_FORM_STEMS = frozenset(
     {"ltd", "limited", "pvt", "private", "llp", "llc", "inc", "co", "company", "corp", "plc", "and", "the"}
 )
+TAX_TYPES = (GroupType.GST_INPUT, GroupType.GST_OUTPUT, GroupType.TDS_PAYABLE)
 _INSIGNIFICANT_STEMS = STOP_STEMS - {"other", "current", "may"} | {"and", "account", "ledger"}
 _PLAIN_INTEREST_STEMS = {"interest", "finance", "expense", "cost", "paid", "loan", "borrowing"}
 _TOPICS_BY_TYPE = {
@@ -31,6 +33,8 @@ class LedgerName:
     code: str
     type: GroupType
     account_ids: frozenset[int]
+    phrase: Phrase
+    # The significant stems of `phrase`.
     stems: frozenset[str]
     # The stems of the name that express each of its topics.
     topics: dict[str, set[str]]
@@ -54,6 +58,12 @@ def get_name_index(ledger: LedgerReader) -> NameIndex:
 
 def list_significant_stems(stems: Iterable[str]) -> frozenset[str]:
     return frozenset(stems) - _INSIGNIFICANT_STEMS
+
+
+def is_pair_in_ledger_name(first_stem: str, second_stem: str, names: NameIndex) -> bool:
+    """Whether `second_stem` directly follows `first_stem` in a ledger's name."""
+    ledgers = names.ledgers_by_stem.get(first_stem, ())
+    return any((first_stem, second_stem) in pairwise(ledger.phrase) for ledger in ledgers)
 
 
 def _index_company(ledger: LedgerReader) -> NameIndex:
@@ -101,7 +111,7 @@ def _build_ledger_name(name: str, code: str, group_type: GroupType, account_ids:
     if group_type is GroupType.FINANCE_COST and list_significant_stems(phrase) <= _PLAIN_INTEREST_STEMS:
         topics |= {"interest": {"interest"}, "loan": {"loan", "borrowing"}, "term_loan": set()}
     stems = list_significant_stems(phrase)
-    return LedgerName(name, code.lower(), group_type, frozenset(account_ids), stems, topics)
+    return LedgerName(name, code.lower(), group_type, frozenset(account_ids), phrase, stems, topics)
 
 
 # Names outlive a ledger revision, and splitting thousands of them is most of the cost of an index.

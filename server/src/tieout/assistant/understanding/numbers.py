@@ -18,6 +18,7 @@ _ORDINAL_DAYS = {
     ("fifteenth",): "15th",
 }
 NUMBER_WORDS = frozenset({*_VALUES, "hundred", "thousand", "thirtieth", "fifteenth"})
+WORDS_BY_NUMBER = {str(value): word for word, value in _VALUES.items()}
 
 # "One" is a number only after these; elsewhere it is a pronoun, as in "the steel one".
 _WORDS_BEFORE_NUMERIC_ONE = ("q", "h", "quarter", "half", "top", "gstr", "period", "last", "past", "number")

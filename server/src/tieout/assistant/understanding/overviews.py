@@ -2,10 +2,15 @@
 
 from dataclasses import replace
 
-from tieout.assistant.query import CloseFilter, Measure, Operation, Order, Query
+from tieout.assistant.query import CloseFilter, Measure, Operation, Query
 from tieout.assistant.refusals import UnanswerableError
 from tieout.assistant.schemas import Outcome
 from tieout.assistant.understanding.confidence import OFF_TOPIC_MESSAGE
+from tieout.assistant.understanding.controls import (
+    get_limit,
+    get_mode,
+    get_order,
+)
 from tieout.assistant.understanding.ledger_measures import resolve_ledger_measure
 from tieout.assistant.understanding.measures import resolve_measure
 from tieout.assistant.understanding.periods import list_ranges, select_comparison_ranges
@@ -13,7 +18,6 @@ from tieout.assistant.understanding.scope import Scope
 from tieout.assistant.understanding.terms import Kind, Term, has_term, is_measure_term, list_values
 from tieout.assistant.understanding.time_phrases import Clock
 from tieout.assistant.understanding.total_measures import build_ratio_measure, build_total_measure
-from tieout.ledger.comparisons import ComparisonMode
 from tieout.ledger.metrics.ratios import Ratio
 from tieout.ledger.metrics.totals import Total
 
@@ -30,26 +34,19 @@ _KEY_RATIOS = (
     Ratio.QUICK_RATIO,
     Ratio.DEBT_TO_EQUITY,
 )
+# A status is more specific than "open", and anything is more specific than the whole close.
+_CLOSE_FILTER_PRECEDENCE = (
+    CloseFilter.WAITING,
+    CloseFilter.DIFFERENCES,
+    CloseFilter.NOT_STARTED,
+    CloseFilter.IN_PROGRESS,
+    CloseFilter.SUBMITTED,
+    CloseFilter.RETURNED,
+    CloseFilter.APPROVED,
+    CloseFilter.OPEN,
+    CloseFilter.STATUS,
+)
 _CLOSE_WORDS = ("pending", "left", "remaining")
-
-
-def get_mode(scope: Scope) -> ComparisonMode | None:
-    return next((ComparisonMode(value) for value in list_values(scope.frame.controls, Kind.MODE)), None)
-
-
-def get_limit(scope: Scope) -> int | None:
-    return next((int(value) for value in list_values(scope.frame.controls, Kind.NUMBER)), None)
-
-
-def get_order(scope: Scope) -> Order:
-    for operation, order in (
-        ("increase", Order.INCREASE),
-        ("decrease", Order.DECREASE),
-        ("bottom", Order.SMALLEST),
-    ):
-        if scope.has_operation(operation):
-            return order
-    return Order.LARGEST
 
 
 def build_overview_query(scope: Scope, clock: Clock) -> Query | None:
@@ -82,15 +79,7 @@ def _find_close_filter(terms: list[Term], scope: Scope) -> CloseFilter | None:
         filters.add(CloseFilter.DIFFERENCES)
     if is_pending and (filters or (is_bare and len(terms) == 1)):
         filters.add(CloseFilter.OPEN)
-    # A status is more specific than "open", and anything is more specific than the whole close.
-    order = [
-        CloseFilter.WAITING,
-        CloseFilter.DIFFERENCES,
-        *list(CloseFilter)[4:],
-        CloseFilter.OPEN,
-        CloseFilter.STATUS,
-    ]
-    return next((close_filter for close_filter in order if close_filter in filters), None)
+    return next((close_filter for close_filter in _CLOSE_FILTER_PRECEDENCE if close_filter in filters), None)
 
 
 def _list_close_measures(terms: list[Term], scope: Scope) -> tuple[Measure, ...] | None:

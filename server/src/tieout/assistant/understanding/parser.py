@@ -15,12 +15,13 @@ from tieout.assistant.understanding.confidence import (
     validate_confidence,
     validate_exclusions,
     validate_periods,
+    validate_split,
     validate_support,
 )
+from tieout.assistant.understanding.follow_up_ranges import inherit_range
 from tieout.assistant.understanding.follow_ups import (
     complete_modifiers,
     inherit_frame,
-    inherit_range,
     is_follow_up,
     validate_pronouns,
 )
@@ -77,12 +78,13 @@ def _parse_tokens(tokens: list[Token], previous: Frame | None, ledger: LedgerRea
     focus = separate_asides(terms)
     is_continued = previous is not None and is_follow_up(terms)
     validate_support(focus.terms)
+    validate_split(focus.terms)
     validate_confidence(focus.terms, names, is_follow_up=is_continued)
     validate_periods(focus.terms)
     validate_exclusions(focus.excluded)
     frame = build_frame(focus, times, names)
     if previous is not None and is_continued:
-        frame = inherit_frame(frame, focus.terms, previous)
+        frame = inherit_frame(frame, focus.terms, previous, clock)
     elif previous is not None:
         frame = inherit_range(frame, focus.terms, previous)
     validate_pronouns(focus.terms, frame)

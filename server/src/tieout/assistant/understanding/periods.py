@@ -3,12 +3,12 @@
 from collections.abc import Sequence
 
 from tieout.assistant.understanding.ranges import TimeReference
-from tieout.assistant.understanding.time_phrases import Clock, TimeUnit
+from tieout.assistant.understanding.time_phrases import MONTH_COUNTS, Clock, TimeUnit
 from tieout.ledger.comparisons import ComparisonMode, select_comparison
 from tieout.ledger.history import BalanceHistory
 from tieout.ledger.periods import MonthRange, add_months
 
-_UNIT_LENGTHS = {TimeUnit.QUARTER: 3, TimeUnit.HALF: 6, TimeUnit.YEAR: 12, TimeUnit.YEAR_TO_DATE: 12}
+_UNIT_LENGTHS = {unit: count for unit, count in MONTH_COUNTS.items() if count > 1}
 _MODE_LENGTHS = {ComparisonMode.MOM: 1, ComparisonMode.QOQ: 3, ComparisonMode.YOY: 12}
 
 

@@ -30,6 +30,8 @@ class TimeReference:
     is_cumulative: bool = False
     # As in "last year end" and "the end of Q2".
     is_at_end: bool = False
+    is_enclosing: bool = False
+    has_year: bool = True
     start: int = 0
     end: int = 0
 
@@ -48,7 +50,7 @@ _SINCE_PREFIX = re.compile(
 _UNTIL_PREFIX = re.compile(r"\b(till|until|up to|through|up till)( the)?( end of( the)?)?$")
 _AS_ON_PREFIX = re.compile(r"\b(as (on|of|at)|by)( the)?( (end|close) of( the)?)?$")
 _BASE_PREFIX = re.compile(
-    r"\b(vs|versus|against|than|from|over|with|(compared|relative) to)( the)?( end of)?$"
+    r"\b(vs|versus|against|than|from|over|with|off|(compared?|comparison|relative) to)( the)?( end of)?$"
 )
 _COMPARISON_WORDS = {
     "vs",
@@ -254,6 +256,8 @@ def _build_reference(phrase: TimePhrase, words: Sequence[str], clock: Clock) -> 
         reference,
         step_month_count=phrase.step_month_count,
         is_base=is_base,
+        is_enclosing=phrase.is_enclosing,
+        has_year=phrase.has_year,
         is_cumulative=is_cumulative,
         is_at_end=bool(_END_WORDS.intersection(words[max(phrase.start - 3, 0) : phrase.end + 1])),
     )

@@ -26,3 +26,7 @@ class Scope:
         return frozenset(
             key for name in self.names.ledgers_by_topic.get(topic, ()) for key in name.account_ids
         )
+
+    def get_gross_block_account_ids(self) -> frozenset[int]:
+        fixed_asset_ids = self.get_account_ids([GroupType.FIXED_ASSET])
+        return fixed_asset_ids - self.get_topic_account_ids("accumulated_depreciation")

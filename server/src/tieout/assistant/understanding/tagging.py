@@ -3,8 +3,15 @@
 import re
 from collections.abc import Callable
 from dataclasses import replace
+from itertools import pairwise
 
-from tieout.assistant.understanding.names import LedgerName, NameIndex, list_significant_stems
+from tieout.assistant.understanding.names import (
+    TAX_TYPES,
+    LedgerName,
+    NameIndex,
+    is_pair_in_ledger_name,
+    list_significant_stems,
+)
 from tieout.assistant.understanding.party_names import match_party_name, match_party_word
 from tieout.assistant.understanding.ranges import TimeReference, find_time_references
 from tieout.assistant.understanding.terms import (
@@ -30,7 +37,6 @@ from tieout.ledger.group_types import GroupType
 from tieout.ledger.metrics.tax_codes import SECTION_BY_PAYMENT_CODE, find_tds_section
 from tieout.ledger.metrics.totals import TYPE_TOTALS, Total
 
-_TAX_TYPES = (GroupType.GST_INPUT, GroupType.GST_OUTPUT, GroupType.TDS_PAYABLE)
 _CONTROL_TYPES = (GroupType.PAYABLES, GroupType.RECEIVABLES)
 _MAX_NAME_LENGTH = 9
 _SECTION_PATTERN = re.compile(r"19[2-6][a-z]{0,3}")
@@ -50,6 +56,7 @@ _PARTY_INTRODUCERS = (
     "does",
     "has",
 )
+_PROFIT_LEVELS = ("gross", "operating", "net")
 _CODE_INTRODUCERS = ("gl", "account", "ledger", "code", "group")
 
 _Matcher = Callable[[list[Token], int, NameIndex], Term | None]
@@ -66,7 +73,8 @@ def tag_tokens(tokens: list[Token], names: NameIndex, clock: Clock) -> tuple[lis
     times = find_time_references(words, clock)
     terms += [_build_term(tokens, time.start, time.end, Kind.TIME, "") for time in times]
     terms = _scan_tokens(tokens, names, terms, (_match_section, _match_phrase, _match_word))
-    return _promote_name_words([part for term in terms for part in _split_ledger_name(term)], names), times
+    terms = _attach_profit_level([part for term in terms for part in _split_ledger_name(term)])
+    return _promote_name_words(terms, names), times
 
 
 def _scan_tokens(
@@ -139,7 +147,7 @@ def _match_ledger_name(tokens: list[Token], start: int, names: NameIndex) -> Ter
 
 def _is_plain_tax_name(ledger: LedgerName) -> bool:
     """A name such as "Input CGST" is read as the tax, whose figure comes from entries."""
-    return ledger.type in _TAX_TYPES and all(
+    return ledger.type in TAX_TYPES and all(
         (stem,) in MEANINGS or _SECTION_PATTERN.fullmatch(stem) for stem in ledger.stems
     )
 
@@ -242,6 +250,18 @@ def _match_word(tokens: list[Token], start: int, names: NameIndex) -> Term:
     return _build_term(tokens, start, start + 1, kind, value)
 
 
+def _attach_profit_level(terms: list[Term]) -> list[Term]:
+    """Read "margin at the gross level" as "gross margin"."""
+    level = next((term for term in terms if term.text in _PROFIT_LEVELS), None)
+    noun = next((term for term in terms if term.stems in (("margin",), ("profit",))), None)
+    if level is None or noun is None:
+        return terms
+    kind, value = MEANINGS[level.stems + noun.stems]
+    return [
+        replace(term, kind=kind, value=value) if term is noun else term for term in terms if term is not level
+    ]
+
+
 def _promote_name_words(terms: list[Term], names: NameIndex) -> list[Term]:
     """Let a harmless word select a ledger, as "office" does in "office rent" and in "spend on office"."""
     has_subject = bool(select_terms(terms, *SUBJECT_KINDS, Kind.TAX, Kind.PARTY, Kind.ROLE))
@@ -256,7 +276,19 @@ def _promote_name_words(terms: list[Term], names: NameIndex) -> list[Term]:
         and term.stems[0] in names.ledgers_by_stem
         and (not has_subject or any(anchors[max(index - 1, 0) : index + 2]))
     }
+    # In "Yes Bank", the harmless word is all that tells this bank from the others.
+    required_starts = {
+        term.start
+        for term, following in pairwise(terms)
+        if following.matches(Kind.GENERIC, "bank")
+        and following.clause_index == term.clause_index
+        and is_pair_in_ledger_name(term.stems[-1], following.stems[0], names)
+    }
     return [
-        replace(term, kind=Kind.TOPIC, value=OPTIONAL_NAME_WORD) if term.start in promoted_starts else term
+        replace(
+            term, kind=Kind.TOPIC, value=NAME_WORD if term.start in required_starts else OPTIONAL_NAME_WORD
+        )
+        if term.start in promoted_starts
+        else term
         for term in terms
     ]

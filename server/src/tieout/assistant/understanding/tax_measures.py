@@ -8,6 +8,7 @@ from tieout.assistant.schemas import Outcome
 from tieout.assistant.understanding.frames import Segment
 from tieout.assistant.understanding.ledger_measures import build_account_measure, select_ledgers
 from tieout.assistant.understanding.ledger_names import match_ledgers
+from tieout.assistant.understanding.names import TAX_TYPES
 from tieout.assistant.understanding.party_measures import get_named_role, select_role
 from tieout.assistant.understanding.scope import Scope
 from tieout.assistant.understanding.terms import (
@@ -37,7 +38,6 @@ _SECTIONS_BY_TOPIC = {
     "technical": "194J",
     "goods": "194Q",
 }
-_TAX_TYPES = (GroupType.GST_INPUT, GroupType.GST_OUTPUT, GroupType.TDS_PAYABLE)
 _OWING_ACTIONS = {"payable", "outstanding", "balance"}
 _PAYING_ACTIONS = {"deposited", "paid", "paid_out"}
 _GST_FLOWS: dict[str, tuple[Flow | Metric, str]] = {
@@ -82,7 +82,7 @@ def _resolve_other_tax_ledger(segment: Segment, scope: Scope) -> Measure | None:
         terms = [Term(Kind.TOPIC, NAME_WORD, ("tds",)), Term(Kind.ACTION, "receivable", ("receivable",))]
         ledgers = select_ledgers(terms, scope)
     elif any(term.kind is Kind.TOPIC and is_measure_term(term) for term in segment):
-        ledgers = [ledger for ledger in match_ledgers(segment, scope.names) if ledger.type not in _TAX_TYPES]
+        ledgers = [ledger for ledger in match_ledgers(segment, scope.names) if ledger.type not in TAX_TYPES]
     else:
         return None
     if len(ledgers) != 1 or not has_term(segment, Kind.TAX):
@@ -128,7 +128,7 @@ def _match_tax_ledgers(topics: list[Term], tax: str, scope: Scope) -> list[tuple
         return []
     terms = [*(replace(term, kind=Kind.TOPIC) for term in topics), Term(Kind.TAX, tax, (tax,))]
     ledgers = match_ledgers(terms, scope.names)
-    return [(ledger.name, ledger.account_ids) for ledger in ledgers if ledger.type in _TAX_TYPES]
+    return [(ledger.name, ledger.account_ids) for ledger in ledgers if ledger.type in TAX_TYPES]
 
 
 def _resolve_tds_payable(section: str | None, topics: list[Term], scope: Scope) -> Measure:

@@ -50,6 +50,7 @@ class Kind(StrEnum):
 SUBJECT_KINDS = (Kind.TOTAL, Kind.RATIO, Kind.GENERIC, Kind.TOPIC)
 TAX_KINDS = (Kind.TAX, Kind.DIRECTION, Kind.COMPONENT, Kind.SECTION)
 MEASURE_KINDS = (*SUBJECT_KINDS, *TAX_KINDS, Kind.ACTION, Kind.ROLE, Kind.PARTY, Kind.PROVIDER)
+OWED_ACTIONS = ("payable", "receivable", "outstanding")
 
 # Values of a TOPIC term besides the topics: a word of a ledger's name, and a harmless word that can be one.
 NAME_WORD = "name_word"

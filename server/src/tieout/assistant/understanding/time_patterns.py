@@ -5,11 +5,14 @@ import re
 from collections.abc import Callable, Sequence
 from dataclasses import replace
 from datetime import date
+from typing import NoReturn
 
+from tieout.assistant.refusals import UnanswerableError
+from tieout.assistant.schemas import Outcome
 from tieout.assistant.understanding.time_phrases import Clock, TimePhrase, TimeUnit, find_latest_month
 from tieout.ledger.periods import MonthRange, add_months, get_last_day
 
-_MONTH_NUMBERS = {
+MONTH_NUMBERS = {
     name.lower(): number
     for names in (calendar.month_name, calendar.month_abbr)
     for number, name in enumerate(names)
@@ -19,37 +22,16 @@ _ORDINALS = {"first": 1, "1st": 1, "second": 2, "2nd": 2, "third": 3, "3rd": 3, 
 _UNIT_LENGTHS = {"month": 1, "period": 1, "quarter": 3, "half": 6, "half year": 6, "year": 12, "fy": 12}
 _UNITS_BY_LENGTH = {1: TimeUnit.MONTH, 3: TimeUnit.QUARTER, 6: TimeUnit.HALF, 12: TimeUnit.YEAR}
 
-_MONTH = rf"(?P<month>{'|'.join(_MONTH_NUMBERS)})(?<!may(?= (?:i|we|be|you|have|know)\b))"
+_MONTH = rf"(?P<month>{'|'.join(MONTH_NUMBERS)})(?<!may(?= (?:i|we|be|you|have|know)\b))"
 _YEAR = r"(?P<year>(?:19|20)\d\d)"
 _UNIT = r"(?P<unit>month|quarter|half year|half|year|fy|period)"
 _ORDINAL = rf"(?P<number>{'|'.join(_ORDINALS)})"
 _DAY = r"(?P<day>[0-3]?\d)(?:st|nd|rd|th)?"
 
 TIME_WORDS = frozenset(
-    {
-        *_MONTH_NUMBERS,
-        *_ORDINALS,
-        "quarter",
-        "month",
-        "year",
-        "half",
-        "previous",
-        "prior",
-        "preceding",
-        "past",
-    }
-    | {
-        "calendar",
-        "trailing",
-        "rolling",
-        "today",
-        "beginning",
-        "inception",
-        "corresponding",
-        "onwards",
-        "since",
-    }
-    | {"between", "current", "last", "ytd", "qtd", "mtd", "ttm", "ltm", "lifetime", "running", "ongoing"}
+    {*MONTH_NUMBERS, *_ORDINALS, "quarter", "month", "year", "half", "previous", "prior", "preceding", "past"}
+    | {"calendar", "trailing", "rolling", "today", "beginning", "inception", "corresponding", "onwards"}
+    | {"since", "between", "current", "last", "ytd", "qtd", "mtd", "ttm", "ltm", "running", "ongoing"}
 )
 
 _Match = re.Match[str]
@@ -78,7 +60,7 @@ def _read_numeric_date(match: _Match, clock: Clock) -> TimePhrase | None:
 
 def _read_named_month(match: _Match, clock: Clock) -> TimePhrase:
     fields = match.groupdict()
-    month_number = _MONTH_NUMBERS[fields["month"]]
+    month_number = MONTH_NUMBERS[fields["month"]]
     year, day = fields.get("year"), fields.get("day")
     latest_month = find_latest_month(month_number, clock.month)
     is_short_year = day and not year and match.start("day") > match.start("month") and match[0][-1].isdigit()
@@ -90,13 +72,22 @@ def _read_named_month(match: _Match, clock: Clock) -> TimePhrase:
 
 
 def _read_last_named_month(match: _Match, clock: Clock) -> TimePhrase:
-    return _build_month(find_latest_month(_MONTH_NUMBERS[match["month"]], add_months(clock.month, -1)))
+    return _build_month(find_latest_month(MONTH_NUMBERS[match["month"]], add_months(clock.month, -1)))
+
+
+def _read_next_named_month(match: _Match, clock: Clock) -> TimePhrase:
+    return _build_month(find_latest_month(MONTH_NUMBERS[match["month"]], add_months(clock.month, 12)))
 
 
 def _read_year_pair(match: _Match, clock: Clock) -> TimePhrase | None:
     first_year = _expand_year(match["first"])
     if (first_year + 1) % 100 != int(match["second"]) % 100:
         return None
+    if clock.calendar.start_month == 1:
+        message = (
+            f"This company's fiscal year is the calendar year. Ask for {first_year} or {first_year + 1}."
+        )
+        raise UnanswerableError(Outcome.NEEDS_CLARIFICATION, message)
     # An assessment year follows the fiscal year that it assesses.
     return TimePhrase(TimeUnit.YEAR, clock.get_year_range(first_year - match[0].startswith("ay")))
 
@@ -146,6 +137,10 @@ def _read_current_unit(match: _Match, clock: Clock) -> TimePhrase:
     return TimePhrase(_UNITS_BY_LENGTH[length], clock.get_unit_range(length))
 
 
+def _read_enclosing_unit(match: _Match, clock: Clock) -> TimePhrase:
+    return replace(_read_current_unit(match, clock), is_enclosing=True)
+
+
 def _read_earlier_unit(match: _Match, clock: Clock) -> TimePhrase:
     length = _UNIT_LENGTHS[match["unit"]]
     is_before_last = re.search(r"before last|last to last|last last", match[0])
@@ -184,6 +179,12 @@ def _read_unit_end(match: _Match, clock: Clock) -> TimePhrase:
     return TimePhrase(_UNITS_BY_LENGTH[length], months)
 
 
+def _refuse_part_of_month(match: _Match, clock: Clock) -> NoReturn:
+    raise UnanswerableError(
+        Outcome.UNSUPPORTED, "I work in whole months. Ask for the month or for its end instead."
+    )
+
+
 def _read_now(match: _Match, clock: Clock) -> TimePhrase:
     return TimePhrase(TimeUnit.NOW, MonthRange(clock.month, clock.month))
 
@@ -195,6 +196,7 @@ def _read_same(match: _Match, clock: Clock) -> TimePhrase:
 _CURRENT = r"(?:this|current|present|running|ongoing|latest)"
 _EARLIER = r"(?:last|previous|prior|preceding|past|earlier)"
 _READERS: list[tuple[str, Callable[[_Match, Clock], TimePhrase | None]]] = [
+    (rf"(?:early|mid|middle of|late|\w+ (?:half|week) of) {_MONTH}", _refuse_part_of_month),
     (r"(?:(?:fy|ay|year) )?(?P<first>(?:20)?\d\d)[-/](?P<second>(?:20)?\d\d)", _read_year_pair),
     (r"(?:fy|ay|year) (?P<first>(?:20)?\d\d)(?: to | |)(?P<second>(?:20)?\d\d)", _read_year_pair),
     (r"(?P<first>20\d\d) (?P<second>\d\d)", _read_year_pair),
@@ -214,10 +216,12 @@ _READERS: list[tuple[str, Callable[[_Match, Clock], TimePhrase | None]]] = [
     (rf"first (?P<count>\d\d?) {_UNIT}s?", _read_first_units),
     (r"(?P<count>[369])m", _read_first_units),
     (rf"(?P<count>\d\d?) {_UNIT}s? (?:ago|back|earlier)", _read_earlier_unit),
-    (r"(?P<unit>q|h|p|quarter |half |period )(?P<number>\d\d?)", _read_numbered_unit),
+    (r"(?P<unit>q|h|p|quarter |half )(?P<number>\d\d?)", _read_numbered_unit),
+    (rf"(?P<unit>period) (?P<number>\d\d?)(?! {_MONTH}\b)", _read_numbered_unit),
     (rf"{_ORDINAL} (?:fy )?(?P<unit>quarter|half)(?: year)?", _read_numbered_unit),
     (rf"(?<!top ){_DAY} (?:of )?{_MONTH}(?: (?P<year>(?:19|20)\d\d|2\d))?", _read_named_month),
     (rf"{_MONTH} (?:the )?{_DAY}(?: {_YEAR})?(?! (?:biggest|largest|highest|top))", _read_named_month),
+    (rf"(?:next|coming) {_MONTH}", _read_next_named_month),
     (rf"(?:last|previous) {_MONTH}", _read_last_named_month),
     (rf"(?:this )?{_MONTH}(?: month)?(?: end)?(?: of)? {_YEAR}", _read_named_month),
     (rf"(?:this )?{_MONTH}", _read_named_month),
@@ -229,6 +233,7 @@ _READERS: list[tuple[str, Callable[[_Match, Clock], TimePhrase | None]]] = [
     (r"following (?:month|quarter)|(?:month|quarter) after(?: that)?$", _read_following_unit),
     (r"[yqm]td|(?:year|fy|quarter|month) (?:to|till) date", _read_to_date),
     (rf"{_CURRENT} (?:whole |entire |full |fy )?{_UNIT}s?", _read_current_unit),
+    (r"that (?:whole |entire |full )?(?P<unit>quarter|year|fy)", _read_enclosing_unit),
     (rf"(?:that|same|those|said) (?:same )?(?:{_UNIT}|time|date|range|duration)s?", _read_same),
     (r"(?:till|to|up to|until|as of|as on|as at) (?:date|now|today|present)", _read_now),
     (r"(?:so|thus) far|right now|(?<!^)now|now$|today", _read_now),
@@ -237,7 +242,11 @@ _READERS: list[tuple[str, Callable[[_Match, Clock], TimePhrase | None]]] = [
 # Tried last and only when no other phrase was found, because "year end" in "last year end" adds nothing.
 _FALLBACK_READERS: list[tuple[str, Callable[[_Match, Clock], TimePhrase | None]]] = [
     (r"(?P<unit>quarter|half year|year|fy) end", _read_unit_end),
-    (r"(?:the|full|whole|entire) (?P<unit>month|quarter|year|fy)(?! (?:with|wise|end))", _read_current_unit),
+    (r"(?P<unit>half year)", _read_unit_end),
+    (
+        r"(?:the|full|whole|entire) (?P<unit>month|quarter|year|fy)(?! (?:with|wise|end))",
+        _read_enclosing_unit,
+    ),
 ]
 
 

@@ -20,6 +20,15 @@ class TimeUnit(StrEnum):
     SAME = "same"
 
 
+MONTH_COUNTS = {
+    TimeUnit.MONTH: 1,
+    TimeUnit.QUARTER: 3,
+    TimeUnit.HALF: 6,
+    TimeUnit.YEAR: 12,
+    TimeUnit.YEAR_TO_DATE: 12,
+}
+
+
 @dataclass(frozen=True, slots=True)
 class TimePhrase:
     unit: TimeUnit
@@ -29,6 +38,8 @@ class TimePhrase:
     day: int | None = None
     # For "the previous month" and "a year ago": the months to go back from another range, if there is one.
     step_month_count: int = 0
+    # For "the whole quarter": the unit that contains the previous question's range, if there is one.
+    is_enclosing: bool = False
     start: int = 0
     end: int = 0
 
@@ -42,7 +53,11 @@ class Clock:
 
     def get_unit_range(self, length: int, offset: int = 0) -> MonthRange:
         """Return the fiscal month, quarter, half or year that is `offset` units from the active one."""
-        first = add_months(self.month, offset * length - (self.calendar.get_period(self.month) - 1) % length)
+        return self.get_enclosing_range(add_months(self.month, offset * length), length)
+
+    def get_enclosing_range(self, month: date, length: int) -> MonthRange:
+        """Return the fiscal unit of `length` months that contains `month`."""
+        first = add_months(month, -((self.calendar.get_period(month) - 1) % length))
         return self.clip_range(MonthRange(first, add_months(first, length - 1)))
 
     def get_year_range(self, fiscal_year: int) -> MonthRange:

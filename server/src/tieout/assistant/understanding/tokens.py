@@ -5,13 +5,16 @@ import unicodedata
 
 from tieout.assistant.understanding.numbers import join_spoken_numbers
 from tieout.assistant.understanding.terms import Token
+from tieout.assistant.understanding.time_patterns import MONTH_NUMBERS
 from tieout.assistant.understanding.vocabulary import REWRITES
 
 _MONTH = r"(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*"
+_PERIOD_START = rf"(?:the )?(?:last|previous|prior|same|[qh][1-4]|fy|{'|'.join(MONTH_NUMBERS)})\b"
 _SUBSTITUTIONS = [
     (re.compile(pattern, re.IGNORECASE), replacement)
     for pattern, replacement in (
         (rf"\b({_MONTH})(?:[-/]| ?'|)(2[0-7])\b(?![-/, ]+20\d\d)", r"\1 20\2"),
+        (r"\b(q[1-4]|h[12]) ?'(\d\d)\b", r"\1 fy \2"),
         (r"n't\b", " not"),
         (r"\b(what|how|who|where|that|it|there|here|he|she)'s\b", r"\1 is"),
         (r"'re\b", " are"),
@@ -29,6 +32,9 @@ _SUBSTITUTIONS = [
         (r"\b(19[46])[- ]?\(?([a-z])\)?(?: ?\([ab]\))?(?![a-z])", r"\1\2"),
         (r"\bquarter too?\W*$", "quarter 2"),
         (r"\bthis (month|quarter|year)\b(.* last)(?=\W*$|,)", r"this \1\2 \1"),
+        (rf"\b(?:ahead of|behind|up on|down on)(?= {_PERIOD_START})", "change vs"),
+        (rf"\b(?:prior to|post)(?= {_PERIOD_START})", "before"),
+        (r"\b(where (?:did|does|do) .+) land\b", r"\1 stand"),
         (r"&", " and "),
         (r"%", " percent "),
         (r"\+", " plus "),

@@ -5,6 +5,7 @@ from tieout.assistant.refusals import UnanswerableError, ask_for_name, ask_to_ch
 from tieout.assistant.schemas import Outcome
 from tieout.assistant.understanding.frames import Segment
 from tieout.assistant.understanding.ledger_measures import build_account_measure, find_exact_ledger
+from tieout.assistant.understanding.ledger_names import list_candidates
 from tieout.assistant.understanding.party_measures import get_named_role
 from tieout.assistant.understanding.scope import Scope
 from tieout.assistant.understanding.terms import (
@@ -29,6 +30,10 @@ _PROFIT_AND_LOSS_TOTALS = [total for total in Total if not is_balance_total(tota
 VENDOR_SPEND = Measure(Flow.SPEND, "Billed by vendors")
 _VENDOR_PAYMENTS = Measure(Flow.PAID, "Paid to vendors")
 _CUSTOMER_RECEIPTS = Measure(Flow.RECEIVED, "Received from customers")
+_CHOICES_BY_ROLE = {
+    PartyRole.VENDOR: ["Vendor spend", "Payments to vendors", "Payables"],
+    PartyRole.CUSTOMER: ["Revenue", "Receipts from customers", "Receivables"],
+}
 
 
 def build_total_measure(total: Total) -> Measure:
@@ -54,10 +59,10 @@ def resolve_total_measure(segment: Segment, scope: Scope) -> Measure:
             select_terms(segment, Kind.GENERIC), ["Gross margin", "EBITDA margin", "Net margin"]
         )
     if "gross_block" in generics or (total is Total.FIXED_ASSETS and _is_at_cost(segment, scope)):
-        account_ids = scope.get_account_ids([GroupType.FIXED_ASSET])
-        account_ids -= scope.get_topic_account_ids("accumulated_depreciation")
-        return _build_accounts("Gross block", account_ids, GroupType.FIXED_ASSET, segment)
-    if "net_block" in generics:
+        return _build_accounts(
+            "Gross block", scope.get_gross_block_account_ids(), GroupType.FIXED_ASSET, segment
+        )
+    if "net_block" in generics and total in (None, Total.FIXED_ASSETS, Total.ASSETS):
         return build_total_measure(Total.FIXED_ASSETS)
     if total is Total.DEPRECIATION and (
         measure := find_exact_ledger(select_terms(segment, Kind.TOTAL), scope)
@@ -153,9 +158,21 @@ def _resolve_cash_or_bank(segment: Segment, scope: Scope) -> Measure:
     cash_ids = account_ids & scope.get_topic_account_ids("cash_in_hand")
     if generics == ["bank"] and cash_ids:
         return _build_accounts("Bank accounts", account_ids - cash_ids, GroupType.CASH_AND_BANK, segment)
+    if generics == ["cash"] and cash_ids and _names_bank_account(scope):
+        return _build_accounts("Cash in hand", cash_ids, GroupType.CASH_AND_BANK, segment)
     if generics == ["cash"] and cash_ids and cash_ids != account_ids and not scope.frame.controls:
         raise ask_to_choose(select_terms(segment, Kind.GENERIC), ["Cash in hand", "Cash and bank"])
     return _apply_actions(Total.CASH_AND_BANK, segment, scope)
+
+
+def _names_bank_account(scope: Scope) -> bool:
+    """Beside a bank, as in "HDFC plus cash", cash does not include the banks."""
+    terms = [term for segment in scope.frame.segments for term in segment]
+    return has_term(terms, Kind.GENERIC, "bank") or any(
+        ledger.type is GroupType.CASH_AND_BANK
+        for term in select_terms(terms, Kind.TOPIC)
+        for ledger in list_candidates([term], scope.names)
+    )
 
 
 def _resolve_action(segment: Segment, scope: Scope) -> Measure:
@@ -164,6 +181,8 @@ def _resolve_action(segment: Segment, scope: Scope) -> Measure:
     role = get_named_role(segment)
     if balance := _find_party_balance(segment, actions, role):
         return build_total_measure(balance)
+    if role is not None and not actions and not scope.frame.controls:
+        raise ask_to_choose(segment, _CHOICES_BY_ROLE[role])
     if "received" in actions or (actions & {"paid", "paid_out"} and role is PartyRole.CUSTOMER):
         return _CUSTOMER_RECEIPTS
     if actions & {"paid", "paid_out"} and (has_term(segment, Kind.ROLE) or scope.has_operation("top")):
@@ -172,6 +191,10 @@ def _resolve_action(segment: Segment, scope: Scope) -> Measure:
         return build_total_measure(Total.REVENUE)
     if role is PartyRole.VENDOR or (has_term(segment, Kind.ROLE) and actions & {"spend", "purchase"}):
         return VENDOR_SPEND
+    return _resolve_action_without_role(segment, actions, scope)
+
+
+def _resolve_action_without_role(segment: Segment, actions: set[str], scope: Scope) -> Measure:
     if "purchase" in actions:
         return _resolve_purchases(scope)
     if "spend" in actions:
@@ -179,9 +202,9 @@ def _resolve_action(segment: Segment, scope: Scope) -> Measure:
     if "repaid" in actions:
         return _apply_actions(Total.DEBT, segment, scope)
     if "additions" in actions:
-        account_ids = scope.get_account_ids([GroupType.FIXED_ASSET])
-        account_ids -= scope.get_topic_account_ids("accumulated_depreciation")
-        return _build_accounts("fixed assets", account_ids, GroupType.FIXED_ASSET, segment)
+        return _build_accounts(
+            "fixed assets", scope.get_gross_block_account_ids(), GroupType.FIXED_ASSET, segment
+        )
     raise ask_to_choose(segment, _list_choices(actions))
 
 

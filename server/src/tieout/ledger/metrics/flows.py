@@ -21,7 +21,7 @@ from tieout.ledger.metrics.tax_codes import GstComponent, find_gst_component, fi
 from tieout.ledger.metrics.vouchers import FLOW_RULES, Flow, Posting, Trait, get_account_traits
 from tieout.ledger.models import LedgerEntry
 from tieout.ledger.money import ZERO, format_money
-from tieout.ledger.periods import MonthRange
+from tieout.ledger.periods import MonthRange, format_month_range
 
 _TDS_FLOWS = (Flow.TDS_DEDUCTED, Flow.TDS_DEPOSITED)
 
@@ -60,6 +60,13 @@ def calculate_flow(
     notes = describe_coverage(ledger, months, control_groups)
     if flow_filter.tds_section is not None:
         notes.extend(_describe_unrecorded_sections(ledger, flow, months, flow_filter.party))
+        if not lines:
+            party = f" for {flow_filter.party.name}" if flow_filter.party else ""
+            sentence = (
+                f"No TDS entry under {flow_filter.tds_section} is recorded{party} "
+                f"in {format_month_range(months)}."
+            )
+            raise MetricUnavailableError(" ".join([sentence, *notes]))
     return MetricValue(sum_sources(sources), tuple(sources), notes=tuple(notes))
 
 
