@@ -66,7 +66,7 @@ def test_party_figure_cites_each_month_of_the_ledger(ask):
 
 
 def test_figure_of_zero_is_cited(ask):
-    answer = ask("194Q this year")
+    answer = ask("TDS deducted from Prime Cartons")
 
     assert [(row["glGroupName"], row["amount"]) for row in answer["citations"]] == [("TDS Payable", "0.00")]
 

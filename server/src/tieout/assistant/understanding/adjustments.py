@@ -60,6 +60,12 @@ def _apply_tax_adjustments(measure: Measure, scope: Scope) -> Measure:
         raise _build_refusal(measure, frame.excluded)
     if measure.metric is Flow.PAID and has_term(frame.included, Kind.TAX, "tds"):
         raise _build_refusal(measure, frame.included)
+    # Bills are before TDS and payments are after it. The books hold neither the other way.
+    is_after_tds = has_term(frame.excluded, Kind.CONNECTIVE, NETTING)
+    if has_term(frame.excluded, Kind.TAX, "tds") and measure.metric is (
+        Flow.SPEND if is_after_tds else Flow.PAID
+    ):
+        raise _build_refusal(measure, select_terms(frame.excluded, Kind.TAX))
     if not has_term(frame.included, Kind.TAX, "gst", "any"):
         return measure
     if measure.metric in _WITH_GST and not measure.account_ids:

@@ -32,7 +32,7 @@ _TAX_ACTIONS = ("deducted", "deposited")
 _GST_TERM = Term(Kind.TAX, "gst", ("gst",))
 _DIFFERENCE_TERM = Term(Kind.OPERATION, "difference", ("difference",))
 _HOW_MUCH_MORE_PATTERN = re.compile(
-    r"how much (more|extra|higher|lower|bigger) .*\b(than|vs|versus|compared)\b"
+    r"how much (more|less|extra|higher|lower|bigger) .*\b(than|vs|versus|compared)\b"
 )
 _TOTAL_ACTIONS = ("purchase", "payable", "receivable")
 
@@ -172,7 +172,7 @@ def _split_segments(terms: list[Term], names: NameIndex) -> tuple[list[Segment],
     for term in terms:
         if term.matches(Kind.CONNECTIVE, *_JOINING_CONNECTIVES):
             connective = term
-        elif term.text == "with" and has_term(terms, Kind.OPERATION, "compare") and chunks:
+        elif term.words[-1] in ("with", "than") and has_term(terms, Kind.OPERATION, "compare") and chunks:
             connective = replace(term, kind=Kind.CONNECTIVE, value="versus")
         elif term.kind in MEASURE_KINDS:
             if previous is None or connective or _is_list_item(previous, term):

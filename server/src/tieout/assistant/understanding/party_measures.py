@@ -1,6 +1,7 @@
 """Measures of one vendor or customer."""
 
 from dataclasses import replace
+from itertools import pairwise
 
 from tieout.assistant.query import Measure, Metric
 from tieout.assistant.refusals import UnanswerableError, ask_to_choose
@@ -138,7 +139,7 @@ def list_party_questions(party_name: str, scope: Scope) -> list[str]:
 def _find_request(segment: Segment, party_name: str, scope: Scope) -> tuple[str, PartyRole | None]:
     for kind, value, request, role in _REQUESTS:
         if has_term(segment, kind, value):
-            return request, role
+            return request, None if _is_party_the_payer(scope) else role
     if any(term.kind is Kind.TOPIC and is_measure_term(term) for term in segment) or scope.frame.controls:
         return _TRADE, None
     if any(time.is_cumulative for time in scope.frame.times):
@@ -147,6 +148,15 @@ def _find_request(segment: Segment, party_name: str, scope: Scope) -> tuple[str,
         return _TRADE, None
     message = f"What would you like to know about {party_name}?"
     raise UnanswerableError(Outcome.NEEDS_CLARIFICATION, message, list_party_questions(party_name, scope))
+
+
+def _is_party_the_payer(scope: Scope) -> bool:
+    """In "Apex is yet to pay", the words of a payable describe the party's debt."""
+    return any(
+        party.kind is Kind.PARTY and action.text.endswith("to pay") and party.start < action.start
+        for segment in scope.frame.segments
+        for party, action in pairwise(segment)
+    )
 
 
 def _validate_harmless_topics(topics: list[Term], party_name: str, scope: Scope) -> None:

@@ -48,7 +48,7 @@ def select_comparison_ranges(
             return ranges[0], ranges[1]
     time = named_times[0] if named_times else None
     if time is not None and time.endpoints is not None and mode is None:
-        return time.endpoints
+        return _align_endpoints(*time.endpoints, is_balance)
     is_past = time is not None and time.months.last < clock.month
     if time and is_past and (time.is_base or time.unit is TimeUnit.SAME or _names_present(times)):
         return _compare_with_present(time, mode, clock, is_balance)
@@ -61,6 +61,13 @@ def select_comparison_ranges(
         )
         return comparison.current, comparison.prior
     return _compare_with_previous(time, mode, clock, is_balance)
+
+
+def _align_endpoints(first: MonthRange, last: MonthRange, is_balance: bool) -> tuple[MonthRange, MonthRange]:
+    """A change "since last year" compares the running year with as many months of the last."""
+    if is_balance or not 1 < last.month_count < first.month_count:
+        return first, last
+    return MonthRange(first.first, add_months(first.first, last.month_count - 1)), last
 
 
 def _names_present(times: Sequence[TimeReference]) -> bool:

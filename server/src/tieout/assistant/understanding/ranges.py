@@ -50,7 +50,7 @@ _SINCE_PREFIX = re.compile(
 _UNTIL_PREFIX = re.compile(r"\b(till|until|up to|through|up till)( the)?( end of( the)?)?$")
 _AS_ON_PREFIX = re.compile(r"\b(as (on|of|at)|by)( the)?( (end|close) of( the)?)?$")
 _BASE_PREFIX = re.compile(
-    r"\b(vs|versus|against|than|from|over|with|off|(compared?|comparison|relative) to)( the)?( end of)?$"
+    r"\b(vs|versus|against|than|from|over|with|off|(compared?|comparison|relative) to|than (in|at|on|for))( the)?( end of)?$"
 )
 _COMPARISON_WORDS = {
     "vs",

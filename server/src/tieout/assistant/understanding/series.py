@@ -64,6 +64,9 @@ def _validate_average(measure: Measure, dimension: Dimension | None, scope: Scop
     """An average is per month, so "average invoice" and "average per quarter" must not be given it."""
     is_monthly = any("month" in term.text for term in scope.frame.controls)
     is_per_document = _names_document(scope) and measure.metric is not Metric.ACCOUNTS and not is_monthly
+    is_compared = scope.has_operation("compare") or has_term(scope.frame.controls, Kind.CONNECTIVE, "versus")
+    if is_compared:
+        raise UnanswerableError(Outcome.UNSUPPORTED, "I cannot compare with an average. Ask for each figure.")
     if is_per_document or dimension not in (None, Dimension.MONTH):
         message = "I can work out monthly averages only."
         raise UnanswerableError(Outcome.UNSUPPORTED, message, [f"Monthly average of {measure.label}"])

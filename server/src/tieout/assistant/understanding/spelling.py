@@ -6,7 +6,8 @@ from dataclasses import replace
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
-from tieout.assistant.understanding.names import NameIndex, is_pair_in_ledger_name
+from tieout.assistant.understanding.abbreviations import expand_abbreviation
+from tieout.assistant.understanding.names import NameIndex
 from tieout.assistant.understanding.numbers import NUMBER_WORDS, WORDS_BY_NUMBER
 from tieout.assistant.understanding.terms import Kind, Token, get_stem
 from tieout.assistant.understanding.time_patterns import TIME_WORDS
@@ -14,7 +15,6 @@ from tieout.assistant.understanding.vocabulary import (
     ENTRIES,
     MEANINGS,
     NAME_ENDINGS,
-    STOP_STEMS,
     is_inflected_filler,
 )
 
@@ -25,7 +25,6 @@ _TERM_WORDS = TIME_WORDS | {
 _VOCABULARY_WORDS = sorted(_TERM_WORDS | {word for phrase, _, _ in ENTRIES for word in phrase})
 _KNOWN_STEMS = frozenset(map(get_stem, [*_VOCABULARY_WORDS, *NUMBER_WORDS]))
 
-_MIN_ABBREVIATION_LENGTH = 3
 _MIN_CORRECTED_LENGTH = 4
 _MIN_LENGTH_FOR_TWO_EDITS = 8
 _SOUND_SUBSTITUTIONS = (
@@ -48,29 +47,20 @@ def correct_spelling(tokens: list[Token], names: NameIndex) -> list[Token]:
         is_correctable = token.text.isalpha() and not _is_known(token.text, names)
         words = _correct_word(token, names) if is_correctable else [token.text]
         corrected.extend(replace(token, text=word) for word in words)
-    return [_expand_abbreviation(corrected, index, names) for index in range(len(corrected))]
+    return [
+        replace(token, text=word)
+        for index, token in enumerate(corrected)
+        for word in (
+            expand_abbreviation(corrected, index, names) if _is_meaningless(token, names) else [token.text]
+        )
+    ]
 
 
-def _expand_abbreviation(tokens: list[Token], index: int, names: NameIndex) -> Token:
-    """Expand the "fin" of "fin cost" to the word that makes a phrase or a ledger's name with a neighbour."""
-    token = tokens[index]
-    has_meaning = _is_known(token.text, names) and (
-        token.stem not in NAME_ENDINGS or (token.stem,) in MEANINGS or _is_name_word(token.text, names)
-    )
-    if has_meaning or len(token.text) < _MIN_ABBREVIATION_LENGTH or not token.text.isalpha():
-        return token
-    previous = tokens[index - 1].stem if index else ""
-    following = tokens[index + 1].stem if index + 1 < len(tokens) else ""
-    # A prefix of the word, or the word without some of its vowels.
-    pattern = re.compile("[aeiou]*".join(token.text))
-    words_by_meaning: dict[object, str] = {}
-    for word in filter(pattern.match, [*names.words, *sorted(_TERM_WORDS)]):
-        for pair in ((previous, get_stem(word)), (get_stem(word), following)):
-            if not STOP_STEMS.isdisjoint(pair):
-                continue
-            if pair in MEANINGS or is_pair_in_ledger_name(*pair, names):
-                words_by_meaning.setdefault(MEANINGS.get(pair, pair), word)
-    return replace(token, text=words_by_meaning.popitem()[1]) if len(words_by_meaning) == 1 else token
+def _is_meaningless(token: Token, names: NameIndex) -> bool:
+    """A name ending such as "lab" is known, but means nothing unless a name or a phrase has it."""
+    if token.stem in NAME_ENDINGS:
+        return (token.stem,) not in MEANINGS and not _is_name_word(token.text, names)
+    return token.text.isalpha() and not _is_known(token.text, names)
 
 
 def _is_name_word(word: str, names: NameIndex) -> bool:

@@ -3,26 +3,22 @@
 import re
 from collections.abc import Callable
 from dataclasses import replace
-from itertools import pairwise
 
 from tieout.assistant.understanding.names import (
     TAX_TYPES,
     LedgerName,
     NameIndex,
-    is_pair_in_ledger_name,
     list_significant_stems,
 )
 from tieout.assistant.understanding.party_names import match_party_name, match_party_word
 from tieout.assistant.understanding.ranges import TimeReference, find_time_references
+from tieout.assistant.understanding.retagging import retag_terms
 from tieout.assistant.understanding.terms import (
     NAME_WORD,
     OPTIONAL_NAME_WORD,
-    SUBJECT_KINDS,
     Kind,
     Term,
     Token,
-    has_term,
-    select_terms,
 )
 from tieout.assistant.understanding.time_patterns import TIME_WORDS
 from tieout.assistant.understanding.time_phrases import Clock
@@ -56,7 +52,6 @@ _PARTY_INTRODUCERS = (
     "does",
     "has",
 )
-_PROFIT_LEVELS = ("gross", "operating", "net")
 _CODE_INTRODUCERS = ("gl", "account", "ledger", "code", "group")
 
 _Matcher = Callable[[list[Token], int, NameIndex], Term | None]
@@ -73,8 +68,7 @@ def tag_tokens(tokens: list[Token], names: NameIndex, clock: Clock) -> tuple[lis
     times = find_time_references(words, clock)
     terms += [_build_term(tokens, time.start, time.end, Kind.TIME, "") for time in times]
     terms = _scan_tokens(tokens, names, terms, (_match_section, _match_phrase, _match_word))
-    terms = _attach_profit_level([part for term in terms for part in _split_ledger_name(term)])
-    return _promote_name_words(terms, names), times
+    return retag_terms([part for term in terms for part in _split_ledger_name(term)], names), times
 
 
 def _scan_tokens(
@@ -248,47 +242,3 @@ def _match_word(tokens: list[Token], start: int, names: NameIndex) -> Term:
     else:
         kind, value = Kind.UNKNOWN, "name" if token.is_capitalized else "word"
     return _build_term(tokens, start, start + 1, kind, value)
-
-
-def _attach_profit_level(terms: list[Term]) -> list[Term]:
-    """Read "margin at the gross level" as "gross margin"."""
-    level = next((term for term in terms if term.text in _PROFIT_LEVELS), None)
-    noun = next((term for term in terms if term.stems in (("margin",), ("profit",))), None)
-    if level is None or noun is None:
-        return terms
-    kind, value = MEANINGS[level.stems + noun.stems]
-    return [
-        replace(term, kind=kind, value=value) if term is noun else term for term in terms if term is not level
-    ]
-
-
-def _promote_name_words(terms: list[Term], names: NameIndex) -> list[Term]:
-    """Let a harmless word select a ledger, as "office" does in "office rent" and in "spend on office"."""
-    has_subject = bool(select_terms(terms, *SUBJECT_KINDS, Kind.TAX, Kind.PARTY, Kind.ROLE))
-    has_subject = has_subject or has_term(terms, Kind.CLOSE) or has_term(terms, Kind.OPERATION, "summary")
-    neighbours = [term for term in terms if term.text not in ("of", "on", "to", "from", "and", "the")]
-    anchors = [term.kind in (*SUBJECT_KINDS, Kind.ACTION) for term in neighbours]
-    promoted_starts = {
-        term.start
-        for index, term in enumerate(neighbours)
-        if term.kind in (Kind.WORD, Kind.COMMAND, Kind.PROVIDER)
-        and len(list_significant_stems(term.stems)) == len(term.words) == 1
-        and term.stems[0] in names.ledgers_by_stem
-        and (not has_subject or any(anchors[max(index - 1, 0) : index + 2]))
-    }
-    # In "Yes Bank", the harmless word is all that tells this bank from the others.
-    required_starts = {
-        term.start
-        for term, following in pairwise(terms)
-        if following.matches(Kind.GENERIC, "bank")
-        and following.clause_index == term.clause_index
-        and is_pair_in_ledger_name(term.stems[-1], following.stems[0], names)
-    }
-    return [
-        replace(
-            term, kind=Kind.TOPIC, value=NAME_WORD if term.start in required_starts else OPTIONAL_NAME_WORD
-        )
-        if term.start in promoted_starts
-        else term
-        for term in terms
-    ]

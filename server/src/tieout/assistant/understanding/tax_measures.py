@@ -205,7 +205,8 @@ def _names_output_ledger(segment: Segment, scope: Scope) -> bool:
     stems = {stem for term in segment for stem in term.stems}
     return not has_term(segment, Kind.DIRECTION) and any(
         ledger.type is GroupType.GST_OUTPUT and ledger.stems <= stems
-        for ledger in scope.names.ledgers_by_stem.get("payable", ())
+        for stem in ("payable", "liability")
+        for ledger in scope.names.ledgers_by_stem.get(stem, ())
     )
 
 

@@ -78,11 +78,11 @@ def resolve_total_measure(segment: Segment, scope: Scope) -> Measure:
 
 def _validate_qualifiers(segment: Segment) -> None:
     """A provider or a person that selects no ledger and no party would otherwise be ignored."""
+    action_ends = {term.end for term in select_terms(segment, Kind.ACTION)}
     for term in segment:
-        is_person = (
-            term.value == OPTIONAL_NAME_WORD and MEANINGS.get(term.stems, (Kind.WORD,))[0] is Kind.PROVIDER
-        )
-        if term.kind is Kind.PROVIDER or is_person:
+        kind, value = MEANINGS.get(term.stems, (Kind.WORD, ""))
+        is_person = kind is Kind.PROVIDER or (value == "context" and term.start in action_ends)
+        if term.kind is Kind.PROVIDER or (term.value == OPTIONAL_NAME_WORD and is_person):
             raise ask_for_name(Outcome.NEEDS_CLARIFICATION, f"Which {term.text} do you mean?", [term], [])
 
 
@@ -161,6 +161,8 @@ def _resolve_cash_or_bank(segment: Segment, scope: Scope) -> Measure:
     if generics == ["cash"] and cash_ids and _names_bank_account(scope):
         return _build_accounts("Cash in hand", cash_ids, GroupType.CASH_AND_BANK, segment)
     if generics == ["cash"] and cash_ids and cash_ids != account_ids and not scope.frame.controls:
+        if measure := find_exact_ledger(select_terms(segment, Kind.GENERIC), scope):
+            return build_account_measure(measure.label, measure.account_ids, GroupType.CASH_AND_BANK, segment)
         raise ask_to_choose(select_terms(segment, Kind.GENERIC), ["Cash in hand", "Cash and bank"])
     return _apply_actions(Total.CASH_AND_BANK, segment, scope)
 
