@@ -34,17 +34,8 @@ _POLITE_WORDS = frozenset(
     | {"go", "ahead", "and", "then", "also", "hi", "hey", "hello", "i", "want", "to", "help", "me"}
     | {"let", "us", "lets"}
 )
-_PERIOD_QUALIFIERS = (
-    "first",
-    "second",
-    "third",
-    "few",
-    "several",
-    "recent",
-    "earlier",
-    "other",
-    "last",
-    "previous",
+_PERIOD_QUALIFIERS = frozenset(
+    {"first", "second", "third", "few", "several", "recent", "earlier", "other", "last", "previous"}
 )
 _UNSUPPORTED_MESSAGES = {
     "forecast": "I report what is in the books, and I do not forecast.",

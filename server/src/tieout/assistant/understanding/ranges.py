@@ -50,20 +50,12 @@ _SINCE_PREFIX = re.compile(
 _UNTIL_PREFIX = re.compile(r"\b(till|until|up to|through|up till)( the)?( end of( the)?)?$")
 _AS_ON_PREFIX = re.compile(r"\b(as (on|of|at)|by)( the)?( (end|close) of( the)?)?$")
 _BASE_PREFIX = re.compile(
-    r"\b(vs|versus|against|than|from|over|with|off|(compared?|comparison|relative) to|than (in|at|on|for))( the)?( end of)?$"
+    r"\b(vs|versus|against|than( in| at| on| for)?|from|over|with|off|(compared?|comparison|relative) to)"
+    r"( the)?( end of)?$"
 )
-_COMPARISON_WORDS = {
-    "vs",
-    "versus",
-    "against",
-    "than",
-    "compare",
-    "compared",
-    "comparison",
-    "and",
-    "with",
-    "from",
-}
+_COMPARISON_WORDS = frozenset(
+    {"vs", "versus", "against", "than", "and", "with", "from"} | {"compare", "compared", "comparison"}
+)
 _END_WORDS = {"end", "ended", "closing", "close"}
 _ENDED_LENGTHS = {"quarter": 3, "half year": 6, "year": 12, "fy": 12}
 

@@ -37,20 +37,8 @@ _CONTROL_TYPES = (GroupType.PAYABLES, GroupType.RECEIVABLES)
 _MAX_NAME_LENGTH = 9
 _SECTION_PATTERN = re.compile(r"19[2-6][a-z]{0,3}")
 _NAME_LIKE_KINDS = (Kind.OPERATION, Kind.UNSUPPORTED, Kind.TOPIC, Kind.PROVIDER)
-_PARTY_INTRODUCERS = (
-    "to",
-    "from",
-    "with",
-    "on",
-    "for",
-    "by",
-    "about",
-    "pay",
-    "paid",
-    "owe",
-    "did",
-    "does",
-    "has",
+_PARTY_INTRODUCERS = frozenset(
+    {"to", "from", "with", "on", "for", "by", "about", "pay", "paid", "owe", "did", "does", "has"}
 )
 _CODE_INTRODUCERS = ("gl", "account", "ledger", "code", "group")
 
