@@ -3,6 +3,7 @@ import pytest
 from tests.support.admin_site import get_hidden_fields, get_text
 from tests.support.books import Books
 from tests.support.reconciliations import ReconciliationClient
+from tests.support.variances import get_variance
 
 
 @pytest.fixture(autouse=True)
@@ -65,6 +66,25 @@ def test_liability_type_reverses_the_sign(save_bank, list_balances):
     save_bank(type="short_term_debt")
 
     assert list_balances()["Bank"] == "-1000.00"
+
+
+def test_type_change_replaces_the_cached_variances(save_bank, maker, company):
+    parameters = {"companyId": str(company.id), "fiscalYear": 2026, "period": 9, "mode": "MoM"}
+    maker.get("/variances", params=parameters)
+
+    save_bank(type="short_term_debt")
+
+    items = maker.get("/variances", params=parameters).json()["items"]
+    assert {item["glGroup"]["name"]: item["current"] for item in items}["Bank"] == "-1000.00"
+
+
+def test_type_change_replaces_the_explanation(save_bank, maker, books):
+    books.set_balances("2026-11", {"Bank": "400", "Cash": "50"})
+    get_variance(maker, books, "Bank")
+
+    save_bank(type="short_term_debt")
+
+    assert get_variance(maker, books, "Bank")["insight"]["text"].startswith("The debit balance of Bank rose")
 
 
 def test_type_change_under_submitted_work_waits_for_confirmation(save_bank, submit, list_balances):

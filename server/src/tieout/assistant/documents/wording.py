@@ -214,11 +214,11 @@ def _build_row_table(question: DocumentQuestion, selections: list[Selection]) ->
 def _write_counts(
     writer: AnswerWriter, counts: list[tuple[Selection, int]], is_per_party: bool
 ) -> MessageContent:
-    label, singular, plural = ("Parties", "party", "parties") if is_per_party else ("Rows", "row", "rows")
+    label, singular, plural = ("Parties", "party", "parties") if is_per_party else ("Rows", "such row", None)
     sentences, figures = [], []
     for selection, count in counts:
         name = _name_selection(selection, has_siblings=len(counts) > 1)
-        sentences.append(f"{name} has {count_nouns(count, f'such {singular}', f'such {plural}')}.")
+        sentences.append(f"{name} has {count_nouns(count, singular, plural)}.")
         figures.append(build_figure(f"{label} · {name}", Decimal(count), FigureUnit.COUNT))
     content = writer.build_answer(sentences, figures, [], headline=figures[0] if len(figures) == 1 else None)
     content.attachment_citations = [
