@@ -85,6 +85,20 @@ def test_later_question_that_the_books_refuse_reaches_the_attachment(conversatio
     assert answer["text"] == "lease.pdf says: “Either party may give 90 days notice.”"
 
 
+def test_overpaid_statement_closes_negative(conversation):
+    statement = b"""Sharma Transport
+Date,Particulars,Debit,Credit,Balance
+01-12-2026,Opening Balance,,,100.00 Dr
+04-12-2026,Freight bill 81,500.00,,600.00 Dr
+10-12-2026,By bank,,900.00,300.00 Cr
+31-12-2026,Closing Balance,,,300.00 Cr
+"""
+
+    answer = conversation.ask_with_files("closing balance?", {"statement.csv": statement})
+
+    assert list_values(answer)[0] == "-300.00"
+
+
 def test_invoice_that_is_not_booked_is_reported(conversation):
     invoice = build_text_pdf("Sharma Transport", "Invoice No: ST-77", "Total: 500.00")
 

@@ -1,5 +1,6 @@
 """Decides how the attachments of a conversation answer a question."""
 
+import re
 from dataclasses import replace
 
 from tieout.assistant.answers.writer import AnswerWriter, build_figure, count_nouns
@@ -25,6 +26,7 @@ from tieout.ledger.periods import MonthRange
 
 # The vocabulary of a long document is taken from its start.
 _MAX_VOCABULARY_TEXT_LENGTH = 200_000
+_PERCENTAGE = re.compile(r"%|per ?cent", re.IGNORECASE)
 
 
 def load_documents(ledger: LedgerReader, attachments: list[Attachment]) -> list[Document]:
@@ -106,7 +108,7 @@ def answer_from_text(question: DocumentQuestion, text: str, documents: list[Docu
         passage = find_passage(
             documents, keywords, context_words, needs_all_keywords=has_tables and bool(question.kinds)
         )
-    if passage is None:
+    if passage is None or (question.is_rate_request and not _PERCENTAGE.search(passage.text)):
         names = join_words([document.name for document in documents], "or")
         raise UnanswerableError(Outcome.NO_DATA, f"I could not find that in {names}.", ["Summarise the file"])
     return _build_quotation([f"{passage.document.name} says: “{passage.text}”"], [passage])

@@ -3,11 +3,13 @@
 from collections import defaultdict
 from dataclasses import dataclass, replace
 from decimal import Decimal
+from itertools import product
 
 from tieout.assistant.documents.document import Document
 from tieout.assistant.documents.labelled_amounts import LabelledAmount, group_by_kind, is_close
 from tieout.assistant.documents.labels import GST_COMPONENTS, AmountKind
-from tieout.assistant.documents.tables import Column, Row, Table
+from tieout.assistant.documents.sides import find_sides
+from tieout.assistant.documents.tables import Column, Row, Table, sum_column
 from tieout.ledger.money import ZERO
 
 
@@ -40,6 +42,9 @@ def list_document_findings(document: Document, table: Table | None) -> list[Find
         # A lone "Total" line belongs to its column.
         return column_findings
     findings |= {kind: _build_labelled_finding(kind, items) for kind, items in groups.items()}
+    # A bank's statement names no party, and its balances already have their signs.
+    if table and document.party_name:
+        _resolve_balance_signs(findings, table)
     _derive_gst(findings)
     _resolve_totals(findings, groups)
     _derive_taxable_value(findings, column_findings)
@@ -104,6 +109,29 @@ def _add_findings(kind: AmountKind, findings: list[Finding]) -> Finding:
     doubt = next((finding.doubt for finding in findings if finding.doubt), None)
     indexes = tuple(index for finding in findings for index in finding.column_indexes)
     return Finding(kind, kind, page_amounts, tuple(finding.label for finding in findings), doubt, indexes)
+
+
+def _resolve_balance_signs(findings: dict[AmountKind, Finding], table: Table) -> None:
+    """Make a statement's balances positive when invoices are unpaid, and negative for an advance.
+
+    Dr and Cr do not tell which, so the signs are those with which the rows lead from one to the other.
+    """
+    opening, closing = findings.get(AmountKind.OPENING_BALANCE), findings.get(AmountKind.CLOSING_BALANCE)
+    if closing is None or (sides := find_sides(table)) is None:
+        return
+    movement = sum_column(table.rows, sides.invoices) - sum_column(table.rows, sides.payments)
+    opening_amount = opening.amount if opening else ZERO
+    for opening_sign, closing_sign in product((1, -1), repeat=2):
+        if is_close(opening_sign * opening_amount + movement, closing_sign * closing.amount):
+            findings[AmountKind.CLOSING_BALANCE] = _apply_sign(closing, closing_sign)
+            if opening:
+                findings[AmountKind.OPENING_BALANCE] = _apply_sign(opening, opening_sign)
+            return
+
+
+def _apply_sign(finding: Finding, sign: int) -> Finding:
+    page_amounts = {page_label: sign * amount for page_label, amount in finding.page_amounts.items()}
+    return replace(finding, page_amounts=page_amounts)
 
 
 def _derive_gst(findings: dict[AmountKind, Finding]) -> None:

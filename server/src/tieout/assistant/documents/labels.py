@@ -62,8 +62,8 @@ KIND_PATTERNS = [
             r"(?:closing |ending |outstanding )?balance(?: c f| outstanding)?|carried forward|outstanding",
         ),
         (AmountKind.PAID, r"paid|payments?(?: made| received)?|received|receipts?"),
-        (AmountKind.DEBIT, r"debits?|dr|withdrawals?|money out"),
-        (AmountKind.CREDIT, r"credits?|cr|deposits?|money in"),
+        (AmountKind.DEBIT, r"debits?(?! note)|dr|withdrawals?|money out"),
+        (AmountKind.CREDIT, r"credits?(?! note)|cr|deposits?|money in"),
     )
 ]
 # Words that a label can have besides the phrase of its kind.

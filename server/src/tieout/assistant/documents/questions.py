@@ -47,13 +47,13 @@ _ROW_WORDS = frozenset({"row", "line", "entry", "transaction", "item", "list"})
 _FILLER_TEXT = """
     a about according across add against agree agreement all also altogether amount an and any are as at
     attached attachment be between bill book booked both by can charged check combined come compare contract
-    could cross csv customer deduct deducted did difference discrepancy do doc document does each excel
-    figure file find for from get give given had has have here how i if image in invoice invoiced is it its
-    just kindly know ledger look many match matched matches me mention mentioned mismatch much need of ok on
-    our out overall party pdf per photo picture please pls reconcile record recorded register report s same
-    say scan see sheet show shown spreadsheet stated statement sum supplier tallies tally tell than that the
-    their them there these they this those tie to total up uploaded us value vendor verify versus vs want
-    was we were what whether with workbook xlsx you
+    correctly could cross csv customer deduct deducted did difference discrepancy do doc document does each
+    excel figure file find for from get give given had has have here how i if image in invoice invoiced is
+    it its just kindly know ledger look many match matched matches me mention mentioned mismatch much need
+    of ok on our out overall party pdf per photo picture please pls reconcile record recorded register
+    report s same say scan see sheet show shown spreadsheet stated statement sum supplier tallies tally tell
+    than that the their them there these they this those tie to total up uploaded us value vendor verify
+    versus vs want was we were what whether with workbook xlsx you
 """
 _FILLER_STEMS = frozenset(map(get_stem, _FILLER_TEXT.split())) | _ROW_WORDS
 

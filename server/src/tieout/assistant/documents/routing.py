@@ -7,7 +7,7 @@ from tieout.assistant.answers.writer import AnswerWriter
 from tieout.assistant.documents import answers
 from tieout.assistant.documents.document import Document
 from tieout.assistant.documents.labels import AmountKind
-from tieout.assistant.documents.questions import remove_document_references
+from tieout.assistant.documents.questions import Aggregate, remove_document_references
 from tieout.assistant.refusals import UnanswerableError
 from tieout.assistant.schemas import MessageContent, Outcome
 from tieout.assistant.understanding.parser import Dialogue, parse_question
@@ -60,7 +60,10 @@ def answer_follow_up(writer: AnswerWriter, text: str, attachments: list[Attachme
     is_party_balance = question.party_candidates and AmountKind.CLOSING_BALANCE in question.kinds
     if (question.has_own_subject or is_party_balance) and not (is_continuation and question.kinds):
         return None
-    if not (question.kinds or question.is_comparison or question.is_row_request):
+    is_about_rows = question.is_row_request or (
+        question.aggregate is not Aggregate.SUM and not any(item.invoice_number for item in documents)
+    )
+    if not (question.kinds or question.is_comparison or is_about_rows):
         return None
     content = answers.answer_from_figures(writer, question, documents)
     if content is None and question.is_about_document:
