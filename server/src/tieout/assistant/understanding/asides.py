@@ -20,6 +20,7 @@ NETTING = "netting"
 
 _NETTING_WORDS = ("net of", "after")
 _DEPENDENT_SUBJECTS = ("expense", "cost", "bank")
+_ALL_PARTIES_WORDS = ("debtors", "creditors", "vendors", "suppliers", "customers", "receivables", "payables")
 _NETTED_TOPICS = ("returns", "discount")
 _REQUEST_WORDS = frozenset(
     {"what", "how", "which", "who", "why", "where", "show", "give", "tell", "need", "needs", "want", "wants"}
@@ -118,6 +119,8 @@ def _remove_background(terms: list[Term]) -> list[Term]:
     if not any(map(is_measure_term, request)):
         # In "Prime says we owe them 2 lakh, is that right?", the statement is the question.
         ignored_kinds = (Kind.NUMBER, Kind.UNKNOWN) if request and has_party else ()
+        if has_term(request, Kind.TIME) and not select_terms(request, Kind.OPERATION, Kind.CONNECTIVE):
+            terms = [term for term in terms if term in request or term.kind is not Kind.TIME]
         return [term for term in terms if term.kind not in ignored_kinds or _is_beside_party(term, terms)]
     has_subject = _has_own_subject(request)
     has_pronoun = has_term(request, Kind.REFERENCE, "party", "subject")
@@ -129,6 +132,8 @@ def _remove_background(terms: list[Term]) -> list[Term]:
         removed_kinds.add(Kind.UNKNOWN)
     if _asks_about_present(request, terms):
         removed_kinds.add(Kind.TIME)
+    if not has_pronoun and any(term.text in _ALL_PARTIES_WORDS for term in request):
+        removed_kinds.add(Kind.PARTY)
     if has_party:
         removed_kinds.discard(Kind.PROVIDER)
     return [

@@ -87,7 +87,10 @@ def validate_pronouns(terms: list[Term], frame: Frame) -> None:
     pronouns = [term for term in terms if term.matches(Kind.REFERENCE, "party")]
     measured = [term for segment in frame.segments for term in segment if is_measure_term(term)]
     is_possessive = any(term.text in ("their", "his", "her") for term in pronouns)
-    has_referent = select_terms(measured, Kind.PARTY, Kind.ROLE, *(() if is_possessive else SUBJECT_KINDS))
+    # After "who owes the most?", "they" is one customer, so an inherited role is no referent.
+    has_referent = has_term(terms, Kind.ROLE) or select_terms(
+        measured, Kind.PARTY, *(() if is_possessive else SUBJECT_KINDS)
+    )
     if pronouns and measured and not has_referent:
         raise ask_for_name(Outcome.NEEDS_CLARIFICATION, "Which vendor or customer do you mean?", pronouns, [])
 

@@ -127,7 +127,8 @@ def _names_balance_of_role(segment: Segment) -> bool:
 
 def _infer_tax_from_purpose(terms: list[Term]) -> list[Term]:
     """In "for Form 16A, how much for Meridian?", only the purpose names the tax."""
-    if any(map(is_subject_term, terms)) or set(list_values(terms, Kind.ACTION)) - set(_TAX_ACTIONS):
+    tax_actions = {*_TAX_ACTIONS, *(() if select_terms(terms, Kind.PARTY, Kind.ROLE) else ("payable",))}
+    if any(map(is_subject_term, terms)) or not tax_actions.issuperset(list_values(terms, Kind.ACTION)):
         return terms
     return [
         replace(term, kind=Kind.TAX, value=term.value.removesuffix("_filing"))

@@ -139,7 +139,7 @@ def list_party_questions(party_name: str, scope: Scope) -> list[str]:
 def _find_request(segment: Segment, party_name: str, scope: Scope) -> tuple[str, PartyRole | None]:
     for kind, value, request, role in _REQUESTS:
         if has_term(segment, kind, value):
-            return request, None if _is_party_the_payer(scope) else role
+            return request, None if _is_party_the_actor(scope) else role
     if any(term.kind is Kind.TOPIC and is_measure_term(term) for term in segment) or scope.frame.controls:
         return _TRADE, None
     if any(time.is_cumulative for time in scope.frame.times):
@@ -150,10 +150,10 @@ def _find_request(segment: Segment, party_name: str, scope: Scope) -> tuple[str,
     raise UnanswerableError(Outcome.NEEDS_CLARIFICATION, message, list_party_questions(party_name, scope))
 
 
-def _is_party_the_payer(scope: Scope) -> bool:
-    """In "Apex is yet to pay", the words of a payable describe the party's debt."""
+def _is_party_the_actor(scope: Scope) -> bool:
+    """In "Apex is yet to pay" and "what did Apex buy", the verb does not make the party a vendor."""
     return any(
-        party.kind is Kind.PARTY and action.text.endswith("to pay") and party.start < action.start
+        party.kind is Kind.PARTY and action.text.endswith(("to pay", "buy")) and party.start < action.start
         for segment in scope.frame.segments
         for party, action in pairwise(segment)
     )

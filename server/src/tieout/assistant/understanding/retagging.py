@@ -27,7 +27,21 @@ _PROFIT_LEVELS = ("gross", "operating", "net")
 
 
 def retag_terms(terms: list[Term], names: NameIndex) -> list[Term]:
-    return _promote_name_words(_mark_account_names(_attach_profit_level(terms), names), names)
+    terms = _mark_ranked_periods(_attach_profit_level(terms))
+    return _promote_name_words(_mark_account_names(terms, names), names)
+
+
+def _mark_ranked_periods(terms: list[Term]) -> list[Term]:
+    """In "top 3 months", the months are what is ranked."""
+    if not has_term(terms, Kind.OPERATION, "top", "bottom"):
+        return terms
+    number_ends = {term.end for term in select_terms(terms, Kind.NUMBER)}
+    return [
+        replace(term, kind=Kind.DIMENSION, value=term.stems[0])
+        if term.start in number_ends and term.text in ("months", "quarters")
+        else term
+        for term in terms
+    ]
 
 
 def _mark_account_names(terms: list[Term], names: NameIndex) -> list[Term]:
