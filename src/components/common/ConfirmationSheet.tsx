@@ -47,6 +47,7 @@ export function ConfirmationSheet({
         <Button
           label={t('common.cancel')}
           variant="secondary"
+          isDisabled={isBusy}
           onPress={onClose}
         />
         <Button

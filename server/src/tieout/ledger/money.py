@@ -9,11 +9,7 @@ ZERO = Decimal("0.00")
 # (smallest amount, unit size, decimal places, word). A unit starts where the next smaller one would
 # round up to it, so that "100.00 lakh" never appears.
 _INDIAN_UNITS = ((9_999_500, 10**7, 2, "crore"), (100_000, 10**5, 2, "lakh"))
-_WESTERN_UNITS = (
-    (999_995_000, 10**9, 2, "billion"),
-    (999_950, 10**6, 2, "million"),
-    (100_000, 10**3, 1, "thousand"),
-)
+_WESTERN_UNITS = ((999_995_000, 10**9, 2, "billion"), (10**6, 10**6, 2, "million"))
 
 
 def round_half_up(value: Decimal, decimal_places: int = 2) -> Decimal:
@@ -27,7 +23,7 @@ def format_money(amount: Decimal, currency: str) -> str:
 
 
 def format_short_money(amount: Decimal, currency: str) -> str:
-    """Format an amount for a sentence: ₹6.41 lakh, $1.25 million, $148.2 thousand, ₹69,088 or ₹590.50."""
+    """Format an amount for a sentence: ₹6.41 lakh, $1.25 million, $148,250, ₹69,088 or ₹590.50."""
     for threshold, unit_size, decimal_places, word in _INDIAN_UNITS if currency == "INR" else _WESTERN_UNITS:
         if abs(amount) >= threshold:
             return f"{_format_digits(amount / unit_size, currency, decimal_places)} {word}"
